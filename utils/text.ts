@@ -1,0 +1,35 @@
+export type TextValues = Readonly<Record<string, string | number>>;
+
+const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
+
+/** Upper-cases the first letter, except in a name whose case is part of its spelling (mCPBA, tert-butoxide, α). */
+export function capitalize(text: string): string {
+  return /^[a-z](?![A-Z]|-|ert-)/.test(text) ? text[0].toUpperCase() + text.slice(1) : text;
+}
+
+/** Replaces each `{name}` with `values.name`. `{Name}` inserts the same value, capitalized. */
+export function fillText(template: string, values: TextValues = {}): string {
+  return template.replace(/\{(\w)(\w*)\}/g, (_match, initial: string, rest: string) => {
+    const name = initial.toLowerCase() + rest;
+    const value = values[name];
+    if (value === undefined) throw new Error(`values.${name} is missing for template "${template}"`);
+    return initial === initial.toLowerCase() ? String(value) : capitalize(String(value));
+  });
+}
+
+export function spellCount(count: number): string {
+  return COUNT_WORDS[count] ?? String(count);
+}
+
+export function addIndefiniteArticle(nounPhrase: string): string {
+  return `${/^[aeiouα]/i.test(nounPhrase) ? 'an' : 'a'} ${nounPhrase}`;
+}
+
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Returns an empty string for 1, as chemical formulas do. */
+export function formatSubscript(count: number): string {
+  return count === 1 ? '' : String(count).replace(/\d/g, (digit) => '₀₁₂₃₄₅₆₇₈₉'[Number(digit)]);
+}
