@@ -1,0 +1,108 @@
+import { memoizeByIdentity } from '../../utils/memoize';
+import { isSameMolecule } from './isomorphism';
+import {
+  type AtomId,
+  type AtomPair,
+  getAtom,
+  getElement,
+  getFragment,
+  getNeighborIds,
+  getSubstituentIds,
+  isSp3Carbon,
+  type Molecule,
+  replaceAtoms,
+} from './molecule';
+import { getRings } from './rings';
+import {
+  clearDoubleBondGeometry,
+  findGeometryFixingRing,
+  getConfiguredCenterIds,
+  getConfiguredDoubleBonds,
+  invertCenters,
+  invertDoubleBond,
+} from './stereo';
+import { getSymmetryClasses } from './symmetry';
+
+function areAllDistinct(molecule: Molecule, atomIds: readonly AtomId[]): boolean {
+  const classes = getSymmetryClasses(molecule);
+  return new Set(atomIds.map((atomId) => classes[atomId])).size === atomIds.length;
+}
+
+/** True for a carbon with four constitutionally different substituents. */
+export function isChiralityCenter(molecule: Molecule, atomId: AtomId): boolean {
+  return isSp3Carbon(molecule, atomId) && areAllDistinct(molecule, getNeighborIds(molecule, atomId));
+}
+
+/** True for a C=C or C=N that has E and Z forms. */
+export function isStereogenicDoubleBond(molecule: Molecule, [firstId, secondId]: AtomPair): boolean {
+  const ends = [getSubstituentIds(molecule, firstId, secondId), getSubstituentIds(molecule, secondId, firstId)];
+  return (
+    ends.some((substituentIds) => substituentIds.length === 2) &&
+    ends.every((substituentIds) => substituentIds.length > 0 && areAllDistinct(molecule, substituentIds)) &&
+    !findGeometryFixingRing(molecule, [firstId, secondId])
+  );
+}
+
+export function getCarbonDoubleBonds(molecule: Molecule): AtomPair[] {
+  return molecule.atoms.flatMap(({ id, element, bonds }) =>
+    bonds
+      .filter(
+        ({ neighborId, order }) =>
+          order === 2 && id < neighborId && element === 'C' && getElement(molecule, neighborId) === 'C',
+      )
+      .map(({ neighborId }): AtomPair => [id, neighborId]),
+  );
+}
+
+function isRedundant(molecule: Molecule, inverted: Molecule, atomId: AtomId): boolean {
+  return isSameMolecule(getFragment(molecule, atomId), getFragment(inverted, atomId));
+}
+
+/** Removes each configuration and double bond geometry whose inversion gives the same molecule. */
+export const removeRedundantStereo = memoizeByIdentity((molecule: Molecule): Molecule => {
+  // The symmetry classes are constitutional, so those of `molecule` hold for every partly cleared copy.
+  let result = molecule;
+  getConfiguredDoubleBonds(molecule).forEach((doubleBond) => {
+    if (isStereogenicDoubleBond(molecule, doubleBond)) return;
+    if (
+      findGeometryFixingRing(molecule, doubleBond) ||
+      isRedundant(result, invertDoubleBond(result, doubleBond), doubleBond[0])
+    ) {
+      result = clearDoubleBondGeometry(result, doubleBond);
+    }
+  });
+  getConfiguredCenterIds(molecule).forEach((centerId) => {
+    if (!isChiralityCenter(molecule, centerId) && isRedundant(result, invertCenters(result, [centerId]), centerId)) {
+      result = replaceAtoms(result, [{ ...getAtom(result, centerId), configuration: undefined }]);
+    }
+  });
+  return result;
+});
+
+export function getUnspecifiedDoubleBonds(molecule: Molecule): AtomPair[] {
+  return getCarbonDoubleBonds(molecule).filter(
+    (doubleBond) =>
+      getAtom(molecule, doubleBond[0]).cisReferenceId === undefined && isStereogenicDoubleBond(molecule, doubleBond),
+  );
+}
+
+/** True when a ring has two cis/trans centers and fewer than two configurations, as a flat 1,4-dimethylcyclohexane. */
+function hasUnspecifiedRingFaces(molecule: Molecule): boolean {
+  const rings = getRings(molecule);
+  return rings.some((ring) => {
+    const centerIds = ring.filter((atomId) => {
+      const substituentIds = getNeighborIds(molecule, atomId).filter((neighborId) => !ring.includes(neighborId));
+      const isInOneRing = rings.filter((other) => other.includes(atomId)).length === 1;
+      return isInOneRing && isSp3Carbon(molecule, atomId) && areAllDistinct(molecule, substituentIds);
+    });
+    return centerIds.length >= 2 && centerIds.filter((atomId) => getAtom(molecule, atomId).configuration).length < 2;
+  });
+}
+
+export function hasUnspecifiedStereo(molecule: Molecule): boolean {
+  return (
+    molecule.atoms.some((atom) => !atom.configuration && isChiralityCenter(molecule, atom.id)) ||
+    getUnspecifiedDoubleBonds(molecule).length > 0 ||
+    hasUnspecifiedRingFaces(molecule)
+  );
+}

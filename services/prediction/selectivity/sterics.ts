@@ -1,0 +1,21 @@
+import { sumBy } from '../../../utils/collections';
+import { type AtomId, type AtomPair, getElement, getHeavyNeighborIds, type Molecule } from '../../chemistry/molecule';
+
+/**
+ * Orders substituents by branching at their first atom: H < halogen < OR < methyl < ethyl < isopropyl and phenyl <
+ * tert-butyl. Branching further out is too small an effect for a course to predict from.
+ */
+export function getSubstituentBulk(molecule: Molecule, [atomId, substituentId]: AtomPair): number {
+  const element = getElement(molecule, substituentId);
+  if (element === 'H') return 0;
+  const branchCount = getHeavyNeighborIds(molecule, substituentId).filter((neighborId) => neighborId !== atomId).length;
+  return element === 'C' ? 2 + branchCount : 1 + branchCount / 2;
+}
+
+/** Returns the total bulk of the carbon substituents of `atomId`. */
+export function getStericHindrance(molecule: Molecule, atomId: AtomId): number {
+  const carbonIds = getHeavyNeighborIds(molecule, atomId).filter(
+    (neighborId) => getElement(molecule, neighborId) === 'C',
+  );
+  return sumBy(carbonIds, (carbonId) => getSubstituentBulk(molecule, [atomId, carbonId]));
+}

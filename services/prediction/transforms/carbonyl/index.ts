@@ -1,0 +1,3 @@
+import type { Transform } from '../../types';
+
+export const CARBONYL_TRANSFORMS: Record<string, Transform> = {};
