@@ -1,0 +1,32 @@
+import { memoizeByString } from '../../utils/memoize';
+import type { AtomId } from '../chemistry/molecule';
+import { depictMolecule, placeBundledSmiles } from './depictMolecule';
+import type { PlacedMolecule } from './depiction';
+import { describeMolecule } from './describeMolecule';
+import { buildScene } from './scene/buildScene';
+import type { Scene } from './scene/scene';
+
+/** A scene, with the text that a screen reader speaks for it. */
+export interface Picture {
+  scene: Scene;
+  description: string;
+}
+
+export interface PictureOptions {
+  highlightedAtomIds?: readonly AtomId[];
+  annotations?: readonly { atomId: AtomId; text: string }[];
+  /** Hydrogens to draw, and atoms whose group must not be condensed. */
+  expandedAtomIds?: readonly AtomId[];
+  hasStereoLabels?: boolean;
+}
+
+export function buildPicture(placed: PlacedMolecule, options: PictureOptions = {}): Picture {
+  const depiction = depictMolecule(placed, options);
+  const stereoLetters = (depiction.stereoLabels ?? []).map(({ text }) => text);
+  return {
+    scene: buildScene(depiction, options),
+    description: [describeMolecule(placed.molecule), ...stereoLetters].join(', '),
+  };
+}
+
+export const buildBundledPicture = memoizeByString((smiles) => buildPicture(placeBundledSmiles(smiles)));

@@ -1,0 +1,45 @@
+import { maxBy } from '../../utils/collections';
+import { getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../utils/geometry';
+import { type AtomId, getNeighborIds } from '../chemistry/molecule';
+import type { Coordinates } from '../chemistry/openChemLib';
+import type { PlacedMolecule } from './depiction';
+
+const HYDROGEN_BOND_LENGTH = 0.85;
+const TRIGONAL_ANGLE = (2 * Math.PI) / 3;
+const MIN_GAP_ANGLE = Math.PI / 2 - 0.01;
+
+function getCandidateAngles(bondAngles: readonly number[], isLinear: boolean): number[] {
+  if (bondAngles.length === 1)
+    return isLinear ? [bondAngles[0] + Math.PI] : [bondAngles[0] + TRIGONAL_ANGLE, bondAngles[0] - TRIGONAL_ANGLE];
+  const gaps = getAngularGaps(bondAngles);
+  const usableGaps = gaps.filter(({ width }, index) => index === 0 || (bondAngles.length > 2 && width > MIN_GAP_ANGLE));
+  return usableGaps.map(({ startAngle, width }) => startAngle + width / 2);
+}
+
+/** Adds coordinates for each of `hydrogenIds` that has none, in the emptiest direction around its parent atom. */
+export function placeHydrogens({ molecule, coordinates }: PlacedMolecule, hydrogenIds: readonly AtomId[]): Coordinates {
+  const placed = new Map(coordinates);
+  hydrogenIds.forEach((hydrogenId) => {
+    const [parentId] = getNeighborIds(molecule, hydrogenId);
+    const parent = placed.get(parentId);
+    if (placed.has(hydrogenId) || !parent) return;
+    const neighborIds = getNeighborIds(molecule, parentId);
+    const bondAngles = neighborIds
+      .filter((atomId) => placed.has(atomId))
+      .map((atomId) => getAngle(parent, placed.get(atomId) as Point));
+    const isLinear = molecule.atomsById[parentId]?.bonds.some((bond) => bond.order === 3) ?? false;
+    const otherPoints = Array.from(placed.values()).filter((point) => point !== parent);
+    const candidates = getCandidateAngles(bondAngles, isLinear).map((angle) =>
+      movePoint(parent, angle, HYDROGEN_BOND_LENGTH),
+    );
+    // The inverse fourth power makes near atoms count far more than distant ones.
+    placed.set(
+      hydrogenId,
+      maxBy(
+        candidates,
+        (candidate) => -otherPoints.reduce((crowding, point) => crowding + getDistance(point, candidate) ** -4, 0),
+      ),
+    );
+  });
+  return placed;
+}

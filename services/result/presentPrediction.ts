@@ -1,0 +1,85 @@
+import type { ReactionExample } from '../../data/schemas';
+import { memoizeByIdentity } from '../../utils/memoize';
+import type { Molecule } from '../chemistry/molecule';
+import { placeBundledSmiles, placeMolecule } from '../depiction/depictMolecule';
+import type { PlacedMolecule } from '../depiction/depiction';
+import { buildPicture, type Picture } from '../depiction/picture';
+import { predictReaction } from '../prediction/predictReaction';
+import type { Factor, PredictionResult, Stage, Trap } from '../prediction/types';
+import { findProductChanges, findTrapDifferences } from './differences';
+import { type FigureView, presentFigure } from './presentFigure';
+
+export interface SpeciesView extends PlacedMolecule {
+  picture: Picture;
+}
+
+export interface FactorView extends Omit<Factor, 'figure'> {
+  figure: FigureView;
+}
+
+export interface TrapView extends Omit<Trap, 'products'> {
+  products: readonly SpeciesView[];
+}
+
+export interface StageView extends Omit<Stage, 'reactants' | 'products' | 'factors' | 'traps'> {
+  /** The first stereoisomer that enters this step. */
+  reactant: SpeciesView;
+  products: readonly SpeciesView[];
+  factors: readonly FactorView[];
+  traps: readonly TrapView[];
+}
+
+export type PredictionView = { reactant: SpeciesView; reagentIds: readonly string[] } & (
+  { status: 'matched'; stages: readonly StageView[] } | Extract<PredictionResult, { status: 'unsupported' }>
+);
+
+function presentStage({ reactants: _reactants, ...stage }: Stage, reactant: SpeciesView): StageView {
+  const presentSpecies = (molecule: Molecule, highlightedAtomIds: readonly number[]): SpeciesView => {
+    const placed = placeMolecule(molecule, reactant.coordinates);
+    return { ...placed, picture: buildPicture(placed, { highlightedAtomIds, hasStereoLabels: true }) };
+  };
+  return {
+    ...stage,
+    reactant,
+    products: stage.products.map((product) => presentSpecies(product, findProductChanges(product, reactant.molecule))),
+    factors: stage.factors.map((factor) => ({ ...factor, figure: presentFigure(factor.figure, reactant.coordinates) })),
+    traps: stage.traps.map((trap) => ({
+      ...trap,
+      products: trap.products.map((product) =>
+        presentSpecies(product, findTrapDifferences(product, stage.products, reactant.molecule)),
+      ),
+    })),
+  };
+}
+
+function presentReactant({ molecule, coordinates }: PlacedMolecule): SpeciesView {
+  return { molecule, coordinates, picture: buildPicture({ molecule, coordinates }, { hasStereoLabels: true }) };
+}
+
+const getViewCache = memoizeByIdentity((_reactant: PlacedMolecule) => new Map<string, PredictionView>());
+
+function buildPredictionView(placed: PlacedMolecule, reagentIds: readonly string[]): PredictionView {
+  const result = predictReaction(placed.molecule, reagentIds);
+  const reactant = presentReactant(placed);
+  if (result.status === 'unsupported') return { ...result, reactant, reagentIds };
+  const stages: StageView[] = [];
+  result.stages.forEach((stage, index) =>
+    stages.push(presentStage(stage, index === 0 ? reactant : presentReactant(stages[index - 1].products[0]))),
+  );
+  return { status: 'matched', stages, reactant, reagentIds };
+}
+
+/** Predicts, and lays out everything that Result shows in the orientation of the reactant. */
+export function presentPrediction(reactant: PlacedMolecule, reagentIds: readonly string[]): PredictionView {
+  const cache = getViewCache(reactant);
+  const view = cache.get(reagentIds.join()) ?? buildPredictionView(reactant, reagentIds);
+  cache.set(reagentIds.join(), view);
+  return view;
+}
+
+/** Returns the stages of a library example. The last one is the library reaction. */
+export function presentExample({ reactant, reagentIds }: ReactionExample): readonly StageView[] {
+  const view = presentPrediction(placeBundledSmiles(reactant), reagentIds);
+  if (view.status !== 'matched') throw new Error(`library example ${reactant} with [${reagentIds}] is unsupported`);
+  return view.stages;
+}
