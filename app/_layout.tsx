@@ -1,0 +1,23 @@
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RecoveryScreen } from '../components/app/RecoveryScreen';
+import { UnsavedChangesBanner } from '../components/app/UnsavedChangesBanner';
+import { useColors } from '../components/theme/useTheme';
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return <RecoveryScreen onRetry={retry} />;
+}
+
+export default function RootLayout(): ReactElement {
+  const colors = useColors();
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <UnsavedChangesBanner />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DISABLED_OPACITY, PRESSED_OPACITY } from '../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button without a look of its own, which dims while pressed or disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
+      ]}
+      {...props}
+    />
+  );
+}

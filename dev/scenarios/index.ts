@@ -1,0 +1,26 @@
+import { BILLING_SCENARIOS } from './billing';
+import { EDITOR_SCENARIOS } from './editor';
+import { HOME_SCENARIOS } from './home';
+import { MECHANISM_SCENARIOS } from './mechanism';
+import { PREDICTION_SCENARIOS } from './prediction';
+import type { Scenario } from './scenario';
+import { STUDY_SCENARIOS } from './study';
+
+export const SCENARIOS: Record<string, Scenario> = {
+  first_launch: { isFirstLaunch: true },
+  free: {},
+  pro: { isPro: true },
+  storage_full: { isPro: true, isStorageFull: true },
+  ...HOME_SCENARIOS,
+  ...EDITOR_SCENARIOS,
+  ...PREDICTION_SCENARIOS,
+  ...MECHANISM_SCENARIOS,
+  ...STUDY_SCENARIOS,
+  ...BILLING_SCENARIOS,
+};
+
+export function getScenario(name: string): Scenario {
+  if (!SCENARIOS[name])
+    throw new RangeError(`scenario must be one of ${Object.keys(SCENARIOS).join(', ')}, received "${name}"`);
+  return SCENARIOS[name];
+}

@@ -1,0 +1,18 @@
+import type { Database } from '../../database/openDatabase';
+import type { Drawing } from '../../database/schemas';
+import { drawMolecule, placeBundledSmiles } from '../../services/depiction/depictMolecule';
+import type { FakeOutcome } from '../fakeBilling';
+
+export interface Scenario {
+  isPro?: boolean;
+  /** Every other scenario starts after onboarding. */
+  isFirstLaunch?: boolean;
+  billingOutcome?: FakeOutcome;
+  /** Makes every write fail once the scenario is seeded. */
+  isStorageFull?: boolean;
+  seed?: (database: Database, now: Date) => void;
+}
+
+export function drawSmiles(smiles: string): Drawing {
+  return drawMolecule(placeBundledSmiles(smiles));
+}

@@ -1,0 +1,3 @@
+import { loadRdkit } from '../../dev/predict/rdkit';
+
+beforeAll(loadRdkit);
