@@ -27,12 +27,28 @@ function fitRigidly(coordinates: Coordinates, pairs: readonly [AtomId, Point][],
   );
 }
 
+export function mirrorCoordinates(coordinates: Coordinates): Coordinates {
+  return mapCoordinates(coordinates, ({ x, y }) => ({ x: -x, y }));
+}
+
+/** Returns the best fits of `coordinates` and of its reflection onto `reference`, each with its squared error. */
+export function getRigidFits(
+  coordinates: Coordinates,
+  reference: Coordinates,
+  angleStep = 0,
+): { coordinates: Coordinates; error: number }[] {
+  const pairs = Array.from(reference).filter(([atomId]) => coordinates.has(atomId));
+  if (pairs.length === 0) return [{ coordinates, error: 0 }];
+  return [coordinates, mirrorCoordinates(coordinates)].map((source) => {
+    const fit = fitRigidly(source, pairs, angleStep);
+    return {
+      coordinates: fit,
+      error: sumBy(pairs, ([atomId, target]) => getDistance(fit.get(atomId) as Point, target) ** 2),
+    };
+  });
+}
+
 /** Rotates, reflects and moves `coordinates` onto the atoms that they share with `reference`. */
 export function alignCoordinates(coordinates: Coordinates, reference: Coordinates, angleStep = 0): Coordinates {
-  const pairs = Array.from(reference).filter(([atomId]) => coordinates.has(atomId));
-  if (pairs.length === 0) return coordinates;
-  const fits = [coordinates, mapCoordinates(coordinates, ({ x, y }) => ({ x: -x, y }))].map((source) =>
-    fitRigidly(source, pairs, angleStep),
-  );
-  return minBy(fits, (fit) => sumBy(pairs, ([atomId, target]) => getDistance(fit.get(atomId) as Point, target) ** 2));
+  return minBy(getRigidFits(coordinates, reference, angleStep), (fit) => fit.error).coordinates;
 }

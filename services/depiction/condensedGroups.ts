@@ -1,7 +1,11 @@
 import CONDENSED_GROUPS from '../../data/condensedGroups.json';
+import SUBSTITUENT_LABELS from '../../data/substituentLabels.json';
 import { memoizeByString } from '../../utils/memoize';
 import {
   type AtomId,
+  type AtomPair,
+  createMolecule,
+  getHeavyNeighborIds,
   getAtom,
   getConnectedAtomIds,
   getElement,
@@ -9,16 +13,21 @@ import {
   getNeighborIds,
   type Molecule,
 } from '../chemistry/molecule';
+import { getFormula } from '../chemistry/formula';
+import { findSmallestRing } from '../chemistry/rings';
 import { parseBundledSmiles } from '../chemistry/openChemLib';
 import type { DepictedAtom } from './depiction';
 
 type CondensedGroup = NonNullable<DepictedAtom['group']>;
 
-/** Describes the branch that starts at `rootId` by the element, charge and bond count of its atoms. */
+/** Describes the branch that starts at `rootId` by the element, charge and bond counts of its atoms. */
 function getBranchSignature(molecule: Molecule, branchIds: readonly AtomId[]): string {
   const [root, ...others] = branchIds.map((atomId) => {
     const { element, charge, bonds } = getAtom(molecule, atomId);
-    return `${element}${charge}:${bonds.length}`;
+    const innerNeighborCount = getHeavyNeighborIds(molecule, atomId).filter((neighborId) =>
+      branchIds.includes(neighborId),
+    ).length;
+    return `${element}${charge}:${bonds.length}:${innerNeighborCount}`;
   });
   return [root, ...others.sort()].join();
 }
@@ -48,4 +57,16 @@ export function findCondensedGroups(
     });
   });
   return groupsByRootId;
+}
+
+/** Returns one label for a whole substituent, as a chair or a Newman projection shows it. Undefined for a single atom. */
+export function condenseSubstituent(molecule: Molecule, [parentId, rootId]: AtomPair): CondensedGroup | undefined {
+  if (getHeavyNeighborIds(molecule, rootId).length === 1) return undefined;
+  if (findSmallestRing(molecule, [parentId, rootId])) return { label: 'R', reversedLabel: 'R', hiddenAtomIds: [] };
+  const branchIds = getConnectedAtomIds(molecule, rootId, parentId);
+  const signature = getBranchSignature(molecule, branchIds);
+  const formula = getFormula(createMolecule(branchIds.map((atomId) => getAtom(molecule, atomId))));
+  const { label = formula, reversedLabel = formula } =
+    [...CONDENSED_GROUPS, ...SUBSTITUENT_LABELS].find(({ smiles }) => getGroupSignature(smiles) === signature) ?? {};
+  return { label, reversedLabel, hiddenAtomIds: branchIds.slice(1) };
 }

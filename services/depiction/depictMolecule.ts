@@ -13,9 +13,10 @@ import {
   type Molecule,
 } from '../chemistry/molecule';
 import { type Coordinates, parseBundledSmiles } from '../chemistry/openChemLib';
-import { findSmallestRing, isInBridgedRing } from '../chemistry/rings';
+import { findSmallestRing } from '../chemistry/rings';
 import { findCondensedGroups } from './condensedGroups';
 import type { DepictedAtom, Depiction, PlacedMolecule } from './depiction';
+import { getInnerBridges } from './layout/bridges';
 import { layOutMolecule } from './layOutMolecule';
 import { placeHydrogens } from './placeHydrogens';
 import { assignWedges } from './wedges';
@@ -32,7 +33,7 @@ function getRingFusionHydrogenIds(molecule: Molecule): AtomId[] {
     .filter(
       ({ id, configuration }) =>
         configuration &&
-        !isInBridgedRing(molecule, id) &&
+        !getInnerBridges(molecule).some(({ bridgeheadIds }) => bridgeheadIds.includes(id)) &&
         getHeavyNeighborIds(molecule, id).every((atomId) => findSmallestRing(molecule, [id, atomId])),
     )
     .flatMap(({ id }) => getHydrogenIds(molecule, id));

@@ -5,6 +5,7 @@ import { type AtomId, getAtom, getElement, getHeavyNeighborIds, getNeighborIds }
 import { findSmallestRing } from '../chemistry/rings';
 import { getConfiguredCenterIds, invertConfiguration, isClockwise } from '../chemistry/stereo';
 import type { PlacedMolecule } from './depiction';
+import { getInnerBridges } from './layout/bridges';
 
 const ORIGIN: Point = { x: 0, y: 0 };
 /** An undrawn hydrogen lies behind the wedge; a small offset toward it also settles a T-shaped center. */
@@ -36,10 +37,13 @@ function createWedge(placed: PlacedMolecule, centerId: AtomId, neighborId: AtomI
   return isClockwise(placed.molecule, centerId, readWedge(placed, wedge)) ? wedge : { ...wedge, stereo: 'dash' };
 }
 
-/** Prefers, in this order: a bond outside rings, to an atom that is no stereocenter, to a terminal atom, to a heteroatom. */
+/** Prefers, in this order: a bond outside rings or onto an inner bridge, to an atom that is no stereocenter, to a terminal atom, to a heteroatom. */
 function scoreWedgeBond({ molecule }: PlacedMolecule, centerId: AtomId, neighborId: AtomId): number {
+  const isOntoBridge = getInnerBridges(molecule).some(
+    ({ bridgeheadIds, atomIds }) => bridgeheadIds.includes(centerId) && atomIds.includes(neighborId),
+  );
   return (
-    8 * Number(!findSmallestRing(molecule, [centerId, neighborId])) +
+    8 * Number(isOntoBridge || !findSmallestRing(molecule, [centerId, neighborId])) +
     4 * Number(!getAtom(molecule, neighborId).configuration) +
     2 * Number(getHeavyNeighborIds(molecule, neighborId).length === 1) +
     Number(getElement(molecule, neighborId) !== 'C')

@@ -1,7 +1,14 @@
 import COMMON_BYPRODUCTS from '../../data/commonByproducts.json';
 import { sortBy, uniqueWith } from '../../utils/collections';
 import { hasSameConstitution, removeDuplicateMolecules } from '../chemistry/isomorphism';
-import { getHeavyAtoms, hasAtom, joinFragments, type Molecule, splitFragments } from '../chemistry/molecule';
+import {
+  type AtomId,
+  getHeavyAtoms,
+  hasAtom,
+  joinFragments,
+  type Molecule,
+  splitFragments,
+} from '../chemistry/molecule';
 import { parseBundledSmiles } from '../chemistry/openChemLib';
 import { removeRedundantStereo } from '../chemistry/stereogenicity';
 
@@ -16,6 +23,13 @@ export function removeReagentFragments(molecule: Molecule, reactant: Molecule): 
     splitFragments(molecule).filter((fragment) =>
       fragment.atoms.some(({ id, element }) => element === 'C' && hasAtom(reactant, id)),
     ),
+  );
+}
+
+export function discardFragments(molecule: Molecule, atomIds: readonly AtomId[]): Molecule {
+  if (atomIds.length === 0) return molecule;
+  return joinFragments(
+    splitFragments(molecule).filter((fragment) => !atomIds.some((atomId) => hasAtom(fragment, atomId))),
   );
 }
 

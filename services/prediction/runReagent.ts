@@ -6,7 +6,7 @@ import { type FunctionalGroup, isSameGroup } from '../chemistry/groups/functiona
 import { isSameMoleculeSet } from '../chemistry/isomorphism';
 import { type Molecule, splitFragments } from '../chemistry/molecule';
 import { removeRedundantStereo } from '../chemistry/stereogenicity';
-import { removeReagentFragments, separateProducts } from './products';
+import { discardFragments, removeReagentFragments, separateProducts } from './products';
 import {
   collectVerdicts,
   findNoReactionReason,
@@ -52,7 +52,7 @@ function includesGroup(groups: readonly FunctionalGroup[], group: FunctionalGrou
 }
 
 function getNextBranches(branch: Branch, pass: Pass): Branch[] {
-  const { mechanisms, claimedGroups = [], extent } = pass.result;
+  const { mechanisms, claimedGroups = [], discardedAtomIds = [], extent } = pass.result;
   const previousGroups = classifyGroups(branch.molecule);
   const isPending = (group: FunctionalGroup): boolean =>
     includesGroup(previousGroups, group)
@@ -61,7 +61,9 @@ function getNextBranches(branch: Branch, pass: Pass): Branch[] {
   return mechanisms
     .flatMap((mechanism) => mechanism.isomers)
     .map((isomer) => {
-      const molecule = removeRedundantStereo(removeReagentFragments(isomer, branch.molecule));
+      const molecule = removeRedundantStereo(
+        discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds),
+      );
       const pendingGroups = isRepeating(pass.result) ? classifyGroups(molecule).filter(isPending) : [];
       return { molecule, passes: [...branch.passes, pass], pendingGroups, isFinished: pendingGroups.length === 0 };
     });

@@ -78,6 +78,8 @@ export interface ReactedResult {
    * `exhaustive` also repeats it on the groups that this pass has formed.
    */
   extent?: 'once' | 'everyGroup' | 'exhaustive';
+  /** The fragments that hold these atoms are degraded further, so they are neither products nor byproducts. */
+  discardedAtomIds?: readonly AtomId[];
   explain: () => Explanation;
   /** Most tempting first. The engine drops duplicates and answers that equal the product. */
   findTraps: () => readonly TrapCandidate[];

@@ -3,6 +3,8 @@ import type { Coordinates } from '../chemistry/openChemLib';
 import { removeRedundantStereo } from '../chemistry/stereogenicity';
 import { placeMolecule } from '../depiction/depictMolecule';
 import { buildPicture, type Picture } from '../depiction/picture';
+import { buildChairPicture } from '../depiction/projections/chairProjection';
+import { buildNewmanPicture } from '../depiction/projections/newmanProjection';
 import type { Figure, Panel } from '../prediction/types';
 
 export interface PanelView {
@@ -40,15 +42,16 @@ export function presentFigure(figure: Figure, reference: Coordinates): FigureVie
       };
     case 'resonance':
       return { arrangement: 'resonance', panels: figure.panels.map((panel) => presentPanel(panel, reference)) };
-    case 'chair':
-      return {
-        arrangement: 'single',
-        panels: [presentPanel({ molecule: figure.molecule, highlightedAtomIds: figure.leavingBond }, reference)],
-      };
+    case 'chair': {
+      const picture = buildChairPicture(figure.molecule, figure.ring, figure.leavingBond);
+      return { arrangement: 'single', panels: [{ picture, caption: 'Chair with the leaving group axial' }] };
+    }
     case 'newman':
       return {
         arrangement: 'single',
-        panels: [presentPanel({ molecule: figure.molecule, highlightedAtomIds: figure.torsion }, reference)],
+        panels: [
+          { picture: buildNewmanPicture(figure.molecule, figure.torsion), caption: 'Looking down the C–C bond' },
+        ],
       };
   }
 }
