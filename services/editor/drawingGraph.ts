@@ -6,6 +6,8 @@ import { updateHydrogenCounts } from './valence';
 
 export const EMPTY_DRAWING: Drawing = { atoms: [], bonds: [] };
 
+/** A new atom this close to an existing one, in bond lengths, is that atom. */
+export const MERGE_DISTANCE = 0.3;
 const COORDINATE_PRECISION = 1000;
 
 /** Returns the graph of the drawn atoms alone, which exists for an invalid drawing too. */
@@ -38,10 +40,10 @@ export function findBond(drawing: Drawing, firstId: AtomId, secondId: AtomId): D
   return getBondsAt(drawing, firstId).find((bond) => getOtherAtomId(bond, firstId) === secondId);
 }
 
-export function addAtom(drawing: Drawing, { x, y }: Point, element = 'C'): { drawing: Drawing; atomId: AtomId } {
+export function addAtom(drawing: Drawing, { x, y }: Point, element = 'C'): { drawing: Drawing; atom: DrawingAtom } {
   const atomId = Math.max(-1, ...drawing.atoms.map(({ id }) => id)) + 1;
   const atom = { id: atomId, el: element, x, y, charge: 0, hCount: 0 };
-  return { drawing: { atoms: [...drawing.atoms, atom], bonds: drawing.bonds }, atomId };
+  return { drawing: { atoms: [...drawing.atoms, atom], bonds: drawing.bonds }, atom };
 }
 
 export function updateAtom({ atoms, bonds }: Drawing, atomId: AtomId, changes: Partial<DrawingAtom>): Drawing {

@@ -24,8 +24,6 @@ const RULES_BY_ELEMENT = {
 
 export type PaletteElement = keyof typeof RULES_BY_ELEMENT;
 
-export const PALETTE_ELEMENTS = Object.keys(RULES_BY_ELEMENT) as PaletteElement[];
-
 /** An element outside the palette has no allowed bond count. */
 export function getElementRules(element: string): ElementRules {
   const rulesByElement: Record<string, ElementRules | undefined> = RULES_BY_ELEMENT;

@@ -4,6 +4,7 @@ import type { Drawing, Prediction, Structure } from '../../database/schemas';
 import { isDefined, sortBy } from '../../utils/collections';
 import { getFormula } from '../chemistry/formula';
 import { readDrawing } from '../depiction/readDrawing';
+import { getDraftEditor } from '../editor/draftEditor';
 import { normalizeName, truncateName } from './names';
 
 export interface SavedItem {
@@ -85,4 +86,10 @@ export function renameSavedItem(
 
 export function deleteSavedItem(database: Database, { kind, id }: SavedItem): void {
   (kind === 'structure' ? database.structures : database.predictions).remove(id);
+}
+
+/** Starts a new problem from a saved structure. Undo in the Editor restores the drawing that it replaces. */
+export function loadStructure(database: Database, drawing: Drawing): void {
+  getDraftEditor(database).replaceDrawing(drawing);
+  database.draft.update({ reagentIds: [] });
 }
