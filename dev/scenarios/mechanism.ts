@@ -1,3 +1,21 @@
-import type { Scenario } from './scenario';
+import { drawSmiles, type Scenario } from './scenario';
 
-export const MECHANISM_SCENARIOS: Record<string, Scenario> = {};
+function createPredictionScenario(smiles: string, reagentIds: string[]): Scenario {
+  return {
+    isPro: true,
+    seed: (database, now) =>
+      database.predictions.put({
+        id: 'own',
+        reactant: drawSmiles(smiles),
+        reagentIds,
+        status: 'matched',
+        saved: false,
+        createdAt: now.toISOString(),
+      }),
+  };
+}
+
+/** Each holds a prediction for `/mechanism?predictionId=own`. */
+export const MECHANISM_SCENARIOS: Record<string, Scenario> = {
+  mechanism_sequence: createPredictionScenario('C#CC1CCCCC1', ['nanh2', 'ch3i']),
+};

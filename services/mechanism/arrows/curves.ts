@@ -1,0 +1,74 @@
+import {
+  getAngle,
+  getCrossProduct,
+  getDistance,
+  interpolatePoints,
+  movePoint,
+  type Point,
+} from '../../../utils/geometry';
+import type { ArrowShape } from '../stepFrame';
+
+const SAMPLE_COUNT = 28;
+const HEAD_LENGTH = 0.21;
+const HEAD_HALF_WIDTH = 0.085;
+const FISHHOOK_WIDTH = 0.14;
+/** The back of the head is notched to this fraction of its length. */
+const NOTCH_FRACTION = 0.75;
+
+export interface Curve {
+  from: Point;
+  to: Point;
+  /** The angle between the chord and the curve at both ends. Its sign is the side that the curve bows to. */
+  bowAngle: number;
+  handleLength: number;
+}
+
+/** Returns the handle length with which a cubic Bézier curve follows a circular arc. */
+export function getArcHandleLength(chordLength: number, bowAngle: number): number {
+  return chordLength / (3 * Math.cos(bowAngle / 2) ** 2);
+}
+
+export function sampleCurve({ from, to, bowAngle, handleLength }: Curve): Point[] {
+  const chordAngle = getAngle(from, to);
+  const first = movePoint(from, chordAngle + bowAngle, handleLength);
+  const second = movePoint(to, chordAngle + Math.PI - bowAngle, handleLength);
+  return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
+    const done = index / SAMPLE_COUNT;
+    const left = 1 - done;
+    const weights = [left * left * left, 3 * left * left * done, 3 * left * done * done, done * done * done];
+    return {
+      x: weights[0] * from.x + weights[1] * first.x + weights[2] * second.x + weights[3] * to.x,
+      y: weights[0] * from.y + weights[1] * first.y + weights[2] * second.y + weights[3] * to.y,
+    };
+  });
+}
+
+export function getPolylineLength(points: readonly Point[]): number {
+  return points.reduce((length, point, index) => (index > 0 ? length + getDistance(points[index - 1], point) : 0), 0);
+}
+
+/** Cuts off the start of a polyline, up to where `getMargin` first reaches 0. Empty if it never does. */
+export function trimStart(points: readonly Point[], getMargin: (point: Point) => number): Point[] {
+  const index = points.findIndex((point) => getMargin(point) >= 0);
+  if (index <= 0) return index === 0 ? [...points] : [];
+  const [inside, outside] = [points[index - 1], points[index]];
+  const fraction = getMargin(inside) / (getMargin(inside) - getMargin(outside));
+  return [interpolatePoints(inside, outside, fraction), ...points.slice(index)];
+}
+
+export function trimEnd(points: readonly Point[], getMargin: (point: Point) => number): Point[] {
+  return trimStart([...points].reverse(), getMargin).reverse();
+}
+
+export function createArrowShape(points: readonly Point[], isFishhook: boolean): ArrowShape {
+  const tip = points[points.length - 1];
+  const shaft = trimEnd(points, (point) => getDistance(point, tip) - NOTCH_FRACTION * HEAD_LENGTH);
+  const notch = shaft[shaft.length - 1];
+  const backAngle = getAngle(tip, notch);
+  const getBarb = (offset: number): Point =>
+    movePoint(movePoint(tip, backAngle, HEAD_LENGTH), backAngle + Math.PI / 2, offset);
+  if (!isFishhook) return { points, shaft, head: [tip, getBarb(HEAD_HALF_WIDTH), notch, getBarb(-HEAD_HALF_WIDTH)] };
+  // The barb is on the outside of the curve, where the shaft does not hide it.
+  const outerSide = -Math.sign(getCrossProduct(tip, notch, points[Math.floor(points.length / 3)])) || 1;
+  return { points, shaft: [...shaft, tip], head: [tip, getBarb(outerSide * FISHHOOK_WIDTH), notch] };
+}

@@ -1,0 +1,122 @@
+import { sumBy } from '../../../utils/collections';
+import { getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
+import { getBondOutline } from '../../depiction/scene/bondShapes';
+import { findFreePosition, getClearance, type Obstacles } from '../../depiction/scene/freePosition';
+import { CHARGE_RADIUS, ELECTRON_RADIUS, type Scene, type Segment } from '../../depiction/scene/scene';
+import type { Arrow } from '../../prediction/mechanism/applyArrows';
+import { getPoint } from '../layout/conformation';
+import { type DrawnFragment, mergeFragments } from '../layout/drawFragment';
+import type { ArrowShape, ElectronShape, Snapshot } from '../stepFrame';
+import { createArrowShape } from './curves';
+import { placeElectrons } from './electrons';
+import { type Route, routeArrow } from './routeArrow';
+import { createBondTail, createElectronTerminal, createTip } from './terminals';
+
+const MARGIN = 0.1;
+/** A charge further than this from its atom could be read as another atom's. */
+const MAX_CHARGE_DISTANCE = 0.55;
+
+export interface ArrowDrawing {
+  snapshot: Snapshot;
+  electrons: readonly ElectronShape[];
+  arrows: readonly ArrowShape[];
+  /** Grows with every compromise in the arrows' shapes and clearances. */
+  cost: number;
+}
+
+function toSegments(points: readonly Point[]): Segment[] {
+  return points.slice(1).map((to, index) => ({ from: points[index], to }));
+}
+
+/** Moves the charges and the resting radical dots out of the way of the arrows and the lone pairs. */
+function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omit<ArrowDrawing, 'cost'>): {
+  scene: Scene;
+  cost: number;
+} {
+  const boxes = [
+    ...scene.labels.map(({ bounds }) => bounds),
+    ...electrons.flatMap(({ dots }) => dots.map((dot) => getBounds([dot], ELECTRON_RADIUS / 2))),
+  ];
+  const obstacles: Obstacles = {
+    segments: [
+      ...scene.bonds.flatMap(getBondOutline),
+      ...arrows.flatMap(({ points, head }) => [
+        ...toSegments(points.filter((_, index) => index % 2 === 0)),
+        ...toSegments([...head, head[0]]),
+      ]),
+    ],
+    boxes,
+  };
+  let cost = 0;
+  const placeMark = <Mark extends { atomId: number; center: Point }>(mark: Mark, radius: number): Mark => {
+    const atom = getPoint(coordinates, mark.atomId);
+    const center = findFreePosition(atom, radius, obstacles);
+    cost += 40 * Math.max(0, radius + 0.03 - getClearance(center, obstacles));
+    cost += 4 * Math.max(0, getDistance(center, atom) - MAX_CHARGE_DISTANCE);
+    boxes.push(getBounds([center], radius));
+    return { ...mark, center };
+  };
+  const radicals = scene.radicals
+    .filter(({ atomId }) => !electrons.some((shape) => shape.atomId === atomId && shape.dots.length === 1))
+    .map((radical) => placeMark(radical, ELECTRON_RADIUS));
+  const charges = scene.charges.map((charge) => placeMark(charge, CHARGE_RADIUS));
+  const extremePoints = [...obstacles.segments.flatMap(({ from, to }) => [from, to]), ...boxes.flatMap(getCorners)];
+  return { scene: { ...scene, charges, radicals, bounds: getBounds(extremePoints, MARGIN) }, cost };
+}
+
+/** Draws `arrows` between fragments that have their positions, with the unshared electrons that they start from. */
+export function drawArrows(fragments: readonly DrawnFragment[], arrows: readonly Arrow[]): ArrowDrawing {
+  const snapshot = mergeFragments(fragments);
+  const { scene, coordinates } = snapshot;
+  const slotsByAtomId = placeElectrons(fragments, arrows);
+  const restingElectrons = Array.from(slotsByAtomId.values()).flatMap(({ shapes, areAllDrawn }) =>
+    areAllDrawn ? shapes : [],
+  );
+  const fixedObstacles = {
+    bonds: scene.bonds.flatMap(getBondOutline),
+    labels: scene.labels.map(({ bounds }) => bounds),
+  };
+
+  const route = (arrow: Arrow, others: readonly Route[]): Route => {
+    const slots = slotsByAtomId.get(arrow.from[0])?.shapes ?? [];
+    const freeSlots = slots.filter((shape) => !others.some(({ tail }) => tail.electrons === shape));
+    const tails =
+      arrow.from.length === 1
+        ? (freeSlots.length > 0 ? freeSlots : slots).map(createElectronTerminal)
+        : [createBondTail(snapshot, arrow)];
+    const points = [
+      ...restingElectrons.flatMap(({ dots }) => dots),
+      ...others.flatMap((other) => [
+        ...other.points.filter((_, index) => index % 2 === 0),
+        other.points[other.points.length - 1],
+        ...(other.tail.electrons?.dots ?? []),
+      ]),
+    ];
+    return routeArrow({ tails, tip: createTip(snapshot, arrow) }, { ...fixedObstacles, points }, coordinates);
+  };
+  const routes: Route[] = [];
+  arrows.forEach((arrow) => routes.push(route(arrow, routes)));
+  // The second pass lets the earlier arrows make room for the later ones.
+  arrows.slice(0, -1).forEach((arrow, index) => {
+    routes[index] = route(
+      arrow,
+      routes.filter((_, otherIndex) => otherIndex !== index),
+    );
+  });
+
+  const movingElectrons = routes.flatMap(({ tail }) => tail.electrons ?? []);
+  const drawing = {
+    snapshot,
+    electrons: [
+      ...restingElectrons.filter((shape) => !movingElectrons.includes(shape)),
+      ...movingElectrons.map((shape) => ({ ...shape, isMoving: true })),
+    ],
+    arrows: routes.map(({ points }, index) => createArrowShape(points, arrows[index].electronCount === 1)),
+  };
+  const marks = placeMarks(drawing);
+  return {
+    ...drawing,
+    snapshot: { scene: marks.scene, coordinates },
+    cost: marks.cost + sumBy(routes, ({ cost }) => cost),
+  };
+}

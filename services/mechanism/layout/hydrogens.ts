@@ -1,0 +1,77 @@
+import { minBy } from '../../../utils/collections';
+import { FULL_TURN, getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../../utils/geometry';
+import {
+  type AtomId,
+  getAtom,
+  getElement,
+  getHeavyNeighborIds,
+  getHydrogenIds,
+  getNeighborIds,
+  hasAtom,
+  type Molecule,
+} from '../../chemistry/molecule';
+import type { PlacedMolecule } from '../../depiction/depiction';
+import { getPoint } from './conformation';
+import { getCrowding } from './crowding';
+
+/** Longer than in a structure, because an arrow must fit beside the bond. */
+export const HYDROGEN_BOND_LENGTH = 1;
+const TRIGONAL_ANGLE = FULL_TURN / 3;
+const FREE_DIRECTION_COUNT = 12;
+const MIN_GAP_ANGLE = Math.PI / 2 - 0.01;
+
+/** Returns the active hydrogens, and the one that shares an oxygen of the substrate with an active one. */
+export function getDrawnHydrogenIds(molecule: Molecule, activeAtomIds: readonly AtomId[]): AtomId[] {
+  return activeAtomIds
+    .filter((atomId) => hasAtom(molecule, atomId) && getElement(molecule, atomId) === 'H')
+    .flatMap((hydrogenId) => {
+      const oxygenIds = getNeighborIds(molecule, hydrogenId, 'O').filter(
+        (oxygenId) => getHeavyNeighborIds(molecule, oxygenId).length > 0,
+      );
+      return [hydrogenId, ...oxygenIds.flatMap((oxygenId) => getHydrogenIds(molecule, oxygenId))];
+    });
+}
+
+function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId: AtomId): number[] {
+  const bondAngles = getNeighborIds(molecule, parentId)
+    .filter((atomId) => coordinates.has(atomId))
+    .map((atomId) => getAngle(getPoint(coordinates, parentId), getPoint(coordinates, atomId)));
+  if (bondAngles.length === 0)
+    return Array.from({ length: FREE_DIRECTION_COUNT }, (_, index) => (index * FULL_TURN) / FREE_DIRECTION_COUNT);
+  if (bondAngles.length === 1) {
+    const isLinear = getAtom(molecule, parentId).bonds.some(({ order }) => order === 3);
+    return (isLinear ? [Math.PI] : [TRIGONAL_ANGLE, -TRIGONAL_ANGLE]).map((angle) => bondAngles[0] + angle);
+  }
+  return getAngularGaps(bondAngles)
+    .filter(({ width }, index) => index === 0 || (bondAngles.length > 2 && width > MIN_GAP_ANGLE))
+    .map(({ startAngle, width }) => startAngle + width / 2);
+}
+
+export interface HydrogenGoals {
+  /** Points that the hydrogen should be near, such as the atom that it moves to. */
+  near?: readonly Point[];
+  /** Points that it should be far from, such as the leaving group of an anti elimination. */
+  far?: readonly Point[];
+}
+
+/** Gives `hydrogenId` coordinates, unless it has them, in a free direction that suits `goals`. */
+export function placeHydrogen(
+  placed: PlacedMolecule,
+  hydrogenId: AtomId,
+  { near = [], far = [] }: HydrogenGoals = {},
+): PlacedMolecule {
+  const { molecule, coordinates } = placed;
+  if (coordinates.has(hydrogenId)) return placed;
+  const [parentId] = getNeighborIds(molecule, hydrogenId);
+  const points = Array.from(coordinates.values());
+  const getTotalDistance = (point: Point, others: readonly Point[]): number =>
+    others.reduce((total, other) => total + getDistance(point, other), 0);
+  const point = minBy(
+    getCandidateAngles(placed, parentId).map((angle) =>
+      movePoint(getPoint(coordinates, parentId), angle, HYDROGEN_BOND_LENGTH),
+    ),
+    (candidate) =>
+      getCrowding(candidate, points) + 1.5 * (getTotalDistance(candidate, near) - getTotalDistance(candidate, far)),
+  );
+  return { molecule, coordinates: new Map(coordinates).set(hydrogenId, point) };
+}

@@ -1,0 +1,184 @@
+import { minBy, sortBy, sumBy } from '../../../utils/collections';
+import {
+  addPoints,
+  FULL_TURN,
+  getAngle,
+  getAngleDifference,
+  getCentroid,
+  getDistance,
+  interpolatePoints,
+  movePoint,
+  type Point,
+  rotatePoint,
+  subtractPoints,
+} from '../../../utils/geometry';
+import { type AtomId, type AtomPair, getBondOrder, hasAtom, type Molecule } from '../../chemistry/molecule';
+import type { Coordinates } from '../../chemistry/openChemLib';
+import { mapCoordinates } from '../../depiction/alignCoordinates';
+import type { PlacedMolecule } from '../../depiction/depiction';
+import { CONTACT_DISTANCE, getPoint } from './conformation';
+import { getCrowding, getFigureWidth } from './crowding';
+import { type DrawnFragment, drawFragment } from './drawFragment';
+import type { StepChanges } from './stepChanges';
+
+const DIRECTION_COUNT = 24;
+const ROTATION_COUNT = 12;
+const DISTANCES = [CONTACT_DISTANCE + 0.15, CONTACT_DISTANCE + 0.6, CONTACT_DISTANCE + 1.2];
+const MAX_CANDIDATE_COUNT = 8;
+
+export interface ReagentPlacement {
+  cost: number;
+  draw: () => DrawnFragment;
+}
+
+export interface PlacementContext {
+  changes: StepChanges;
+  /** The fragments that already have their position. */
+  fixed: readonly DrawnFragment[];
+  /** Where the reagent's atoms stand in the product, if it joins the substrate. */
+  productCoordinates: Coordinates;
+}
+
+/** Returns the pairs of a fixed atom and an atom of `reagent` that bond, or else that exchange electrons. */
+export function findContacts(
+  reagent: Molecule,
+  { changes, fixed }: Omit<PlacementContext, 'productCoordinates'>,
+): AtomPair[] {
+  const isFixed = (atomId: AtomId): boolean => fixed.some(({ molecule }) => hasAtom(molecule, atomId));
+  const orient = (pairs: readonly AtomPair[]): AtomPair[] =>
+    pairs
+      .flatMap(([firstId, secondId]): AtomPair[] => [
+        [firstId, secondId],
+        [secondId, firstId],
+      ])
+      .filter(([fixedId, reagentId]) => isFixed(fixedId) && hasAtom(reagent, reagentId));
+  const bondContacts = orient(changes.formedBonds);
+  return bondContacts.length > 0 ? bondContacts : orient(changes.arrows.map(({ from, to }) => [from[0], to[0]]));
+}
+
+/** Returns the point at which a fragment reacts: its contact atoms, shifted toward the π bond that attacks from one. */
+function getReactionCenter(
+  { molecule, coordinates }: PlacedMolecule,
+  contactIds: readonly AtomId[],
+  { arrows }: StepChanges,
+): Point {
+  const center = getCentroid(contactIds.map((atomId) => getPoint(coordinates, atomId)));
+  const piArrow = arrows.find(
+    ({ from, to }) =>
+      from.length === 2 &&
+      from.includes(contactIds[0]) &&
+      to.some((atomId) => !hasAtom(molecule, atomId)) &&
+      from.every((atomId) => hasAtom(molecule, atomId)) &&
+      getBondOrder(molecule, from[0], from[1]) > 1,
+  );
+  if (!piArrow || contactIds.length > 1) return center;
+  return interpolatePoints(center, getCentroid(piArrow.from.map((atomId) => getPoint(coordinates, atomId))), 0.6);
+}
+
+interface Orientation {
+  /** Maps a point of the reagent to its offset from the reagent's reaction center. */
+  mapPoint: (point: Point) => Point;
+  offsets: readonly Point[];
+  cost: number;
+}
+
+function listOrientations(reagent: DrawnFragment, center: Point): Orientation[] {
+  const points = reagent.depiction.atoms;
+  const rotationCount = points.length === 1 ? 1 : ROTATION_COUNT;
+  return (points.length > 2 ? [1, -1] : [1]).flatMap((mirror) =>
+    Array.from({ length: rotationCount }, (_, index) => {
+      const mapPoint = (point: Point): Point => {
+        const { x, y } = subtractPoints(point, center);
+        return rotatePoint({ x: mirror * x, y }, (index * FULL_TURN) / ROTATION_COUNT);
+      };
+      const offsets = points.map(mapPoint);
+      // A textbook prints H–Br level, and a chain or a ring in steps of 60°.
+      const tilt = points.length === 2 ? Math.abs(Math.sin(getAngle(offsets[0], offsets[1]))) : index % 2;
+      return { mapPoint, offsets, cost: 0.15 * tilt };
+    }),
+  );
+}
+
+/** Returns the direction from which the reagent should come, and how much a deviation costs per radian. */
+function findApproach(
+  [[fixedId, reagentId], ...otherContacts]: readonly AtomPair[],
+  coordinates: Coordinates,
+  { changes: { backsideAttack }, productCoordinates }: PlacementContext,
+): { angle: number; weight: number } {
+  const origin = getPoint(coordinates, fixedId);
+  if (backsideAttack?.centerId === fixedId)
+    return { angle: getAngle(getPoint(coordinates, backsideAttack.leavingId), origin), weight: 2.2 };
+  const destination = productCoordinates.get(reagentId);
+  return destination && productCoordinates.has(fixedId)
+    ? {
+        angle: getAngle(getPoint(productCoordinates, fixedId), destination),
+        weight: otherContacts.length > 0 ? 0.3 : 0.6,
+      }
+    : { angle: 0, weight: 0 };
+}
+
+/** Returns the most promising positions for `reagent` beside the atoms that it reacts with, best first. */
+export function listReagentPlacements(reagent: PlacedMolecule, context: PlacementContext): ReagentPlacement[] {
+  const { changes, fixed } = context;
+  const coordinates = new Map(fixed.flatMap((fragment) => Array.from(fragment.coordinates)));
+  const outline = fixed.flatMap((fragment) => fragment.outline);
+  const getSiteId = (placed: PlacedMolecule): AtomId =>
+    [...changes.activeAtomIds, ...placed.coordinates.keys()].find((atomId) => placed.coordinates.has(atomId)) as AtomId;
+  const foundContacts = findContacts(reagent.molecule, context);
+  const contacts: AtomPair[] = foundContacts.length > 0 ? foundContacts : [[getSiteId(fixed[0]), getSiteId(reagent)]];
+  const partner = fixed.find(({ molecule }) => hasAtom(molecule, contacts[0][0])) as DrawnFragment;
+  const origin = getReactionCenter(
+    { ...partner, coordinates },
+    contacts.map(([atomId]) => atomId),
+    changes,
+  );
+  const reagentCenter = getReactionCenter(
+    reagent,
+    contacts.map(([, atomId]) => atomId),
+    changes,
+  );
+  const orientations = listOrientations(drawFragment(reagent, changes), reagentCenter);
+  const approach = findApproach(contacts, coordinates, context);
+  const bystanders = outline.filter((point) => getDistance(point, origin) > 0.55);
+
+  const sites = DISTANCES.flatMap((distance) =>
+    Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+      const angle = (index * FULL_TURN) / DIRECTION_COUNT;
+      const point = movePoint(origin, angle, distance);
+      const cost =
+        2 * getCrowding(point, bystanders) +
+        0.12 * getCrowding(movePoint(origin, angle, 1), bystanders) +
+        approach.weight * getAngleDifference(angle, approach.angle) +
+        0.9 * (distance - DISTANCES[0]) +
+        0.2 * Math.abs(Math.sin(angle));
+      return { point, cost };
+    }),
+  );
+  const placements = sortBy(sites, ({ cost }) => cost)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map((site): ReagentPlacement => {
+      const passage = [interpolatePoints(origin, site.point, 0.5)];
+      const getCost = ({ mapPoint, offsets, cost }: Orientation): number => {
+        const points = offsets.map((offset) => addPoints(site.point, offset));
+        const contactLengths = contacts.map(([fixedId, reagentId]) =>
+          getDistance(
+            getPoint(coordinates, fixedId),
+            addPoints(site.point, mapPoint(getPoint(reagent.coordinates, reagentId))),
+          ),
+        );
+        return (
+          cost +
+          sumBy(points, (point) => 2 * getCrowding(point, outline) + 0.5 * getCrowding(point, passage)) +
+          (contacts.length > 1 ? 3 * sumBy(contactLengths, (length) => (length - DISTANCES[0]) ** 2) : 0) +
+          0.12 * getFigureWidth([...points, ...outline])
+        );
+      };
+      const orientation = minBy(orientations, getCost);
+      const moved = mapCoordinates(reagent.coordinates, (point) => addPoints(site.point, orientation.mapPoint(point)));
+      return {
+        cost: site.cost + getCost(orientation),
+        draw: () => drawFragment({ molecule: reagent.molecule, coordinates: moved }, changes, origin),
+      };
+    });
+  return sortBy(placements, ({ cost }) => cost);
+}
