@@ -2,28 +2,52 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Picture } from '../../services/depiction/picture';
+import { sumBy } from '../../utils/collections';
 import { SPACE } from '../theme/tokens';
 import { Text } from '../ui/Text';
 import { MoleculeView, type MoleculeViewProps } from './MoleculeView';
 
-interface MoleculeSumProps extends Omit<MoleculeViewProps, 'picture'> {
-  pictures: readonly Picture[];
-  /** Lets the molecules flow onto further lines instead of shrinking to share one. */
-  canWrap?: boolean;
+/** In bond lengths. Beyond it, molecules that share a line on a phone become too small to read. */
+const MAX_LINE_WIDTH = 14;
+
+/** Returns the total width in bond lengths. */
+export function getPicturesWidth(pictures: readonly Picture[]): number {
+  return sumBy(pictures, ({ scene: { bounds } }) => bounds.maxX - bounds.minX);
 }
 
-/** The stereoisomers or fragments of one answer, joined by plus signs. */
-export function MoleculeSum({ pictures, canWrap, ...viewProps }: MoleculeSumProps): ReactElement {
+function splitLines(pictures: readonly Picture[]): Picture[][] {
+  const lineLength = getPicturesWidth(pictures.slice(0, 2)) > MAX_LINE_WIDTH ? 1 : 2;
+  return Array.from({ length: Math.ceil(pictures.length / lineLength) }, (_, index) =>
+    pictures.slice(index * lineLength, (index + 1) * lineLength),
+  );
+}
+
+function PlusSign(): ReactElement {
   return (
-    <View style={[styles.row, canWrap && styles.wrapping]}>
-      {pictures.map((picture, index) => (
-        <Fragment key={index}>
-          {index > 0 && (
-            <Text color="textSecondary" maxFontSizeMultiplier={1}>
-              +
-            </Text>
-          )}
-          <MoleculeView picture={picture} {...viewProps} />
+    <Text color="textSecondary" maxFontSizeMultiplier={1}>
+      +
+    </Text>
+  );
+}
+
+/** The stereoisomers or fragments of one answer, joined by plus signs, at most two to a line. */
+export function MoleculeSum({
+  pictures,
+  ...viewProps
+}: Omit<MoleculeViewProps, 'picture'> & { pictures: readonly Picture[] }): ReactElement {
+  return (
+    <View style={styles.lines}>
+      {splitLines(pictures).map((line, lineIndex) => (
+        <Fragment key={lineIndex}>
+          {lineIndex > 0 && <PlusSign />}
+          <View style={styles.line}>
+            {line.map((picture, index) => (
+              <Fragment key={index}>
+                {index > 0 && <PlusSign />}
+                <MoleculeView picture={picture} {...viewProps} />
+              </Fragment>
+            ))}
+          </View>
         </Fragment>
       ))}
     </View>
@@ -31,13 +55,6 @@ export function MoleculeSum({ pictures, canWrap, ...viewProps }: MoleculeSumProp
 }
 
 const styles = StyleSheet.create({
-  row: {
-    maxWidth: '100%',
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-  },
-  wrapping: { flexWrap: 'wrap' },
+  lines: { maxWidth: '100%', flexShrink: 1, alignItems: 'center' },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getReagent } from '../../data/reagents';
+import { formatInlineLabel, getReagent } from '../../data/reagents';
 import type { Picture } from '../../services/depiction/picture';
 import { SPACE } from '../theme/tokens';
 import { MoleculeView } from './MoleculeView';
@@ -16,12 +16,9 @@ interface ReactionSchemeProps {
   maxHeight?: number;
 }
 
-/** A sequence numbers its reagents, so the numbers inside one reagent's label become "then". */
 function getArrowLines(reagentIds: readonly string[]): readonly string[] {
   if (reagentIds.length === 1) return getReagent(reagentIds[0]).scheme;
-  return reagentIds.map(
-    (reagentId, index) => `${index + 1}. ${getReagent(reagentId).label.replace(/^1\. (.*) 2\. /, '$1, then ')}`,
-  );
+  return reagentIds.map((reagentId, index) => `${index + 1}. ${formatInlineLabel(getReagent(reagentId))}`);
 }
 
 export function ReactionScheme({

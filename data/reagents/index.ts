@@ -42,3 +42,8 @@ export function getSpecies(reagent: Reagent, role: keyof Reagent['species']): Sp
   if (!species) throw new RangeError(`reagent "${reagent.id}" has no species.${role}`);
   return species;
 }
+
+/** Returns the label with its own numbering replaced by "then", for use inside a sentence or a numbered sequence. */
+export function formatInlineLabel({ label }: Reagent): string {
+  return label.replace(/^1\. (.*) 2\. /, '$1, then ');
+}

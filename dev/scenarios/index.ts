@@ -10,7 +10,6 @@ export const SCENARIOS: Record<string, Scenario> = {
   first_launch: { isFirstLaunch: true },
   free: {},
   pro: { isPro: true },
-  storage_full: { isPro: true, isStorageFull: true },
   ...HOME_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...PREDICTION_SCENARIOS,

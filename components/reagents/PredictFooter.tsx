@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import type { Draft } from '../../database/schemas';
+import { formatCount } from '../../utils/text';
+import { useAccess } from '../access/useAccess';
+import { usePredict } from '../result/usePredict';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+export function PredictFooter({ draft: { drawing, reagentIds } }: { draft: Draft }): ReactElement {
+  const { isPro, remainingPredictionCount } = useAccess();
+  const predict = usePredict();
+  const [isPredicting, setIsPredicting] = useState(false);
+  const finishPrediction = useEffectEvent(() => {
+    setIsPredicting(false);
+    predict(drawing, reagentIds);
+  });
+
+  // The engine blocks the JS thread, so it starts only after the busy state has been committed.
+  useEffect(() => {
+    if (!isPredicting) return undefined;
+    const timeout = setTimeout(finishPrediction);
+    return () => clearTimeout(timeout);
+  }, [isPredicting]);
+
+  return (
+    <>
+      {!isPro && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {remainingPredictionCount > 0
+            ? `${formatCount(remainingPredictionCount, 'free prediction')} left today`
+            : 'No free predictions left today'}
+        </Text>
+      )}
+      <Button
+        label="Predict"
+        isDisabled={reagentIds.length === 0}
+        isBusy={isPredicting}
+        onPress={() => setIsPredicting(true)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { REAGENTS } from '../../data/reagents';
+import type { Reagent, ReagentRole } from '../../data/schemas';
+import { sortBy } from '../../utils/collections';
+import { createSearch } from '../../utils/search';
+import { classifyGroups } from '../chemistry/groups/classifyGroups';
+import type { Molecule } from '../chemistry/molecule';
+import { getReagentUses } from '../prediction/predictReaction';
+import { predictProducts } from '../prediction/runReagent';
+import { getReagentReactions } from '../prediction/selectReaction';
+
+export type ReagentFilter = 'applicable' | 'all' | ReagentRole;
+
+/** Finds reagents by label, alias, description or role, best match first. */
+export const searchReagents = createSearch(REAGENTS, (reagent) => [
+  reagent.label,
+  ...reagent.aliases,
+  reagent.description,
+  reagent.role,
+]);
+
+/** Returns the molecules that the next reagent would meet, or undefined when one of `reagentIds` is unsupported. */
+export function findIntermediates(reactant: Molecule, reagentIds: readonly string[]): readonly Molecule[] | undefined {
+  return getReagentUses(reagentIds).reduce<readonly Molecule[] | undefined>(
+    (molecules, use) => molecules && predictProducts(molecules, use),
+    [reactant],
+  );
+}
+
+/** Returns the reagents with a reaction whose pattern matches one of `molecules`, in the course order of that reaction. */
+export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[] {
+  const kinds = molecules.flatMap(classifyGroups).map((group) => group.kind);
+  const matches = REAGENTS.flatMap((reagent) => {
+    const reaction = getReagentReactions(reagent.id).find(({ reactantPattern }) =>
+      reactantPattern.some((kind) => kinds.includes(kind)),
+    );
+    // Nearly every molecule has C–H bonds, so the reagents that need nothing more go last.
+    const isGeneric = reaction?.reactantPattern.includes('alkane');
+    return reaction ? [{ reagent, order: isGeneric ? Number.MAX_SAFE_INTEGER : reaction.courseOrder }] : [];
+  });
+  return sortBy(matches, ({ order }) => order).map(({ reagent }) => reagent);
+}
+
+/** A search covers every reagent, whatever the filter. */
+export function listReagents(query: string, filter: ReagentFilter, molecules: readonly Molecule[]): Reagent[] {
+  if (query.trim() !== '' || filter === 'all') return searchReagents(query);
+  return filter === 'applicable'
+    ? findApplicableReagents(molecules)
+    : REAGENTS.filter((reagent) => reagent.role === filter);
+}
