@@ -1,4 +1,4 @@
-import { minBy, uniqueBy } from '../../utils/collections';
+import { sortBy, uniqueBy } from '../../utils/collections';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { type AtomId, findPiPartnerId, getAtom, type Molecule } from './molecule';
 
@@ -41,7 +41,7 @@ function getCoreDegrees(molecule: Molecule): Int8Array {
   return degrees;
 }
 
-/** Returns the smallest ring through each ring bond. */
+/** Returns the smallest ring through each ring bond, smallest first. */
 export const getRings = memoizeByIdentity((molecule: Molecule): Ring[] => {
   const degrees = getCoreDegrees(molecule);
   const rings: Ring[] = [];
@@ -57,13 +57,13 @@ export const getRings = memoizeByIdentity((molecule: Molecule): Ring[] => {
       if (ring) rings.push(ring);
     });
   });
-  return uniqueBy(rings, (ring) => [...ring].sort((first, second) => first - second).join());
+  const uniqueRings = uniqueBy(rings, (ring) => [...ring].sort((first, second) => first - second).join());
+  return sortBy(uniqueRings, (ring) => ring.length);
 });
 
 /** Returns the smallest ring that holds all of `atomIds`. */
 export function findSmallestRing(molecule: Molecule, atomIds: readonly AtomId[]): Ring | undefined {
-  const rings = getRings(molecule).filter((ring) => atomIds.every((atomId) => ring.includes(atomId)));
-  return rings.length > 0 ? minBy(rings, (ring) => ring.length) : undefined;
+  return getRings(molecule).find((ring) => atomIds.every((atomId) => ring.includes(atomId)));
 }
 
 /** True in a ring that shares three or more atoms with another ring, as in norbornane. */

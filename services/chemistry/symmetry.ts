@@ -1,15 +1,18 @@
 import { memoizeByIdentity } from '../../utils/memoize';
 import { type Atom, type AtomId, getElement, getHeavyAtoms, type Molecule } from './molecule';
+import { findSmallestRing } from './rings';
 
 function mixHash(value: number): number {
   const mixed = Math.imul(value ^ (value >>> 16), 0x45d9f3b);
   return Math.imul(mixed ^ (mixed >>> 15), 0x2c1b3c6d) ^ (mixed >>> 13);
 }
 
-function getInitialHash(molecule: Molecule, { element, charge, bonds }: Atom): number {
+/** Ring membership is included because refinement alone cannot tell decalin from bicyclopentyl. */
+function getInitialHash(molecule: Molecule, { id, element, charge, bonds }: Atom): number {
   const hydrogenCount = bonds.filter((bond) => getElement(molecule, bond.neighborId) === 'H').length;
   const elementCode = element.charCodeAt(0) * 128 + (element.charCodeAt(1) || 0);
-  return mixHash(((elementCode * 8 + bonds.length) * 8 + hydrogenCount) * 8 + charge);
+  const ringSize = findSmallestRing(molecule, [id])?.length ?? 0;
+  return mixHash((((elementCode * 8 + bonds.length) * 8 + hydrogenCount) * 8 + charge) * 64 + ringSize);
 }
 
 /**

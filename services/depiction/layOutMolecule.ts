@@ -1,23 +1,37 @@
+import { minBy } from '../../utils/collections';
 import type { Molecule } from '../chemistry/molecule';
 import { type Coordinates, inventCoordinates } from '../chemistry/openChemLib';
-import { alignCoordinates } from './alignCoordinates';
+import { alignCoordinates, getRigidFits } from './alignCoordinates';
 import { GRID_ANGLE } from './layout/bondAngles';
 import { getInnerBridges } from './layout/bridges';
-import { countOverlaps, showsStoredGeometry } from './layout/layoutDefects';
+import { findOverlaps, showsStoredGeometry } from './layout/layoutDefects';
 import { LayoutGrower } from './layout/LayoutGrower';
 import { orientLayout } from './layout/orientLayout';
+import { resolveOverlaps } from './layout/resolveOverlaps';
+
+/** In square bond lengths. */
+const MAX_MEAN_FIT_ERROR = 0.8;
 
 function growLayout(molecule: Molecule, reference: Coordinates): Coordinates | undefined {
   const coordinates = new LayoutGrower(molecule, reference).grow();
   const placed = { molecule, coordinates };
-  return showsStoredGeometry(placed) && countOverlaps(placed) === 0 ? coordinates : undefined;
+  return showsStoredGeometry(placed) && findOverlaps(placed).length === 0 ? coordinates : undefined;
 }
 
-/** OpenChemLib draws bridged rings unreadably and now and then overlaps two atoms; those layouts are grown instead. */
+/** OpenChemLib draws bridged rings unreadably, so those layouts are grown instead. */
 function layOutFreely(molecule: Molecule): Coordinates {
-  const coordinates = inventCoordinates(molecule);
-  const isReadable = getInnerBridges(molecule).length === 0 && countOverlaps({ molecule, coordinates }) === 0;
-  return isReadable ? coordinates : (growLayout(molecule, new Map()) ?? coordinates);
+  const grown = getInnerBridges(molecule).length > 0 ? growLayout(molecule, new Map()) : undefined;
+  const coordinates = grown ?? resolveOverlaps({ molecule, coordinates: inventCoordinates(molecule) });
+  return orientLayout({ molecule, coordinates });
+}
+
+/** A molecule whose shape has changed completely, such as an opened ring, is only flipped, so that it stays low and wide. */
+function alignFreeLayout(molecule: Molecule, reference: Coordinates): Coordinates {
+  const coordinates = layOutFreely(molecule);
+  const fit = minBy(getRigidFits(coordinates, reference, GRID_ANGLE), ({ error }) => error);
+  return fit.error < MAX_MEAN_FIT_ERROR * coordinates.size
+    ? fit.coordinates
+    : alignCoordinates(coordinates, reference, Math.PI);
 }
 
 /**
@@ -25,8 +39,7 @@ function layOutFreely(molecule: Molecule): Coordinates {
  * clean drawing allows; otherwise a fresh layout is turned to face the same way.
  */
 export function layOutMolecule(molecule: Molecule, reference?: Coordinates): Coordinates {
-  if (!reference || !molecule.atoms.some(({ id, element }) => element !== 'H' && reference.has(id))) {
-    return orientLayout({ molecule, coordinates: layOutFreely(molecule) });
-  }
-  return growLayout(molecule, reference) ?? alignCoordinates(layOutFreely(molecule), reference, GRID_ANGLE);
+  if (!reference || !molecule.atoms.some(({ id, element }) => element !== 'H' && reference.has(id)))
+    return layOutFreely(molecule);
+  return growLayout(molecule, reference) ?? alignFreeLayout(molecule, reference);
 }

@@ -1,5 +1,6 @@
 import { getReagent, hasTrait } from '../../data/reagents';
 import { uniqueBy } from '../../utils/collections';
+import { hasLegalValence } from '../chemistry/elements';
 import { getHeavyAtoms, type Molecule, splitFragments } from '../chemistry/molecule';
 import { explainPasses, explainWorkup } from './explainStage';
 import { MAX_HEAVY_ATOM_COUNT, MAX_REAGENT_COUNT } from './limits';
@@ -14,6 +15,9 @@ function assertValidInput(reactant: Molecule, reagentIds: readonly string[]): vo
   if (heavyAtomCount < 1 || heavyAtomCount > MAX_HEAVY_ATOM_COUNT) {
     throw new RangeError(`reactant must have 1 to ${MAX_HEAVY_ATOM_COUNT} heavy atoms, received ${heavyAtomCount}`);
   }
+  const invalidAtom = reactant.atoms.find((atom) => !hasLegalValence(atom));
+  if (invalidAtom)
+    throw new RangeError(`reactant atom ${invalidAtom.id} (${invalidAtom.element}) has an illegal valence`);
   const fragmentCount = splitFragments(reactant).length;
   if (fragmentCount > 1)
     throw new RangeError(`reactant must be one connected molecule, received ${fragmentCount} fragments`);

@@ -1,11 +1,11 @@
 import { getDistance, type Point } from '../../../utils/geometry';
-import { getBondOrder } from '../../chemistry/molecule';
+import { type AtomPair, getBondOrder } from '../../chemistry/molecule';
 import { areCis, getConfiguredDoubleBonds } from '../../chemistry/stereo';
 import type { PlacedMolecule } from '../depiction';
 import { readDrawnGeometry } from '../readDrawing';
 import { getInnerBridges } from './bridges';
 
-const MIN_ATOM_DISTANCE = 0.7;
+export const MIN_ATOM_DISTANCE = 0.75;
 
 /** Whether the coordinates show each double bond with the geometry that the molecule stores. */
 export function showsStoredGeometry(placed: PlacedMolecule): boolean {
@@ -15,17 +15,18 @@ export function showsStoredGeometry(placed: PlacedMolecule): boolean {
   });
 }
 
-/** Counts the pairs of unbonded atoms that are too close to read. An inner bridge is close to its ring by design. */
-export function countOverlaps({ molecule, coordinates }: PlacedMolecule): number {
+/** Returns the pairs of unbonded atoms that are too close to read. An inner bridge is close to its ring by design. */
+export function findOverlaps({ molecule, coordinates }: PlacedMolecule): AtomPair[] {
   const bridgeIds = getInnerBridges(molecule).flatMap(({ atomIds }) => atomIds);
   const atomIds = Array.from(coordinates.keys()).filter((atomId) => !bridgeIds.includes(atomId));
   const points = atomIds.map((atomId) => coordinates.get(atomId) as Point);
-  let overlapCount = 0;
+  const overlaps: AtomPair[] = [];
   for (let first = 0; first < points.length; first++) {
     for (let second = first + 1; second < points.length; second++) {
       const isClose = getDistance(points[first], points[second]) < MIN_ATOM_DISTANCE;
-      if (isClose && getBondOrder(molecule, atomIds[first], atomIds[second]) === 0) overlapCount++;
+      if (isClose && getBondOrder(molecule, atomIds[first], atomIds[second]) === 0)
+        overlaps.push([atomIds[first], atomIds[second]]);
     }
   }
-  return overlapCount;
+  return overlaps;
 }

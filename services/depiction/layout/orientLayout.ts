@@ -1,53 +1,50 @@
 import { minBy, sumBy } from '../../../utils/collections';
 import { getCentroid, type Point, rotatePoint, subtractPoints } from '../../../utils/geometry';
-import { getHeavyAtoms, getHeavyNeighborIds } from '../../chemistry/molecule';
+import { getHeavyAtoms } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
+import { findSmallestRing, getRings } from '../../chemistry/rings';
 import { mapCoordinates } from '../alignCoordinates';
 import type { PlacedMolecule } from '../depiction';
-import { GRID_ANGLE, isLinearAtom } from './bondAngles';
+import { GRID_ANGLE } from './bondAngles';
 
 const ROTATION_COUNT = 12;
-const HORIZONTAL_BOND_COST = 0.3;
-const SIDE_PREFERENCE_WEIGHT = 0.02;
+/** In bond lengths of height. A layout already has its chains as horizontal zigzags, which only a clear gain outweighs. */
+const TURN_COST = 1.05;
+const SIDE_WEIGHT = 0.02;
+const CARBONYL_WEIGHT = 10;
+
+function orientPoint({ x, y }: Point, { xScale, index }: { xScale: number; index: number }): Point {
+  return rotatePoint({ x: xScale * x, y }, index * GRID_ANGLE);
+}
 
 /**
- * Turns a layout the way a textbook prints it: low and wide, chains as zigzags, hexagons on a vertex, C=O pointing up,
- * and functional groups toward the upper right.
+ * Turns a layout the way a textbook prints it: low and wide, with C=O pointing up and functional
+ * groups toward the upper right.
  */
 export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordinates {
   const atoms = getHeavyAtoms(molecule);
   const center = getCentroid(Array.from(coordinates.values()));
   const getOffset = (atomId: number): Point => subtractPoints(coordinates.get(atomId) as Point, center);
   const offsets = atoms.map(({ id }) => getOffset(id));
-  const bondVectors = atoms.flatMap(({ id }) =>
-    getHeavyNeighborIds(molecule, id)
-      .filter((neighborId) => id < neighborId && !isLinearAtom(molecule, id) && !isLinearAtom(molecule, neighborId))
-      .map((neighborId) => subtractPoints(getOffset(neighborId), getOffset(id))),
+  const hasRing = getRings(molecule).length > 0;
+  const functionalAtoms = atoms.filter(({ id, element, bonds }) =>
+    hasRing ? !findSmallestRing(molecule, [id]) : element !== 'C' || bonds.length < 4,
   );
-  const functionalAtoms = atoms.filter(({ element, bonds }) => element !== 'C' || bonds.length < 4);
   const oxoAtoms = atoms.filter(({ element, bonds }) => element === 'O' && bonds[0]?.order === 2);
   const functionalOffsets = functionalAtoms.map(({ id }) => getOffset(id));
   const oxoVectors = oxoAtoms.map(({ id, bonds }) => subtractPoints(getOffset(id), getOffset(bonds[0].neighborId)));
 
-  const transforms = [1, -1].flatMap((xScale) =>
-    Array.from(
-      { length: ROTATION_COUNT },
-      (_, index) => (point: Point) => rotatePoint({ x: xScale * point.x, y: point.y }, index * GRID_ANGLE),
-    ),
+  const orientations = [1, -1].flatMap((xScale) =>
+    Array.from({ length: ROTATION_COUNT }, (_, index) => ({ xScale, index })),
   );
-  const bestTransform = minBy(transforms, (transform) => {
+  const bestOrientation = minBy(orientations, (orientation) => {
+    const transform = (point: Point): Point => orientPoint(point, orientation);
     const heights = offsets.map((offset) => transform(offset).y);
-    const horizontalBondCount =
-      bondVectors.length > 1 ? bondVectors.filter((vector) => Math.abs(transform(vector).y) < 0.1).length : 0;
-    const sidePreference =
+    const sideCost =
       sumBy(functionalOffsets.map(transform), ({ x, y }) => y / 2 - x) / Math.max(1, functionalOffsets.length) +
-      10 * sumBy(oxoVectors, (vector) => transform(vector).y);
-    return (
-      Math.max(...heights) -
-      Math.min(...heights) +
-      HORIZONTAL_BOND_COST * horizontalBondCount +
-      SIDE_PREFERENCE_WEIGHT * sidePreference
-    );
+      CARBONYL_WEIGHT * sumBy(oxoVectors, (vector) => transform(vector).y);
+    const isTurned = orientation.index % (ROTATION_COUNT / 2) !== 0;
+    return Math.max(...heights) - Math.min(...heights) + TURN_COST * Number(isTurned) + SIDE_WEIGHT * sideCost;
   });
-  return mapCoordinates(coordinates, (point) => bestTransform(subtractPoints(point, center)));
+  return mapCoordinates(coordinates, (point) => orientPoint(subtractPoints(point, center), bestOrientation));
 }

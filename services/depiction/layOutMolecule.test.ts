@@ -1,0 +1,63 @@
+import { readDrawnSmiles, toCanonicalSmiles } from '../../dev/predict/rdkit';
+import { TEXTBOOK_CASES } from '../../tests/support/textbookCases';
+import { getAngle, getAngleDifference, getDistance } from '../../utils/geometry';
+import { isCompatibleMolecule } from '../chemistry/isomorphism';
+import { parseSmiles } from '../chemistry/openChemLib';
+import { rewriteMolecule } from '../chemistry/rewriteMolecule';
+import { drawMolecule, placeMolecule } from './depictMolecule';
+import { findOverlaps } from './layout/layoutDefects';
+import { readDrawing } from './readDrawing';
+
+const STRUCTURES = [
+  ...new Set(TEXTBOOK_CASES.flatMap(({ reactant, expectedProducts }) => [reactant, ...expectedProducts])),
+];
+const placeSmiles = (smiles) => placeMolecule(parseSmiles(smiles));
+
+test('RDKit reads every textbook structure back from its coordinates and wedges', () => {
+  expect(STRUCTURES.filter((smiles) => readDrawnSmiles(placeSmiles(smiles)) !== toCanonicalSmiles(smiles))).toEqual([]);
+});
+
+test('readDrawing reads every textbook structure back from its coordinates and wedges', () => {
+  expect(
+    STRUCTURES.filter(
+      (smiles) => !isCompatibleMolecule(readDrawing(drawMolecule(placeSmiles(smiles))).molecule, parseSmiles(smiles)),
+    ),
+  ).toEqual([]);
+});
+
+test('no textbook structure has overlapping atoms', () => {
+  expect(STRUCTURES.filter((smiles) => findOverlaps(placeSmiles(smiles)).length > 0)).toEqual([]);
+});
+
+test('atoms away from a substitution keep their positions', () => {
+  const reactant = placeSmiles('CCCc1ccccc1');
+  const [product] = rewriteMolecule(reactant.molecule, { substituents: [[6, 'Br']] });
+  const { coordinates } = placeMolecule(product, reactant.coordinates);
+  const displacements = [...reactant.coordinates].map(([atomId, point]) => getDistance(point, coordinates.get(atomId)));
+  expect(Math.max(...displacements)).toBeCloseTo(0);
+});
+
+test('a bond that becomes triple is drawn straight', () => {
+  const reactant = placeSmiles('C/C=C/C');
+  const [product] = rewriteMolecule(reactant.molecule, { bonds: [[1, 2, 3]] });
+  const [first, center, last] = [0, 1, 2].map((atomId) =>
+    placeMolecule(product, reactant.coordinates).coordinates.get(atomId),
+  );
+  expect(getAngleDifference(getAngle(center, first), getAngle(center, last))).toBeCloseTo(Math.PI);
+});
+
+test('two adjacent wedges on one center are contradictory', () => {
+  const atom = (id, el, angle) => ({
+    id,
+    el,
+    x: id && Math.cos(angle),
+    y: id && Math.sin(angle),
+    charge: 0,
+    hCount: 0,
+  });
+  const drawing = {
+    atoms: [atom(0, 'C', 0), atom(1, 'F', 0), atom(2, 'Cl', 1.57), atom(3, 'Br', 3.14), atom(4, 'I', 4.71)],
+    bonds: ['wedge', 'wedge', 'none', 'none'].map((stereo, index) => ({ a: 0, b: index + 1, order: 1, stereo })),
+  };
+  expect(readDrawing(drawing).contradictoryAtomIds).toEqual([0]);
+});
