@@ -1,0 +1,66 @@
+import { sortBy, uniqueBy } from '../../../../utils/collections';
+import type { Molecule } from '../../../chemistry/molecule';
+import { getSymmetryKey } from '../../../chemistry/symmetry';
+import {
+  findRingPositions,
+  getRingActivation,
+  isMetaDirector,
+  type PositionFeature,
+  rankRingPositions,
+  type RingPosition,
+  type SubstitutedRing,
+} from '../../selectivity/directingEffects';
+import type { Ranking } from '../../selectivity/rankCandidates';
+
+export type PositionRanking = Ranking<RingPosition, PositionFeature>;
+
+export interface PositionChoice extends PositionRanking {
+  /** The rings that are less reactive than the chosen one, most reactive first. */
+  otherRings: readonly SubstitutedRing[];
+}
+
+export function rankDistinctPositions(molecule: Molecule, ring: SubstitutedRing): PositionRanking {
+  const positions = uniqueBy(findRingPositions(molecule, ring), ({ atomId }) => getSymmetryKey(molecule, [atomId]));
+  return rankRingPositions(molecule, positions);
+}
+
+function getStrongestActivation({ substituents }: SubstitutedRing): number {
+  return Math.max(0, ...substituents.map(({ strength }) => strength));
+}
+
+/** False where the strongest director has no free position, or where groups conflict that courses do not rank. */
+function isSettled({ favored, disfavored }: PositionRanking): boolean {
+  if (favored.length === 0) return false;
+  const [{ substituents, directors, opponents }] = favored;
+  const [strongest] = substituents;
+  if (!strongest) return true;
+  if (isMetaDirector(strongest)) return opponents.length === 0 || favored.length + disfavored.length === 1;
+  const rivals = substituents.filter((other) => other.strength === strongest.strength && !directors.includes(other));
+  return directors[0]?.strength === strongest.strength && rivals.every(({ kind }) => kind === directors[0].kind);
+}
+
+/** Chooses the most activated of `rings` and ranks its positions. Undefined when the rules do not settle the choice. */
+export function selectPosition(molecule: Molecule, rings: readonly SubstitutedRing[]): PositionChoice | undefined {
+  const distinctRings = uniqueBy(rings, ({ ring }) =>
+    ring
+      .map((atomId) => getSymmetryKey(molecule, [atomId]))
+      .sort()
+      .join(),
+  );
+  const [bestRing, ...otherRings] = sortBy(distinctRings, (ring) => -getRingActivation(ring));
+  const isClearChoice = otherRings.every(
+    (other) =>
+      getRingActivation(other) < getRingActivation(bestRing) &&
+      getStrongestActivation(other) <= getStrongestActivation(bestRing),
+  );
+  const ranking = rankDistinctPositions(molecule, bestRing);
+  return isClearChoice && isSettled(ranking) ? { ...ranking, otherRings } : undefined;
+}
+
+/** Returns the closest competitor that lost on one of `features`. */
+export function findCompetitor(
+  { disfavored }: PositionRanking,
+  features: readonly PositionFeature[],
+): PositionRanking['disfavored'][number] | undefined {
+  return disfavored.find(({ feature }) => features.includes(feature));
+}
