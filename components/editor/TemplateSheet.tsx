@@ -19,7 +19,7 @@ const FILTER_OPTIONS = [ALL_GROUPS, ...TEMPLATE_GROUPS.map(({ name }) => name)].
   value: name,
   label: name,
 }));
-const PICTURE_HEIGHT = 72;
+const PICTURE_HEIGHT = 80;
 /** Fits the longest word of a name at the default text size. */
 const MIN_COLUMN_WIDTH = 160;
 
@@ -39,7 +39,7 @@ function TemplateCard({ template, onPress }: { template: Template; onPress: () =
   return (
     <Card label={template.name} onPress={onPress} style={styles.card}>
       <View aria-hidden style={styles.picture}>
-        <MoleculeView picture={buildBundledPicture(template.smiles)} maxBondLength={26} maxHeight={PICTURE_HEIGHT} />
+        <MoleculeView picture={buildBundledPicture(template.smiles)} maxBondLength={32} maxHeight={PICTURE_HEIGHT} />
       </View>
       <Text variant="badge" isCentered>
         {template.name}

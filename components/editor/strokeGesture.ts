@@ -15,11 +15,19 @@ interface StrokeHandlers {
   onFinish: (stroke: Stroke) => void;
 }
 
-/** Turns a one-finger tap or drag into a stroke. A second finger cancels it. Edits are JavaScript, so it runs there. */
-export function createStrokeGesture({ getViewport, onMove, onFinish }: StrokeHandlers): ComposedGesture {
+interface StrokeTracker {
+  countTouches: (event: GestureTouchEvent) => void;
+  begin: (point: Point) => void;
+  move: (point: Point) => void;
+  finishTap: (point: Point, isCompleted: boolean) => void;
+  finishDrag: (point: Point, isCompleted: boolean) => void;
+  clearPreview: () => void;
+}
+
+/** Holds the state of the current touch. Inline gesture callbacks cannot: as worklets they capture variables by value. */
+function createStrokeTracker({ getViewport, onMove, onFinish }: StrokeHandlers): StrokeTracker {
   let dragStart: Point = { x: 0, y: 0 };
   let isMultiTouch = false;
-
   const createStroke = (start: Point, end: Point): Stroke => {
     const viewport = getViewport();
     return {
@@ -28,35 +36,46 @@ export function createStrokeGesture({ getViewport, onMove, onFinish }: StrokeHan
       hitRadius: getHitRadius(viewport),
     };
   };
-  const countTouches = ({ numberOfTouches }: GestureTouchEvent): void => {
-    isMultiTouch = numberOfTouches > 1;
-    if (isMultiTouch) onMove(undefined);
+  return {
+    countTouches({ numberOfTouches }) {
+      isMultiTouch = numberOfTouches > 1;
+      if (isMultiTouch) onMove(undefined);
+    },
+    begin({ x, y }) {
+      dragStart = { x, y };
+    },
+    move(point) {
+      if (!isMultiTouch) onMove(createStroke(dragStart, point));
+    },
+    finishTap(point, isCompleted) {
+      if (isCompleted && !isMultiTouch) onFinish(createStroke(point, point));
+    },
+    finishDrag(point, isCompleted) {
+      if (isCompleted && !isMultiTouch) onFinish(createStroke(dragStart, point));
+    },
+    clearPreview: () => onMove(undefined),
   };
+}
 
+/** Turns a one-finger tap or drag into a stroke, on the JavaScript thread. A second finger cancels it. */
+export function createStrokeGesture(handlers: StrokeHandlers): ComposedGesture {
+  const tracker = createStrokeTracker(handlers);
   const tap = Gesture.Tap()
     .withTestId('canvas-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onTouchesDown(countTouches)
-    .onEnd((point, isCompleted) => {
-      if (isCompleted && !isMultiTouch) onFinish(createStroke(point, point));
-    });
+    .onTouchesDown(tracker.countTouches)
+    .onEnd(tracker.finishTap);
   const drag = Gesture.Pan()
     .withTestId('canvas-drag')
     .runOnJS(true)
     .minDistance(MAX_TAP_DISTANCE)
     .maxPointers(1)
-    .onTouchesDown(countTouches)
-    .onBegin(({ x, y }) => {
-      dragStart = { x, y };
-    })
-    .onUpdate((point) => {
-      if (!isMultiTouch) onMove(createStroke(dragStart, point));
-    })
-    .onEnd((point, isCompleted) => {
-      if (isCompleted && !isMultiTouch) onFinish(createStroke(dragStart, point));
-    })
-    .onFinalize(() => onMove(undefined));
+    .onTouchesDown(tracker.countTouches)
+    .onBegin(tracker.begin)
+    .onUpdate(tracker.move)
+    .onEnd(tracker.finishDrag)
+    .onFinalize(tracker.clearPreview);
   return Gesture.Race(drag, tap);
 }

@@ -25,7 +25,7 @@ function describeInvalidAtom({ el, charge }: DrawingAtom, bondCount: number): st
   const fixingCharge = [0, 1].find((other) => findValence({ el, charge: other }, bondCount) !== undefined);
   const chargeFix = fixingCharge === undefined ? '' : ` or ${fixingCharge === 0 ? 'the charge' : 'add a + charge'}`;
   return (
-    `This ${charge === 0 ? name : symbol} has ${formatCount(bondCount, 'bond')} and can have ${Math.max(...valences)}. ` +
+    `This ${charge === 0 ? name : symbol} has ${formatCount(bondCount, 'bond')}, but its limit is ${Math.max(...valences)}. ` +
     `Remove ${excessCount === 1 ? 'a bond' : `${excessCount} bonds`}${chargeFix}.`
   );
 }

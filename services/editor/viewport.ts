@@ -12,7 +12,7 @@ export interface Viewport extends Point {
 }
 
 export const DEFAULT_SCALE = 56;
-export const MIN_SCALE = 6;
+const MIN_SCALE = 4;
 export const MAX_SCALE = 120;
 const FINGER_RADIUS = 28;
 /** The heights of the controls that float over the canvas, and the margin at its sides. */
