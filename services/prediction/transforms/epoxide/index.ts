@@ -1,3 +1,8 @@
 import type { Transform } from '../../types';
+import { applyEpoxideOpening } from './epoxideOpening';
+import { applyHydroxyethylation } from './hydroxyethylation';
 
-export const EPOXIDE_TRANSFORMS: Record<string, Transform> = {};
+export const EPOXIDE_TRANSFORMS: Record<string, Transform> = {
+  epoxideOpening: applyEpoxideOpening,
+  hydroxyethylation: applyHydroxyethylation,
+};

@@ -1,0 +1,76 @@
+import { hasTrait } from '../../../../data/reagents';
+import TEXT from '../../../../data/text/radical.json';
+import { uniqueBy, uniqueWith } from '../../../../utils/collections';
+import { filterGroups } from '../../../chemistry/groups/functionalGroup';
+import { hasSameConstitution } from '../../../chemistry/isomorphism';
+import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
+import { getConfiguredCenterIds } from '../../../chemistry/stereo';
+import { getSymmetryKey } from '../../../chemistry/symmetry';
+import { rankCandidates } from '../../selectivity/rankCandidates';
+import type { Transform, TransformContext } from '../../types';
+import { explainBromination } from './explainBromination';
+import { type Bromination, brominateSite } from './radicalChain';
+import { findRadicalSites, type RadicalSite, rankRadicalSites } from './radicalSites';
+import { findBrominationTraps } from './radicalTraps';
+
+function isOutsideRules(
+  { molecule, groups }: TransformContext,
+  { carbonId, radical, allylPaths }: RadicalSite,
+): boolean {
+  // A halogen or another polar group steers the bromine atom, which matters unless one C–H bond is clearly the weakest.
+  const hasPolarGroup = groups.some(({ kind }) => kind !== 'alkane' && kind !== 'arene');
+  const isClearlyWeakest = radical.resonance !== undefined || radical.degree === 3;
+  return (
+    radical.resonance === 'heteroatom' ||
+    allylPaths.length > 1 ||
+    (hasPolarGroup && !isClearlyWeakest) ||
+    isInBridgedRing(molecule, carbonId) ||
+    findSmallestRing(molecule, [carbonId])?.length === 3
+  );
+}
+
+/** Of the two ends of an allylic radical, bromine takes the one that leaves the more stable C=C. */
+function selectAllylicEnd(brominations: readonly Bromination[]): Bromination[] {
+  return rankCandidates(brominations, [
+    { feature: 'conjugation', getScore: ({ alkene }) => alkene?.conjugationCount ?? 0 },
+    { feature: 'substitution', getScore: ({ alkene }) => alkene?.substituentCount ?? 0 },
+  ]).favored;
+}
+
+/** The mild reagent, NBS, reacts only at an allylic or benzylic carbon. */
+export const applyRadicalBromination: Transform = (context) => {
+  const { molecule, reagent, groups } = context;
+  const allSites = findRadicalSites(molecule);
+  // Beside a drawn stereocenter, equivalent carbons can give different stereoisomers.
+  const hasStereocenter = getConfiguredCenterIds(molecule).length > 0;
+  const sites = hasStereocenter ? allSites : uniqueBy(allSites, ({ carbonId }) => getSymmetryKey(molecule, [carbonId]));
+  const isMild = hasTrait(reagent, 'mild');
+  const ranking = rankRadicalSites(molecule, sites);
+  if (sites.length === 0 || (isMild && sites.every(({ radical }) => !radical.resonance)))
+    return { status: 'inert', reason: isMild ? TEXT.noActivatedHydrogen : TEXT.noHydrogen };
+  const isUnsettled = ranking.favored.some(
+    (site) => isOutsideRules(context, site) || (isMild && !site.radical.resonance),
+  );
+  if (isUnsettled || (!isMild && filterGroups(groups, 'alkene').length > 0)) return { status: 'unsupported' };
+
+  const pathways = ranking.favored.map((site) => brominateSite(molecule, reagent, site));
+  const selected = pathways.flatMap(selectAllylicEnd);
+  const distinct = uniqueWith(selected, (first, second) =>
+    hasSameConstitution(first.mechanism.molecule, second.mechanism.molecule),
+  );
+  const [{ site }] = selected;
+  const outcome = {
+    context,
+    ranking,
+    brominations: distinct,
+    otherEnd: pathways[0].find((end) => end !== selected[0]),
+  };
+  const resonanceReactionId = site.allylPaths.length > 0 ? 'allylic_bromination' : 'benzylic_bromination';
+  return {
+    status: 'reacted',
+    reactionId: site.radical.resonance ? resonanceReactionId : 'radical_bromination',
+    mechanisms: (hasStereocenter ? selected : distinct).map(({ mechanism }) => mechanism),
+    explain: () => explainBromination(outcome),
+    findTraps: () => findBrominationTraps(outcome),
+  };
+};
