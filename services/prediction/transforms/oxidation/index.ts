@@ -1,3 +1,23 @@
 import type { Transform } from '../../types';
+import { applyAlcoholOxidation } from './alcoholOxidation';
+import { applyAldehydeOxidation } from './aldehydeOxidation';
+import { applyOzonolysis, applyPermanganateCleavage } from './alkeneCleavage';
+import { applyAlkyneCleavage } from './alkyneCleavage';
+import { applyBaeyerVilliger } from './baeyerVilliger';
+import { applyBenzylicOxidation } from './benzylicOxidation';
+import { applyDihydroxylation } from './dihydroxylation';
+import { applyDiolCleavage } from './diolCleavage';
+import { applyEpoxidation } from './epoxidation';
 
-export const OXIDATION_TRANSFORMS: Record<string, Transform> = {};
+export const OXIDATION_TRANSFORMS: Record<string, Transform> = {
+  alcoholOxidation: applyAlcoholOxidation,
+  aldehydeOxidation: applyAldehydeOxidation,
+  alkyneCleavage: applyAlkyneCleavage,
+  baeyerVilliger: applyBaeyerVilliger,
+  benzylicOxidation: applyBenzylicOxidation,
+  dihydroxylation: applyDihydroxylation,
+  diolCleavage: applyDiolCleavage,
+  epoxidation: applyEpoxidation,
+  ozonolysis: applyOzonolysis,
+  permanganateCleavage: applyPermanganateCleavage,
+};
