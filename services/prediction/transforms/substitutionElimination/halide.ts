@@ -1,0 +1,143 @@
+import { hasTrait } from '../../../../data/reagents';
+import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
+import { fillText } from '../../../../utils/text';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { getBondOrder, getHydrogenIds } from '../../../chemistry/molecule';
+import { parseBundledSmiles } from '../../../chemistry/openChemLib';
+import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
+import { areEquivalentAtoms } from '../../../chemistry/symmetry';
+import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
+import { Mechanism } from '../../mechanism/Mechanism';
+import { getLeavingGroupAbility } from '../../selectivity/leavingGroupAbility';
+import { rankCandidates } from '../../selectivity/rankCandidates';
+import type { Transform, TransformContext, TransformResult } from '../../types';
+import { displace } from './displacement';
+import { eliminateHalide } from './halideE2';
+import { choosePathway, getReactiveAtom, getSpecies, type Pathway } from './halidePathway';
+import { substituteHalide } from './halideSn2';
+import { findClosures } from './ringClosure';
+import { addSiteChoice, type SiteChoice } from './siteChoice';
+import { solvolyzeHalide } from './solvolysis';
+import { describeSubstrate, getSn2Reactivity, getSubstrateTextValues, type Substrate } from './substrate';
+
+interface Candidate extends Substrate {
+  pathway: Pathway;
+}
+
+const UNSUPPORTED: TransformResult = { status: 'unsupported' };
+const LARGEST_FAVORED_RING_SIZE = 6;
+
+function getReactivity(candidate: Candidate): number {
+  const { kind } = candidate.pathway;
+  return kind === 'solvolysis' || kind === 'e2' ? candidate.cation.score : getSn2Reactivity(candidate);
+}
+
+function getAbility({ molecule, leavingId }: Substrate): number {
+  return getLeavingGroupAbility(molecule, leavingId);
+}
+
+function runPathway(context: TransformContext, candidate: Candidate): TransformResult {
+  const { pathway } = candidate;
+  switch (pathway.kind) {
+    case 'sn2':
+      return substituteHalide(context, candidate, pathway.cause);
+    case 'e2':
+      return eliminateHalide(context, candidate, pathway.cause);
+    case 'solvolysis':
+      return solvolyzeHalide(context, candidate);
+    case 'inert': {
+      const nucleophile = getSpecies(context.reagent, 'nucleophile').name;
+      const values = { ...getSubstrateTextValues(candidate), nucleophile };
+      return { status: 'inert', reason: fillText(TEXT.inert[pathway.cause], values) };
+    }
+    case 'unsupported':
+      return UNSUPPORTED;
+  }
+}
+
+/** Whether a second reactive site can change the course of the reaction at the first. */
+function interferes({ molecule, reagent }: TransformContext, first: Candidate, second: Candidate): boolean {
+  const carbonIds = [first.carbonId, second.carbonId] as const;
+  const isVicinal = getBondOrder(molecule, ...carbonIds) > 0;
+  if (hasTrait(reagent, 'strongBase') && first.pathway.kind !== second.pathway.kind) return true;
+  if (first.pathway.kind === 'e2')
+    return isVicinal && !findSmallestRing(molecule, carbonIds) && !areEquivalentAtoms(molecule, ...carbonIds);
+  if (first.pathway.kind === 'solvolysis') return isVicinal;
+  const nucleophile = getSpecies(reagent, 'nucleophile');
+  const { id, element } = getReactiveAtom(nucleophile);
+  const canAttackTwice = getHydrogenIds(parseBundledSmiles(nucleophile.smiles), id).length > 0;
+  const ringSize = (findShortestPath(molecule, carbonIds)?.length ?? Infinity) + 1;
+  // Iodide eliminates both halogens of a vicinal dihalide.
+  const hasSideReaction = (isVicinal && element === 'I') || (canAttackTwice && ringSize <= LARGEST_FAVORED_RING_SIZE);
+  return hasSideReaction || getAbility(second) > getAbility(first);
+}
+
+function findSparedCause(winner: Candidate, spared: FunctionalGroup): keyof typeof TEXT.sites {
+  if (spared.kind === 'arylHalide' || spared.kind === 'vinylHalide' || spared.kind === 'alkylFluoride')
+    return spared.kind;
+  const rival = describeSubstrate(winner.molecule, spared.atomIds);
+  const isEquallyReactive = getReactivity({ ...rival, pathway: winner.pathway }) === getReactivity(winner);
+  if (isEquallyReactive && getAbility(rival) < getAbility(winner)) return 'leavingGroup';
+  return winner.pathway.kind === 'solvolysis' ? 'cation' : 'access';
+}
+
+function compareSites({ molecule, reagent }: TransformContext, winner: Candidate, spared: FunctionalGroup): SiteChoice {
+  const text = TEXT.sites[findSparedCause(winner, spared)];
+  const rival = describeSubstrate(molecule, spared.atomIds);
+  const nucleophile = getSpecies(reagent, 'nucleophile');
+  const values = {
+    ...getSubstrateTextValues(winner),
+    nucleophile: nucleophile.name,
+    rivalLeavingGroup: rival.leavingGroup,
+  };
+  const marks = [
+    { atomId: winner.leavingId, text: TEXT.siteMarks.leaves },
+    { atomId: rival.leavingId, text: TEXT.siteMarks.stays },
+  ];
+  return {
+    explain: () => buildFactor(text, values, buildMoleculeFigure(molecule, [winner.leavingId, rival.leavingId], marks)),
+    findTrap: () =>
+      buildTrap({ title: TEXT.traps.otherSiteTitle, reason: text.trapReason }, values, {
+        source: displace({ start: new Mechanism(molecule), substrate: rival, nucleophile }),
+        occurrence: 'not_formed',
+      }),
+  };
+}
+
+/** A C=O on the next carbon activates the leaving group, so it does not react itself. */
+function findActivatingCarbonyls({ molecule, groups }: TransformContext, { carbonId }: Substrate): FunctionalGroup[] {
+  return filterGroups(groups, 'ketone').filter(({ atomIds }) => getBondOrder(molecule, atomIds[0], carbonId) > 0);
+}
+
+/** SN1, SN2, E1 and E2 of alkyl halides and sulfonates. */
+export const applyHalideReaction: Transform = (context) => {
+  const { molecule, reagent, sites, groups } = context;
+  if (findClosures(context).length > 0) return { status: 'not_applicable' };
+  const candidates = sites.map(({ atomIds }): Candidate => {
+    const substrate = describeSubstrate(molecule, atomIds);
+    return { ...substrate, pathway: choosePathway(substrate, reagent) };
+  });
+  const reactive = candidates.filter(({ pathway }) => pathway.kind !== 'inert');
+  if (reactive.length === 0) return runPathway(context, candidates[0]);
+  const { favored, disfavored } = rankCandidates(reactive, [
+    { feature: 'reactivity', getScore: getReactivity },
+    { feature: 'leavingGroup', getScore: getAbility },
+  ]);
+  const [winner] = favored;
+  const isE2 = winner.pathway.kind === 'e2';
+  const repeats = reactive.length > 1 && (isE2 || disfavored.length === 0);
+  if (reactive.some((other) => other !== winner && interferes(context, winner, other))) return UNSUPPORTED;
+  if (favored.length > 1 && !repeats) return UNSUPPORTED;
+
+  const result = runPathway(context, winner);
+  if (result.status !== 'reacted') return result;
+  const claimedGroups = [...(result.claimedGroups ?? []), ...findActivatingCarbonyls(context, winner)];
+  if (repeats) return { ...result, claimedGroups, extent: 'everyGroup' };
+  const spared = [...sites, ...filterGroups(groups, 'arylHalide', 'vinylHalide', 'alkylFluoride')].find(
+    ({ atomIds }) => atomIds[1] !== winner.leavingId,
+  );
+  return addSiteChoice(
+    { ...result, claimedGroups },
+    spared && !isE2 ? compareSites(context, winner, spared) : undefined,
+  );
+};
