@@ -17,5 +17,5 @@ function createPredictionScenario(smiles: string, reagentIds: string[]): Scenari
 
 /** Each holds a prediction for `/mechanism?predictionId=own`. */
 export const MECHANISM_SCENARIOS: Record<string, Scenario> = {
-  mechanism_sequence: createPredictionScenario('C#CC1CCCCC1', ['nanh2', 'ch3i']),
+  mechanism_sequence: createPredictionScenario('C#CC1CCCCC1', ['nanh2', 'mei']),
 };

@@ -2,6 +2,7 @@ import { memoizeByIdentity } from '../../utils/memoize';
 import type { Coordinates } from '../chemistry/openChemLib';
 import type { PlacedMolecule } from '../depiction/depiction';
 import type { MechanismStep } from '../prediction/mechanism/Mechanism';
+import { hideIncidentalStereo } from './layout/incidentalStereo';
 import { layOutStep } from './layout/layOutStep';
 import type { StepFrame } from './stepFrame';
 
@@ -17,7 +18,7 @@ function createLayout(steps: readonly MechanismStep[], reactant: PlacedMolecule)
     getFrame(index) {
       if (!steps[index]) throw new RangeError(`index must be from 0 to ${steps.length - 1}, received ${index}`);
       while (frames.length <= index) {
-        const frame = layOutStep(steps[frames.length], reactant.molecule, reference);
+        const frame = layOutStep(hideIncidentalStereo(steps, frames.length), reactant.molecule, reference);
         reference = new Map([...reference, ...frame.after.coordinates]);
         frames.push(frame);
       }

@@ -60,9 +60,20 @@ export function trimEnd(points: readonly Point[], getMargin: (point: Point) => n
   return trimStart([...points].reverse(), getMargin).reverse();
 }
 
+function getShaft(points: readonly Point[]): Point[] {
+  const tip = points[points.length - 1];
+  return trimEnd(points, (point) => getDistance(point, tip) - NOTCH_FRACTION * HEAD_LENGTH);
+}
+
+/** Returns the direction in which the head of an arrow along `points` would point. */
+export function getHeadAngle(points: readonly Point[]): number {
+  const shaft = getShaft(points);
+  return getAngle(shaft[shaft.length - 1], points[points.length - 1]);
+}
+
 export function createArrowShape(points: readonly Point[], isFishhook: boolean): ArrowShape {
   const tip = points[points.length - 1];
-  const shaft = trimEnd(points, (point) => getDistance(point, tip) - NOTCH_FRACTION * HEAD_LENGTH);
+  const shaft = getShaft(points);
   const notch = shaft[shaft.length - 1];
   const backAngle = getAngle(tip, notch);
   const getBarb = (offset: number): Point =>

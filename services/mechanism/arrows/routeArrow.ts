@@ -13,7 +13,15 @@ import type { Coordinates } from '../../chemistry/openChemLib';
 import { getClearance } from '../../depiction/scene/freePosition';
 import type { Segment } from '../../depiction/scene/scene';
 import { getPoint } from '../layout/conformation';
-import { type Curve, getArcHandleLength, getPolylineLength, sampleCurve, trimEnd, trimStart } from './curves';
+import {
+  type Curve,
+  getArcHandleLength,
+  getHeadAngle,
+  getPolylineLength,
+  sampleCurve,
+  trimEnd,
+  trimStart,
+} from './curves';
 import type { Terminal } from './terminals';
 
 const DEGREE = Math.PI / 180;
@@ -134,7 +142,8 @@ export function routeArrow(
     const others = { ...nearby, points: nearby.points.filter((point) => !ownDots.includes(point)) };
     // A tip that stops far from its atom points at the wrong letter of the label.
     const overshoot = Math.max(0, getDistance(points[points.length - 1], tip.point) - 0.4);
-    let cost = shapeCost + 4 * Math.max(0, PREFERRED_LENGTH - length) + 6 * overshoot;
+    const aimError = getAngleDifference(getHeadAngle(points), getAngle(points[points.length - 1], tip.point));
+    let cost = shapeCost + 4 * Math.max(0, PREFERRED_LENGTH - length) + 6 * overshoot + 2 * aimError ** 2;
     for (const sample of resample(points)) {
       if (best && cost >= best.cost) break;
       cost += getObstacleCost(sample, others);

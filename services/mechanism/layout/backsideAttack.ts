@@ -4,7 +4,6 @@ import { getAngle, getCrossProduct, movePoint } from '../../../utils/geometry';
 import {
   type AtomId,
   getAtom,
-  getConnectedAtomIds,
   getElement,
   getHydrogenIds,
   getSubstituentIds,
@@ -17,7 +16,7 @@ import { isClockwise } from '../../chemistry/stereo';
 import { mapCoordinates } from '../../depiction/alignCoordinates';
 import type { Depiction, PlacedMolecule } from '../../depiction/depiction';
 import { readWedge, type Wedge } from '../../depiction/wedges';
-import { flipBranch, getPoint, reflectPoint } from './conformation';
+import { flipBranch, getBranchSize, getPoint, reflectPoint } from './conformation';
 import { HYDROGEN_BOND_LENGTH } from './hydrogens';
 import type { BacksideAttack, StepChanges } from './stepChanges';
 
@@ -56,7 +55,7 @@ function findUmbrella(changes: StepChanges): Umbrella | undefined {
   const molecule = getReactant(changes, attack.centerId);
   const substituentIds = getHeavySubstituentIds(molecule, attack);
   if (substituentIds.length !== 2) return undefined;
-  const smallId = minBy(substituentIds, (atomId) => getConnectedAtomIds(molecule, atomId, attack.centerId).length);
+  const smallId = minBy(substituentIds, (atomId) => getBranchSize(molecule, [attack.centerId, atomId]));
   const largeId = substituentIds[smallId === substituentIds[0] ? 1 : 0];
   return { ...attack, smallId, largeId, hydrogenId: getHydrogenIds(molecule, attack.centerId)[0] };
 }

@@ -4,11 +4,12 @@ import {
   getAngle,
   getCrossProduct,
   getDistance,
+  movePoint,
   type Point,
   rotatePoint,
   subtractPoints,
 } from '../../../utils/geometry';
-import { type AtomId, type AtomPair, getBondOrder, getConnectedAtomIds } from '../../chemistry/molecule';
+import { type AtomId, type AtomPair, getBondOrder, getConnectedAtomIds, type Molecule } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath, findSmallestRing } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
@@ -91,21 +92,11 @@ function openPath(placed: PlacedMolecule, path: readonly AtomId[]): PlacedMolecu
 /** Rotates about single bonds to bring two atoms together, as for a ring closure or an s-cis diene. */
 export function foldChain(placed: PlacedMolecule, ends: AtomPair): PlacedMolecule {
   const { molecule } = placed;
-  const getBranchSize = ([parentId, rootId]: AtomPair): number =>
-    getConnectedAtomIds(molecule, rootId, parentId).length;
   const path = findShortestPath(molecule, ends) as AtomId[];
   const rotatableBonds = getPathBonds(placed, path.slice(1, -1))
     .filter((bond) => getBondOrder(molecule, ...bond) === 1)
     .slice(0, MAX_ROTATABLE_BOND_COUNT)
-    .map(([firstId, secondId]) =>
-      minBy<AtomPair>(
-        [
-          [firstId, secondId],
-          [secondId, firstId],
-        ],
-        getBranchSize,
-      ),
-    );
+    .map((bond) => orientBond(molecule, bond));
   const conformers = rotatableBonds.reduce(
     (current, bond) => current.flatMap((conformer) => [conformer, flipBranch(conformer, bond)]),
     [placed],
@@ -115,5 +106,31 @@ export function foldChain(placed: PlacedMolecule, ends: AtomPair): PlacedMolecul
     (conformer) =>
       getDistance(getPoint(conformer.coordinates, ends[0]), getPoint(conformer.coordinates, ends[1])) +
       0.08 * getSelfCrowding(conformer, ends),
+  );
+}
+
+/** Moves the branch beyond an acyclic bond along that bond, until the bond has `length`. */
+export function setBondLength(placed: PlacedMolecule, bond: AtomPair, length: number): PlacedMolecule {
+  const [from, to] = bond.map((atomId) => getPoint(placed.coordinates, atomId));
+  const offset = subtractPoints(movePoint(from, getAngle(from, to), length), to);
+  return moveBranch(placed, bond, (point) => addPoints(point, offset));
+}
+
+export function getBondAngle({ coordinates }: PlacedMolecule, [fromId, toId]: AtomPair): number {
+  return getAngle(getPoint(coordinates, fromId), getPoint(coordinates, toId));
+}
+
+export function getBranchSize(molecule: Molecule, [parentId, rootId]: AtomPair): number {
+  return getConnectedAtomIds(molecule, rootId, parentId).length;
+}
+
+/** Returns an acyclic bond with the root of its smaller branch second. */
+export function orientBond(molecule: Molecule, [firstId, secondId]: AtomPair): AtomPair {
+  return minBy<AtomPair>(
+    [
+      [firstId, secondId],
+      [secondId, firstId],
+    ],
+    (bond) => getBranchSize(molecule, bond),
   );
 }

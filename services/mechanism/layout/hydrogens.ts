@@ -13,6 +13,7 @@ import {
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { getPoint } from './conformation';
 import { getCrowding } from './crowding';
+import { getLabelledBondLength } from './spreadLabels';
 
 /** Longer than in a structure, because an arrow must fit beside the bond. */
 export const HYDROGEN_BOND_LENGTH = 1;
@@ -63,13 +64,12 @@ export function placeHydrogen(
   const { molecule, coordinates } = placed;
   if (coordinates.has(hydrogenId)) return placed;
   const [parentId] = getNeighborIds(molecule, hydrogenId);
+  const length = getLabelledBondLength(molecule, [parentId, hydrogenId]) ?? HYDROGEN_BOND_LENGTH;
   const points = Array.from(coordinates.values());
   const getTotalDistance = (point: Point, others: readonly Point[]): number =>
     others.reduce((total, other) => total + getDistance(point, other), 0);
   const point = minBy(
-    getCandidateAngles(placed, parentId).map((angle) =>
-      movePoint(getPoint(coordinates, parentId), angle, HYDROGEN_BOND_LENGTH),
-    ),
+    getCandidateAngles(placed, parentId).map((angle) => movePoint(getPoint(coordinates, parentId), angle, length)),
     (candidate) =>
       getCrowding(candidate, points) + 1.5 * (getTotalDistance(candidate, near) - getTotalDistance(candidate, far)),
   );

@@ -13,9 +13,11 @@ import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
+import { turnLeavingGroupAnti } from './antiElimination';
 import { placeUmbrellaHydrogen } from './backsideAttack';
 import { foldChain, getPoint } from './conformation';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
+import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
 
 /** A path of this many atoms has a bond to rotate about. */
@@ -31,7 +33,7 @@ export function placeSkeleton(molecule: Molecule, reference: Coordinates): Place
   const knownPoints = heavyAtoms
     .filter(({ id }) => reference.has(id))
     .map(({ id }) => [id, getPoint(reference, id)] as const);
-  return { molecule, coordinates: layOutMolecule(molecule, knownPoints.length > 0 ? new Map(knownPoints) : undefined) };
+  return spreadLabels({ molecule, coordinates: layOutMolecule(molecule, new Map(knownPoints)) });
 }
 
 /** Returns the two atoms of `molecule` that must meet: those of a bond that closes a ring, or the ends of a diene. */
@@ -63,5 +65,5 @@ export function layOutReactant(molecule: Molecule, changes: StepChanges, referen
     placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
   );
   const ends = findEndsToFold(molecule, changes);
-  return ends ? foldChain(placed, ends) : placed;
+  return ends ? foldChain(placed, ends) : turnLeavingGroupAnti(placed, changes);
 }

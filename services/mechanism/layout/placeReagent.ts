@@ -170,7 +170,7 @@ export function listReagentPlacements(reagent: PlacedMolecule, context: Placemen
           cost +
           sumBy(points, (point) => 2 * getCrowding(point, outline) + 0.5 * getCrowding(point, passage)) +
           (contacts.length > 1 ? 3 * sumBy(contactLengths, (length) => (length - DISTANCES[0]) ** 2) : 0) +
-          0.12 * getFigureWidth([...points, ...outline])
+          0.2 * getFigureWidth([...points, ...outline])
         );
       };
       const orientation = minBy(orientations, getCost);
