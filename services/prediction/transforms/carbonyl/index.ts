@@ -1,3 +1,35 @@
 import type { Transform } from '../../types';
+import { applyAcetalFormation } from './acetalFormation';
+import { applyAcetylation } from './acetylation';
+import { applyAcylSubstitution } from './acylSubstitution';
+import { applyAmineCondensation, applyReductiveAmination } from './amineCondensation';
+import { applyAcetylideAddition, applyCyanohydrinFormation, applyGrignardAddition } from './carbanionAddition';
+import { applyAcetalHydrolysis, applyImineHydrolysis } from './carbonylRelease';
+import { applyConjugateAddition } from './conjugateAddition';
+import { applyCuprateAcylation, applyCuprateCoupling } from './cuprateCoupling';
+import { applyCarbanionCapture, applyGrignardFormation } from './grignardReagent';
+import { applyHydrideReduction, applyPartialReduction } from './hydrideReduction';
+import { applyThionylChloride } from './thionylChloride';
+import { applyWittigReaction } from './wittig';
 
-export const CARBONYL_TRANSFORMS: Record<string, Transform> = {};
+export const CARBONYL_TRANSFORMS: Record<string, Transform> = {
+  hydrideReduction: applyHydrideReduction,
+  partialReduction: applyPartialReduction,
+  grignardFormation: applyGrignardFormation,
+  grignardAddition: applyGrignardAddition,
+  carbanionCapture: applyCarbanionCapture,
+  acetylideAddition: applyAcetylideAddition,
+  cyanohydrinFormation: applyCyanohydrinFormation,
+  conjugateAddition: applyConjugateAddition,
+  cuprateCoupling: applyCuprateCoupling,
+  cuprateAcylation: applyCuprateAcylation,
+  wittigReaction: applyWittigReaction,
+  amineCondensation: applyAmineCondensation,
+  reductiveAmination: applyReductiveAmination,
+  acetalFormation: applyAcetalFormation,
+  acetalHydrolysis: applyAcetalHydrolysis,
+  imineHydrolysis: applyImineHydrolysis,
+  acylSubstitution: applyAcylSubstitution,
+  acetylation: applyAcetylation,
+  thionylChloride: applyThionylChloride,
+};
