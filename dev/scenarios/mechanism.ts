@@ -18,4 +18,5 @@ function createPredictionScenario(smiles: string, reagentIds: string[]): Scenari
 /** Each holds a prediction for `/mechanism?predictionId=own`. */
 export const MECHANISM_SCENARIOS: Record<string, Scenario> = {
   mechanism_sequence: createPredictionScenario('C#CC1CCCCC1', ['nanh2', 'mei']),
+  mechanism_stage: createPredictionScenario('CC1=C(C)CCCC1', ['h2_pdc']),
 };

@@ -27,6 +27,6 @@ captureScreen('mechanism-sequence', {
   url: '/mechanism?predictionId=own&scenario=mechanism_sequence',
   prepare: openPage(1),
 });
-captureScreen('mechanism-stage', { url: '/mechanism?reactionId=sandmeyer&scenario=pro', prepare: openPage(3) });
+captureScreen('mechanism-stage', { url: '/mechanism?predictionId=own&scenario=mechanism_stage', prepare: openPage(0) });
 captureScreen('mechanism-locked', { url: '/mechanism?reactionId=sandmeyer&scenario=free' });
 captureScreen('mechanism-missing', { url: '/mechanism?predictionId=deleted&scenario=pro' });

@@ -10,6 +10,8 @@ import {
 import { memoizeByIdentity } from '../../utils/memoize';
 import type { AtomId } from '../chemistry/molecule';
 import type { AtomLabel, BondShape, ChargeShape, Segment } from '../depiction/scene/scene';
+import { measureText } from '../depiction/scene/textShapes';
+import { getPoint } from './layout/conformation';
 import type { ElectronShape, Snapshot, StepFrame } from './stepFrame';
 
 /** Whether a shape is in both snapshots, only in the first, or only in the second. */
@@ -79,7 +81,7 @@ function morphPlainBond(
     return [middle, middle];
   };
   return Array.from({ length: Math.max(before.segments.length, after.segments.length) }, (_, index) => {
-    const [start, end] = [before.segments.at(index), after.segments.at(index)];
+    const [start, end]: (Segment | undefined)[] = [before.segments[index], after.segments[index]];
     return {
       lifetime: start && end ? 'kept' : start ? 'removed' : 'added',
       isWedge: false,
@@ -124,11 +126,24 @@ interface AnchoredShape {
   shape: SpriteShape;
 }
 
-function listAnchoredShapes({ scene }: Snapshot, electrons: readonly ElectronShape[]): AnchoredShape[] {
+/** Separates an atom's symbol from its hydrogens, so that the symbol stays while the hydrogens change. */
+function splitLabel(label: AtomLabel): AtomLabel[] {
+  const { text, element, origin, fontSize } = label;
+  const index = text.startsWith(element) ? element.length : text.length - element.length;
+  if (text === element || !text.includes(element)) return [label];
+  const [head, tail] = [text.slice(0, index), text.slice(index)];
+  return [
+    { ...label, text: head },
+    { ...label, text: tail, origin: { x: origin.x + measureText(head, fontSize), y: origin.y } },
+  ];
+}
+
+function listAnchoredShapes({ scene, coordinates }: Snapshot, electrons: readonly ElectronShape[]): AnchoredShape[] {
   const radicals = scene.radicals.map(({ atomId, center }) => ({ atomId, center, dots: [center], isMoving: false }));
   return [
-    ...scene.labels.map((label): AnchoredShape => ({
-      key: `${label.atomId}:${label.text}`,
+    ...scene.labels.flatMap(splitLabel).map((label): AnchoredShape => ({
+      // Hydrogens that change sides fade across, instead of passing through the symbol.
+      key: `${label.atomId}:${label.text}:${Math.round(4 * (label.origin.x - getPoint(coordinates, label.atomId).x))}`,
       atomId: label.atomId,
       position: label.origin,
       shape: { kind: 'label', label },

@@ -11,7 +11,7 @@ import type { ArrowShape } from '../stepFrame';
 const SAMPLE_COUNT = 28;
 const HEAD_LENGTH = 0.21;
 const HEAD_HALF_WIDTH = 0.085;
-const FISHHOOK_WIDTH = 0.14;
+const FISHHOOK_WIDTH = 0.17;
 /** The back of the head is notched to this fraction of its length. */
 const NOTCH_FRACTION = 0.75;
 
@@ -81,5 +81,9 @@ export function createArrowShape(points: readonly Point[], isFishhook: boolean):
   if (!isFishhook) return { points, shaft, head: [tip, getBarb(HEAD_HALF_WIDTH), notch, getBarb(-HEAD_HALF_WIDTH)] };
   // The barb is on the outside of the curve, where the shaft does not hide it.
   const outerSide = -Math.sign(getCrossProduct(tip, notch, points[Math.floor(points.length / 3)])) || 1;
-  return { points, shaft: [...shaft, tip], head: [tip, getBarb(outerSide * FISHHOOK_WIDTH), notch] };
+  return {
+    points,
+    shaft: [...shaft, tip],
+    head: [tip, getBarb(outerSide * FISHHOOK_WIDTH), interpolatePoints(tip, notch, 0.6)],
+  };
 }

@@ -103,10 +103,16 @@ function findDeparture(outline: readonly Point[], fixed: readonly Point[], prefe
 /** Keeps `mainProduct` where it is, and moves each other product out from where its atoms stood. */
 export function arrangeProducts(
   mainProduct: PlacedMolecule,
-  reactants: readonly PlacedMolecule[],
+  reactants: readonly DrawnFragment[],
   changes: StepChanges,
 ): DrawnFragment[] {
   const origins = new Map(reactants.flatMap(({ coordinates }) => Array.from(coordinates)));
+  // A group that was drawn out stays so, which lets the eye follow its atoms.
+  const expandedAtomIds = reactants.flatMap(({ depiction }) =>
+    depiction.atoms.flatMap(({ id, el }) => (el === 'H' ? [] : [id])),
+  );
+  const draw = (product: PlacedMolecule): DrawnFragment =>
+    drawFragment(placeMovedHydrogens(product, origins, changes), changes, { expandedAtomIds });
   const otherProducts = sortBy(
     changes.products.filter((product) => product !== mainProduct.molecule),
     ({ atoms }) => -atoms.length,
@@ -119,7 +125,7 @@ export function arrangeProducts(
   });
   return otherProducts.reduce(
     (fixed, product) => {
-      const drawn = drawFragment(placeMovedHydrogens(product, origins, changes), changes);
+      const drawn = draw(product);
       const fixedOutline = fixed.flatMap(({ outline }) => outline);
       const offset = findDeparture(
         drawn.outline,
@@ -127,8 +133,8 @@ export function arrangeProducts(
         getDepartureAngle(drawn, fixedOutline, { origins, changes }),
       );
       const coordinates = mapCoordinates(drawn.coordinates, (point) => addPoints(point, offset));
-      return [...fixed, drawFragment({ molecule: product.molecule, coordinates }, changes)];
+      return [...fixed, draw({ molecule: product.molecule, coordinates })];
     },
-    [drawFragment(placeMovedHydrogens(mainProduct, origins, changes), changes)],
+    [draw(mainProduct)],
   );
 }

@@ -1,7 +1,9 @@
-import { minBy, sumBy } from '../../../utils/collections';
+import { minBy, sortBy, sumBy } from '../../../utils/collections';
 import {
   addPoints,
+  FULL_TURN,
   getAngle,
+  getAngularGaps,
   getCrossProduct,
   getDistance,
   movePoint,
@@ -9,7 +11,14 @@ import {
   rotatePoint,
   subtractPoints,
 } from '../../../utils/geometry';
-import { type AtomId, type AtomPair, getBondOrder, getConnectedAtomIds, type Molecule } from '../../chemistry/molecule';
+import {
+  type AtomId,
+  type AtomPair,
+  getBondOrder,
+  getConnectedAtomIds,
+  getNeighborIds,
+  type Molecule,
+} from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath, findSmallestRing } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
@@ -132,5 +141,25 @@ export function orientBond(molecule: Molecule, [firstId, secondId]: AtomPair): A
       [secondId, firstId],
     ],
     (bond) => getBranchSize(molecule, bond),
+  );
+}
+
+/** Spreads the two smallest branches of a four-bonded atom evenly, if they share a side, so that arrows fit between. */
+export function fanOutBranches(placed: PlacedMolecule, centerId: AtomId): PlacedMolecule {
+  const { molecule, coordinates } = placed;
+  const bonds = getNeighborIds(molecule, centerId)
+    .filter((atomId) => coordinates.has(atomId))
+    .map((atomId): AtomPair => [centerId, atomId]);
+  if (bonds.length !== 4) return placed;
+  const sortedBonds = sortBy(bonds, (bond) =>
+    findSmallestRing(molecule, bond) ? molecule.atoms.length : getBranchSize(molecule, bond),
+  );
+  const smallBonds = sortedBonds.slice(0, 2);
+  const [{ startAngle, width }] = getAngularGaps(sortedBonds.slice(2).map((bond) => getBondAngle(placed, bond)));
+  const getTurn = (bond: AtomPair): number => (getBondAngle(placed, bond) - startAngle + 2 * FULL_TURN) % FULL_TURN;
+  if (smallBonds.some((bond) => getTurn(bond) > width || findSmallestRing(molecule, bond))) return placed;
+  return sortBy(smallBonds, getTurn).reduce(
+    (current, bond, index) => swingBranch(current, bond, ((index + 1) * width) / 3 - getTurn(bond)),
+    placed,
   );
 }

@@ -4,6 +4,7 @@ import type { Depiction, PlacedMolecule } from '../../depiction/depiction';
 import { createAtomLabels } from '../../depiction/scene/atomLabels';
 import { buildScene } from '../../depiction/scene/buildScene';
 import type { Scene } from '../../depiction/scene/scene';
+import type { AtomId } from '../../chemistry/molecule';
 import type { Snapshot } from '../stepFrame';
 import { redrawBacksideWedges } from './backsideAttack';
 import { getLetterCenters } from './crowding';
@@ -25,11 +26,21 @@ function turnLabelToward(scene: Scene, { atoms }: Depiction, target: Point): Sce
   return { ...scene, labels, bounds: getBounds(labels.flatMap((label) => getCorners(label.bounds))) };
 }
 
-/** `target` is the point that the fragment reacts with. */
-export function drawFragment(placed: PlacedMolecule, changes: StepChanges, target?: Point): DrawnFragment {
+export interface DrawingOptions {
+  /** The point that the fragment reacts with. */
+  target?: Point;
+  /** Atoms that no condensed group may hide, besides the active ones. */
+  expandedAtomIds?: readonly AtomId[];
+}
+
+export function drawFragment(
+  placed: PlacedMolecule,
+  changes: StepChanges,
+  { target, expandedAtomIds = [] }: DrawingOptions = {},
+): DrawnFragment {
   const { molecule } = placed;
   const depiction = redrawBacksideWedges(
-    depictMolecule(placed, { expandedAtomIds: changes.activeAtomIds }),
+    depictMolecule(placed, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
     placed,
     changes,
   );

@@ -7,6 +7,7 @@ import {
   getHeavyAtoms,
   getNeighborIds,
   hasAtom,
+  isSp3Carbon,
   type Molecule,
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
@@ -15,7 +16,7 @@ import type { PlacedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
 import { turnLeavingGroupAnti } from './antiElimination';
 import { placeUmbrellaHydrogen } from './backsideAttack';
-import { foldChain, getPoint } from './conformation';
+import { fanOutBranches, foldChain, getPoint } from './conformation';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
@@ -33,7 +34,11 @@ export function placeSkeleton(molecule: Molecule, reference: Coordinates): Place
   const knownPoints = heavyAtoms
     .filter(({ id }) => reference.has(id))
     .map(({ id }) => [id, getPoint(reference, id)] as const);
-  return spreadLabels({ molecule, coordinates: layOutMolecule(molecule, new Map(knownPoints)) });
+  const isNewDiatomic = heavyAtoms.length === 2 && knownPoints.length === 0;
+  const coordinates = isNewDiatomic
+    ? new Map(heavyAtoms.map(({ id }, index) => [id, { x: index, y: 0 }]))
+    : layOutMolecule(molecule, new Map(knownPoints));
+  return spreadLabels({ molecule, coordinates });
 }
 
 /** Returns the two atoms of `molecule` that must meet: those of a bond that closes a ring, or the ends of a diene. */
@@ -64,6 +69,13 @@ export function layOutReactant(molecule: Molecule, changes: StepChanges, referen
     (current, hydrogenId) => placeReactingHydrogen(current, hydrogenId, changes),
     placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
   );
+  const fanned = changes.brokenBonds
+    .flat()
+    .filter(
+      (atomId) =>
+        hasAtom(molecule, atomId) && isSp3Carbon(molecule, atomId) && atomId !== changes.backsideAttack?.centerId,
+    )
+    .reduce(fanOutBranches, turnLeavingGroupAnti(placed, changes));
   const ends = findEndsToFold(molecule, changes);
-  return ends ? foldChain(placed, ends) : turnLeavingGroupAnti(placed, changes);
+  return ends ? foldChain(fanned, ends) : fanned;
 }

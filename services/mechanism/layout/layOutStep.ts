@@ -7,6 +7,7 @@ import type { MechanismStep } from '../../prediction/mechanism/Mechanism';
 import { type ArrowDrawing, drawArrows } from '../arrows/drawArrows';
 import { describeStep } from '../describeStep';
 import type { StepFrame } from '../stepFrame';
+import { abbreviateStep } from './abbreviations';
 import { arrangeProducts, countSharedAtoms, placeProduct } from './arrangeProducts';
 import { type DrawnFragment, drawFragment, mergeFragments } from './drawFragment';
 import { layOutReactant } from './layOutFragment';
@@ -50,7 +51,7 @@ function arrangeReactants(reagents: readonly PlacedMolecule[], context: Placemen
  * around it.
  */
 export function layOutStep(step: MechanismStep, substrate: Molecule, reference: Coordinates): StepFrame {
-  const changes = findStepChanges(step);
+  const changes = findStepChanges(abbreviateStep(step, substrate));
   const reactants = changes.reactants.map((molecule) => layOutReactant(molecule, changes, reference));
   const anchor = maxBy(
     reactants,

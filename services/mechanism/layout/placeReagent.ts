@@ -177,7 +177,7 @@ export function listReagentPlacements(reagent: PlacedMolecule, context: Placemen
       const moved = mapCoordinates(reagent.coordinates, (point) => addPoints(site.point, orientation.mapPoint(point)));
       return {
         cost: site.cost + getCost(orientation),
-        draw: () => drawFragment({ molecule: reagent.molecule, coordinates: moved }, changes, origin),
+        draw: () => drawFragment({ molecule: reagent.molecule, coordinates: moved }, changes, { target: origin }),
       };
     });
   return sortBy(placements, ({ cost }) => cost);

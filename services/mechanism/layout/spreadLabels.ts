@@ -16,11 +16,12 @@ import { getBondAngle, getBranchSize, orientBond, setBondLength, swingBranch } f
 
 /** The room between two symbols, which holds the bond and the tail of an arrow. */
 const SYMBOL_GAP = 0.78;
+const METALS = ['Li', 'Mg', 'Cu', 'Hg'];
 
-/** Returns the length of a bond between two element symbols, or undefined if one end is a carbon. */
+/** Returns the length of a bond between two element symbols, or to a metal. Undefined for any other bond. */
 export function getLabelledBondLength(molecule: Molecule, bond: AtomPair): number | undefined {
   const elements = bond.map((atomId) => getElement(molecule, atomId));
-  if (elements.includes('C')) return undefined;
+  if (elements.includes('C') && !elements.some((element) => METALS.includes(element))) return undefined;
   return SYMBOL_GAP + sumBy(elements, (element) => measureText(element, LABEL_FONT_SIZE) / 2);
 }
 
@@ -43,8 +44,10 @@ export function spreadLabels(placed: PlacedMolecule): PlacedMolecule {
   const crossed = heteroatomIds
     .filter((atomId) => getHeavyNeighborIds(molecule, atomId).length === 4 && !findSmallestRing(molecule, [atomId]))
     .reduce(formCross, placed);
-  return heteroatomIds
-    .flatMap((atomId) => getHeavyNeighborIds(molecule, atomId).map((neighborId): AtomPair => [atomId, neighborId]))
+  return getHeavyAtoms(molecule)
+    .flatMap(({ id: atomId }) =>
+      getHeavyNeighborIds(molecule, atomId).map((neighborId): AtomPair => [atomId, neighborId]),
+    )
     .filter(([firstId, secondId]) => firstId < secondId && !findSmallestRing(molecule, [firstId, secondId]))
     .reduce((current, bond) => {
       const length = getLabelledBondLength(molecule, bond);

@@ -24,7 +24,6 @@ export interface StepChanges {
   reactants: readonly Molecule[];
   products: readonly Molecule[];
   arrows: readonly Arrow[];
-  /** The atoms that an arrow touches, or whose bonds or charge change. */
   activeAtomIds: readonly AtomId[];
   /** The pairs that are bonded only after the step. */
   formedBonds: readonly AtomPair[];
@@ -65,20 +64,21 @@ function findBacksideAttack(
   };
 }
 
+/** Returns the atoms that an arrow touches, or whose bonds or charge change. */
+export function findActiveAtomIds({ before, after, arrows }: MechanismStep): AtomId[] {
+  const changedAtoms = before.atoms.filter(
+    ({ id, charge, bonds }) =>
+      getAtom(after, id).charge !== charge ||
+      getAtom(after, id).bonds.length !== bonds.length ||
+      bonds.some(({ neighborId, order }) => getBondOrder(after, id, neighborId) !== order),
+  );
+  return uniqueBy([...arrows.flatMap(({ from, to }) => [...from, ...to]), ...changedAtoms.map(({ id }) => id)], Number);
+}
+
 export function findStepChanges(step: MechanismStep): StepChanges {
   const { before, after, arrows } = step;
   const bonds = { formedBonds: findUniqueBonds(after, before), brokenBonds: findUniqueBonds(before, after) };
-  const changedAtomIds = before.atoms
-    .filter(
-      ({ id, charge, bonds: atomBonds }) =>
-        getAtom(after, id).charge !== charge ||
-        atomBonds.some(({ neighborId, order }) => getBondOrder(after, id, neighborId) !== order),
-    )
-    .map(({ id }) => id);
-  const activeAtomIds = uniqueBy(
-    [...arrows.flatMap(({ from, to }) => [...from, ...to]), ...bonds.formedBonds.flat(), ...changedAtomIds],
-    Number,
-  );
+  const activeAtomIds = findActiveAtomIds(step);
   const involvedIds = [...activeAtomIds, ...step.atomIds];
   const reactants = splitFragments(before).filter((fragment) => involvedIds.some((id) => hasAtom(fragment, id)));
   const products = splitFragments(after).filter(({ atoms }) =>
