@@ -31,7 +31,9 @@ export function rotatePoint(point: Point, angle: number): Point {
 }
 
 export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** Angles are in radians. The y axis points down, so a positive angle turns clockwise on screen. */
@@ -65,8 +67,14 @@ export function getCrossProduct(from: Point, to: Point, point: Point): number {
 export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
   const deltaX = to.x - from.x;
   const deltaY = to.y - from.y;
-  const projection = ((point.x - from.x) * deltaX + (point.y - from.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-  return getDistance(point, interpolatePoints(from, to, Math.min(1, Math.max(0, projection))));
+  const offsetX = point.x - from.x;
+  const offsetY = point.y - from.y;
+  const projection = (offsetX * deltaX + offsetY * deltaY) / (deltaX * deltaX + deltaY * deltaY || 1);
+  // Layout searches call this in their inner loops, so it allocates nothing.
+  const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
+  const gapX = offsetX - fraction * deltaX;
+  const gapY = offsetY - fraction * deltaY;
+  return Math.sqrt(gapX * gapX + gapY * gapY);
 }
 
 /** Returns the angular gaps between `angles`, widest first. */

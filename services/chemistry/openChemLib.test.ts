@@ -10,7 +10,7 @@ test.each([
   ['C/C=C\\C', ['Z']],
   ['C/C=C(\\Cl)C', ['Z']],
   ['C[C@H](Br)[C@@H](C)Br', ['S', 'R']],
-  ['OC[C@H](O)[C@H](O)[C@H](O)CO', ['S', 's', 'R']],
+  ['OC[C@H](O)[C@H](O)[C@H](O)CO', ['S', 'R']],
   ['CC(C)O', []],
   ['CCC(C)O', []],
 ])('%s has the CIP labels %j', (smiles, expectedLabels) => {

@@ -9,7 +9,7 @@ import {
   type AtomPair,
   buildMolecule,
   getAtom,
-  getElement,
+  getHeavyAtoms,
   getNeighborIds,
   getSubstituentIds,
   type Molecule,
@@ -119,23 +119,14 @@ function writeMolecule(molecule: Molecule, atomIds: readonly AtomId[]): LibraryM
   return target;
 }
 
-const getAtomicNumber = memoizeByString((element) => LibraryMolecule.getAtomicNoFromLabel(element));
-
-function getHeavyAtomIds(molecule: Molecule): AtomId[] {
-  return molecule.atoms.map((atom) => atom.id).filter((atomId) => getElement(molecule, atomId) !== 'H');
-}
-
-function layOutMolecule(molecule: Molecule, atomIds: readonly AtomId[]): LibraryMolecule {
-  const target = writeMolecule(molecule, atomIds);
-  // The default templates take two seconds to load.
-  target.inventCoordinates({ skipDefaultTemplates: true, seed: 0 });
-  return target;
-}
+export const getAtomicNumber = memoizeByString((element) => LibraryMolecule.getAtomicNoFromLabel(element));
 
 /** Returns coordinates for the heavy atoms of a connected molecule. */
 export function inventCoordinates(molecule: Molecule): Coordinates {
-  const atomIds = getHeavyAtomIds(molecule);
-  const target = layOutMolecule(molecule, atomIds);
+  const atomIds = getHeavyAtoms(molecule).map((atom) => atom.id);
+  const target = writeMolecule(molecule, atomIds);
+  // The default templates take two seconds to load.
+  target.inventCoordinates({ skipDefaultTemplates: true, seed: 0 });
   const bondLength = target.getAllBonds() > 0 ? target.getAverageBondLength(false) : 1;
   return new Map(
     atomIds.map((atomId, index) => [
@@ -143,33 +134,4 @@ export function inventCoordinates(molecule: Molecule): Coordinates {
       { x: target.getAtomX(index) / bondLength, y: target.getAtomY(index) / bondLength },
     ]),
   );
-}
-
-export interface CipDescriptors {
-  centers: { atomId: AtomId; letter: 'R' | 'S' }[];
-  doubleBonds: { atomIds: AtomPair; letter: 'E' | 'Z' }[];
-}
-
-/** Returns the CIP letters of the specified stereocenters and double bonds that OpenChemLib can rank. */
-export function readCipDescriptors(molecule: Molecule): CipDescriptors {
-  const atomIds = getHeavyAtomIds(molecule);
-  // OpenChemLib derives CIP letters from coordinates and wedges, so the layout comes first.
-  const target = layOutMolecule(molecule, atomIds);
-  target.ensureHelperArrays(LibraryMolecule.cHelperCIP);
-  const descriptors: CipDescriptors = { centers: [], doubleBonds: [] };
-  atomIds.forEach((atomId, index) => {
-    const parity = getAtom(molecule, atomId).configuration && target.getAtomCIPParity(index);
-    if (parity === LibraryMolecule.cAtomCIPParityRorM) descriptors.centers.push({ atomId, letter: 'R' });
-    if (parity === LibraryMolecule.cAtomCIPParitySorP) descriptors.centers.push({ atomId, letter: 'S' });
-  });
-  getConfiguredDoubleBonds(molecule).forEach((doubleBond) => {
-    const parity = target.getBondCIPParity(
-      target.getBond(atomIds.indexOf(doubleBond[0]), atomIds.indexOf(doubleBond[1])),
-    );
-    if (parity === LibraryMolecule.cBondCIPParityEorP)
-      descriptors.doubleBonds.push({ atomIds: doubleBond, letter: 'E' });
-    if (parity === LibraryMolecule.cBondCIPParityZorM)
-      descriptors.doubleBonds.push({ atomIds: doubleBond, letter: 'Z' });
-  });
-  return descriptors;
 }

@@ -13,16 +13,19 @@ import { resolveOverlaps } from './layout/resolveOverlaps';
 const MAX_MEAN_FIT_ERROR = 0.8;
 
 function growLayout(molecule: Molecule, reference: Coordinates): Coordinates | undefined {
-  const coordinates = new LayoutGrower(molecule, reference).grow();
+  const grown = new LayoutGrower(molecule, reference).grow();
+  // Bending would disturb a reference drawing, for which a fresh layout is the better remedy.
+  const coordinates = reference.size === 0 ? resolveOverlaps({ molecule, coordinates: grown }) : grown;
   const placed = { molecule, coordinates };
   return showsStoredGeometry(placed) && findOverlaps(placed).length === 0 ? coordinates : undefined;
 }
 
-/** OpenChemLib draws bridged rings unreadably, so those layouts are grown instead. */
+/** OpenChemLib draws bridged rings unreadably and now and then overlaps atoms, so those layouts are grown instead. */
 function layOutFreely(molecule: Molecule): Coordinates {
-  const grown = getInnerBridges(molecule).length > 0 ? growLayout(molecule, new Map()) : undefined;
-  const coordinates = grown ?? resolveOverlaps({ molecule, coordinates: inventCoordinates(molecule) });
-  return orientLayout({ molecule, coordinates });
+  const invented = { molecule, coordinates: resolveOverlaps({ molecule, coordinates: inventCoordinates(molecule) }) };
+  const isReadable = getInnerBridges(molecule).length === 0 && findOverlaps(invented).length === 0;
+  const grown = isReadable ? undefined : growLayout(molecule, new Map());
+  return orientLayout({ molecule, coordinates: grown ?? invented.coordinates });
 }
 
 /** A molecule whose shape has changed completely, such as an opened ring, is only flipped, so that it stays low and wide. */

@@ -3,6 +3,7 @@ import {
   addPoints,
   getAngle,
   getAngleDifference,
+  getCentroid,
   getCrossProduct,
   getDistance,
   movePoint,
@@ -48,6 +49,7 @@ export class LayoutGrower {
   private readonly molecule: Molecule;
   private readonly reference: ReferenceShape;
   private readonly points = new Map<AtomId, Point>();
+  private readonly branchSizes = new Map<string, number>();
 
   constructor(molecule: Molecule, referenceCoordinates: Coordinates) {
     this.molecule = molecule;
@@ -70,7 +72,10 @@ export class LayoutGrower {
   }
 
   private getBranchSize(parentId: AtomId, childId: AtomId): number {
-    return getConnectedAtomIds(this.molecule, childId, parentId).length;
+    const key = `${parentId}:${childId}`;
+    const size = this.branchSizes.get(key) ?? getConnectedAtomIds(this.molecule, childId, parentId).length;
+    this.branchSizes.set(key, size);
+    return size;
   }
 
   /** Measures how near `point` is to the atoms placed so far, other than the one that it is bonded to. */
@@ -116,8 +121,9 @@ export class LayoutGrower {
       this.points.set(atomId, coordinates.get(atomId) ?? ORIGIN);
       return;
     }
-    const centralBond = maxBy(bonds, ([firstId, secondId]) =>
-      Math.min(this.getBranchSize(firstId, secondId), this.getBranchSize(secondId, firstId)),
+    const center = getCentroid(bonds.map(([atomId]) => this.reference.getPoint(atomId)));
+    const centralBond = minBy(bonds, (bond) =>
+      sumBy(bond, (atomId) => getDistance(this.reference.getPoint(atomId), center)),
     );
     centralBond.forEach((atomId) => this.points.set(atomId, this.reference.getPoint(atomId)));
   }
@@ -194,11 +200,6 @@ export class LayoutGrower {
     const existingAngles = this.getPlacedNeighborIds(atomId).map((id) =>
       getAngle(this.getPoint(atomId), this.getPoint(id)),
     );
-    const getCost = (angles: readonly number[]): number =>
-      sumBy(
-        angles.map((angle, index) => this.getDirectionCost(atomId, childIds[index], angle)),
-        Number,
-      );
     if (this.reference.fitsAtom(atomId)) {
       const rotation = this.getRotation(atomId);
       const angles = childIds.map((childId) => this.reference.getBondAngle(atomId, childId) + rotation);
@@ -216,7 +217,9 @@ export class LayoutGrower {
             -GRID_ANGLE,
             ...angles,
           ]);
-    return minBy(angleSets.flatMap(getPermutations), getCost);
+    return minBy(angleSets.flatMap(getPermutations), (angles) =>
+      sumBy(childIds, (childId) => this.getDirectionCost(atomId, childId, angles[childIds.indexOf(childId)])),
+    );
   }
 
   private placeNeighbors(atomId: AtomId): void {

@@ -7,8 +7,9 @@ import type { PlacedMolecule } from '../depiction';
 import { GRID_ANGLE, isLinearAtom } from './bondAngles';
 import { findOverlaps, MIN_ATOM_DISTANCE } from './layoutDefects';
 
-const MAX_MOVE_COUNT = 12;
-const BEND_ANGLES = [0.5, -0.5, 1, -1].map((fraction) => fraction * GRID_ANGLE);
+const MAX_MOVE_COUNT = 8;
+const MAX_OVERLAPS_PER_MOVE = 2;
+const BEND_ANGLES = [0.5, -0.5, 1, -1, 2, -2].map((fraction) => fraction * GRID_ANGLE);
 
 /** Returns the layouts in which the branch beyond the bond is flipped about it, or bent at its first atom. */
 function getBranchMoves({ molecule, coordinates }: PlacedMolecule, [pivotId, rootId]: AtomPair): Coordinates[] {
@@ -46,11 +47,10 @@ export function resolveOverlaps({ molecule, coordinates: initialCoordinates }: P
   let coordinates = initialCoordinates;
   for (let moveCount = 0; moveCount < MAX_MOVE_COUNT; moveCount++) {
     const placed = { molecule, coordinates };
-    const [overlap] = findOverlaps(placed);
-    const path = overlap ? (findShortestPath(molecule, overlap) as AtomId[]) : [];
-    const moves = path
-      .slice(1)
-      .map((atomId, index): AtomPair => [path[index], atomId])
+    const moves = findOverlaps(placed)
+      .slice(0, MAX_OVERLAPS_PER_MOVE)
+      .map((overlap) => findShortestPath(molecule, overlap) as AtomId[])
+      .flatMap((path) => path.slice(1).map((atomId, index): AtomPair => [path[index], atomId]))
       .filter((bond) => getBondOrder(molecule, ...bond) === 1 && !findSmallestRing(molecule, bond))
       .flatMap(([firstId, secondId]) => [
         ...getBranchMoves(placed, [firstId, secondId]),

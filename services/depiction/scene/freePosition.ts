@@ -9,13 +9,13 @@ import {
 } from '../../../utils/geometry';
 import type { Segment } from './scene';
 
-const DIRECTION_COUNT = 24;
+const DIRECTION_COUNT = 12;
 const DISTANCE_STEP = 0.08;
 const MAX_EXTRA_DISTANCE = 0.5;
 const MIN_CLEARANCE = 0.07;
-const SEARCH_RADIUS = 1.8;
+const SEARCH_RADIUS = 1.1;
 /** Among equally clear positions, the upper right wins. */
-const PREFERRED_ANGLE = -Math.PI / 4;
+const PREFERRED_ANGLE = -Math.PI / 3;
 
 export interface Obstacles {
   segments: readonly Segment[];
