@@ -5,6 +5,8 @@ import type { Coordinates } from '../chemistry/openChemLib';
 
 export interface DepictedAtom extends DrawingAtom {
   isRadical?: boolean;
+  /** Writes out a carbon that would be a bare vertex. */
+  isLabelled?: boolean;
   /** The atom stands for a condensed group. `reversedLabel` is used when the bond comes from the right. */
   group?: { label: string; reversedLabel: string; hiddenAtomIds: readonly AtomId[] };
 }

@@ -1,5 +1,5 @@
 import { maxBy, sumBy } from '../../../utils/collections';
-import { getAngleDifference } from '../../../utils/geometry';
+import { getAngleDifference, type Point } from '../../../utils/geometry';
 import { formatSubscript } from '../../../utils/text';
 import type { DepictedAtom } from '../depiction';
 import { type AtomLabel, LABEL_FONT_SIZE } from './scene';
@@ -8,6 +8,7 @@ import { createTextShape, measureText } from './textShapes';
 const STACKED_LINE_HEIGHT = 0.92 * LABEL_FONT_SIZE;
 /** A bond closer than this to a horizontal direction would run through hydrogens written on that side. */
 const MIN_SIDE_CLEARANCE = Math.PI / 4;
+const SUPERSCRIPT_OFFSET = 0.16;
 const ELEMENTS_WRITTEN_AFTER_HYDROGEN = ['O', 'S', 'F', 'Cl', 'Br', 'I'];
 
 const SIDE_ANGLES = { right: 0, left: Math.PI, below: Math.PI / 2, above: -Math.PI / 2 };
@@ -43,4 +44,19 @@ export function createAtomLabels(atom: DepictedAtom, bondAngles: readonly number
     createLabel(atom.el, atom.x - halfSymbolWidth),
     createLabel(hydrogens, atom.x - measureText('H', LABEL_FONT_SIZE) / 2, hydrogenY),
   ];
+}
+
+/** Returns where a textbook prints the charge of a labelled atom, best first: above the corner of its own symbol. */
+export function getSuperscriptPoints(atom: DepictedAtom, labels: readonly AtomLabel[]): Point[] {
+  const label = labels.find(({ atomId }) => atomId === atom.id);
+  if (!label) return [];
+  const { minX, maxX, minY } = label.bounds;
+  const y = minY - SUPERSCRIPT_OFFSET;
+  const [right, left] = [
+    { x: maxX + SUPERSCRIPT_OFFSET, y },
+    { x: minX - SUPERSCRIPT_OFFSET, y },
+  ];
+  const above = { x: atom.x, y: y - SUPERSCRIPT_OFFSET / 2 };
+  if (label.text === atom.el) return [right, left];
+  return label.text.endsWith(atom.el) ? [right, above] : [left, above];
 }

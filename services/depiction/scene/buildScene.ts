@@ -4,9 +4,9 @@ import { getAngle, getBounds, getCentroid, getCorners, type Point } from '../../
 import { type AtomId, buildMolecule, findPiPartnerId, getNeighborIds, type Molecule } from '../../chemistry/molecule';
 import { getRings } from '../../chemistry/rings';
 import type { DepictedAtom, Depiction } from '../depiction';
-import { createAtomLabels } from './atomLabels';
+import { createAtomLabels, getSuperscriptPoints } from './atomLabels';
 import { type BondEnd, createBondShape, getBondOutline } from './bondShapes';
-import { findFreePosition } from './freePosition';
+import { findFreePosition, isFreePosition } from './freePosition';
 import { CHARGE_RADIUS, ELECTRON_RADIUS, HIGHLIGHT_RADIUS, type Mark, type Scene, type Segment } from './scene';
 import { createCenteredTextShape, measureText } from './textShapes';
 
@@ -20,7 +20,7 @@ export interface SceneOptions {
 
 /** A carbon is a bare vertex, except where the picture would be only a dot or a line to one label. */
 function isLabelled(atom: DepictedAtom, graph: Molecule): boolean {
-  if (atom.el !== 'C' || atom.group) return true;
+  if (atom.el !== 'C' || atom.group || atom.isLabelled) return true;
   const neighborIds = getNeighborIds(graph, atom.id);
   if (neighborIds.length !== 1) return neighborIds.length === 0;
   const neighbor = graph.atomsById[neighborIds[0]];
@@ -83,8 +83,10 @@ export function buildScene(
   );
 
   const obstacles = { segments: bonds.flatMap(getBondOutline), boxes: labels.map((label) => label.bounds) };
-  const reserveDisc = (anchor: Point, radius: number): Point => {
-    const center = findFreePosition(anchor, radius, obstacles);
+  const reserveDisc = (anchor: Point, radius: number, preferredPoints: readonly Point[] = []): Point => {
+    const center =
+      preferredPoints.find((point) => isFreePosition(point, radius, obstacles)) ??
+      findFreePosition(anchor, radius, obstacles);
     obstacles.boxes.push(getBounds([center], radius));
     return center;
   };
@@ -95,7 +97,11 @@ export function buildScene(
   };
   const charges = atoms
     .filter((atom) => atom.charge !== 0 && !atom.group)
-    .map((atom) => ({ atomId: atom.id, charge: atom.charge, center: reserveDisc(atom, CHARGE_RADIUS) }));
+    .map((atom) => ({
+      atomId: atom.id,
+      charge: atom.charge,
+      center: reserveDisc(atom, CHARGE_RADIUS, getSuperscriptPoints(atom, labels)),
+    }));
   const radicals = atoms
     .filter((atom) => atom.isRadical)
     .map((atom) => ({ atomId: atom.id, center: reserveDisc(atom, ELECTRON_RADIUS) }));

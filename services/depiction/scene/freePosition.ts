@@ -30,6 +30,10 @@ export function getClearance(point: Point, { segments, boxes }: Obstacles): numb
   return clearance;
 }
 
+export function isFreePosition(point: Point, radius: number, obstacles: Obstacles): boolean {
+  return getClearance(point, obstacles) >= radius + MIN_CLEARANCE;
+}
+
 /** Returns the position nearest to `anchor` at which a disc of `radius` touches no obstacle, or else the clearest one. */
 export function findFreePosition(anchor: Point, radius: number, obstacles: Obstacles): Point {
   const nearby: Obstacles = {
@@ -42,7 +46,7 @@ export function findFreePosition(anchor: Point, radius: number, obstacles: Obsta
       movePoint(anchor, PREFERRED_ANGLE + (index * FULL_TURN) / DIRECTION_COUNT, radius + extraDistance),
     );
     const bestPoint = maxBy(candidates, (candidate) => Math.round(1000 * getClearance(candidate, nearby)));
-    if (getClearance(bestPoint, nearby) >= radius + MIN_CLEARANCE) return bestPoint;
+    if (isFreePosition(bestPoint, radius, nearby)) return bestPoint;
     bestPoints.push(bestPoint);
   }
   return maxBy(bestPoints, (point) => getClearance(point, nearby));
