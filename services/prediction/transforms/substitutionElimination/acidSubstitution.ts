@@ -1,0 +1,40 @@
+import type { LabelId } from '../../../../data/glossary';
+import type { Mechanism } from '../../mechanism/Mechanism';
+import type { Factor, TrapCandidate } from '../../types';
+import { isRearranged } from './cation';
+import { type Attack, displace, explainInversion, findRetentionTraps, getInversionLabelIds } from './displacement';
+import { explainSn1, findSn1Traps, getRearrangementLabelIds, planSn1 } from './sn1';
+
+/** A halide ion replacing a protonated oxygen, by either mechanism. */
+export interface AcidSubstitution {
+  mechanisms: readonly Mechanism[];
+  isRearranged: boolean;
+  labelIds: LabelId[];
+  explain: () => Factor[];
+  findTraps: () => TrapCandidate[];
+}
+
+export function substituteFromBack(attack: Attack): AcidSubstitution {
+  const mechanism = displace(attack);
+  return {
+    mechanisms: [mechanism],
+    isRearranged: false,
+    labelIds: ['sn2', ...getInversionLabelIds(attack.substrate)],
+    explain: () => explainInversion(attack, mechanism),
+    findTraps: () => findRetentionTraps(attack, mechanism),
+  };
+}
+
+/** `unshiftedReagentId` makes the same halide without a cation. */
+export function substituteThroughCation(attack: Attack, unshiftedReagentId?: string): AcidSubstitution | undefined {
+  const sn1 = planSn1(attack);
+  return (
+    sn1 && {
+      mechanisms: sn1.capture.mechanisms,
+      isRearranged: isRearranged(sn1.cation),
+      labelIds: ['sn1', ...getRearrangementLabelIds(sn1.cation)],
+      explain: () => explainSn1(sn1),
+      findTraps: () => findSn1Traps(sn1, { unshifted: unshiftedReagentId, alkene: 'h2so4_heat' }),
+    }
+  );
+}
