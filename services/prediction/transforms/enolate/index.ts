@@ -1,3 +1,25 @@
 import type { Transform } from '../../types';
+import { applyAldol, applyCrossedAldol } from './aldol';
+import { applyAldolDehydration } from './aldolDehydration';
+import { applyClaisen } from './claisen';
+import { applyDecarboxylation } from './decarboxylation';
+import { applyDirectedAldol, applyEnamineAlkylation, applyEnolateAlkylation } from './enolateAlkylation';
+import { applyEnolateFormation } from './enolateFormation';
+import { applyAcidBromination, applyAlphaBromination, applyHaloform } from './halogenation';
+import { applyMichaelAddition } from './michael';
 
-export const ENOLATE_TRANSFORMS: Record<string, Transform> = {};
+export const ENOLATE_TRANSFORMS: Record<string, Transform> = {
+  enolateFormation: applyEnolateFormation,
+  enolateAlkylation: applyEnolateAlkylation,
+  enamineAlkylation: applyEnamineAlkylation,
+  directedAldol: applyDirectedAldol,
+  aldol: applyAldol,
+  crossedAldol: applyCrossedAldol,
+  aldolDehydration: applyAldolDehydration,
+  claisen: applyClaisen,
+  michaelAddition: applyMichaelAddition,
+  alphaBromination: applyAlphaBromination,
+  acidBromination: applyAcidBromination,
+  haloform: applyHaloform,
+  decarboxylation: applyDecarboxylation,
+};
