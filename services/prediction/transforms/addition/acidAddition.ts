@@ -1,0 +1,70 @@
+import { hasTrait } from '../../../../data/reagents';
+import { isDefined } from '../../../../utils/collections';
+import { isHalogen } from '../../../chemistry/elements';
+import type { FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { type AtomId, getElement, isSp3Carbon } from '../../../chemistry/molecule';
+import { getCarbonDegree } from '../../naming';
+import type { Transform, TransformContext, TransformResult } from '../../types';
+import { explainAcidAddition, getReactionId } from './acidAdditionExplanation';
+import { findAcidAdditionTraps } from './acidAdditionTraps';
+import { runAcidPathway } from './alkeneProtonation';
+import { addToAlkyne } from './alkyneAddition';
+import { addToDiene } from './dieneAddition';
+import { getCaptureBonus } from './internalCapture';
+import {
+  type Choice,
+  chooseOrientation,
+  describeAdductCation,
+  getOuterIds,
+  getSiteSubstituentIds,
+  isAlkyne,
+  type Orientation,
+} from './orientation';
+
+/** Courses put the second halogen on the carbon that has the first, so any other outcome is left unsettled. */
+function isHalogenAwayFromCharge({ molecule }: TransformContext, { attackedId, centerId }: Orientation): boolean {
+  return getOuterIds(molecule, [attackedId, centerId]).some((atomId) => isHalogen(getElement(molecule, atomId)));
+}
+
+function addToAlkene(context: TransformContext, choice: Choice): TransformResult {
+  if (isHalogenAwayFromCharge(context, choice.favored[0])) return { status: 'unsupported' };
+  const pathways = choice.favored.map((orientation) => runAcidPathway(context, orientation));
+  if (!pathways.every(isDefined)) return { status: 'unsupported' };
+  const addition = { context, choice, pathways };
+  return {
+    status: 'reacted',
+    reactionId: getReactionId(addition),
+    mechanisms: pathways.map(({ mechanism }) => mechanism),
+    explain: () => explainAcidAddition(addition),
+    findTraps: () => findAcidAdditionTraps(addition),
+  };
+}
+
+function addToIsolatedPiBond(context: TransformContext): TransformResult {
+  const { molecule, sites, groups } = context;
+  const choice = chooseOrientation(molecule, sites, {
+    getScore: (orientation) =>
+      describeAdductCation(molecule, orientation).score +
+      (isAlkyne(orientation.site) ? 0 : getCaptureBonus(molecule, groups, orientation)),
+  });
+  if (!choice) return { status: 'unsupported' };
+  return isAlkyne(choice.favored[0].site) ? addToAlkyne(context, choice) : addToAlkene(context, choice);
+}
+
+/** Ether cleavage needs heat and time, so a π bond uses up one equivalent first, unless the ether ionizes easily. */
+function findSlowerEthers({ molecule, sites, groups }: TransformContext): FunctionalGroup[] {
+  const allylicIds = sites.flatMap((site) => getSiteSubstituentIds(molecule, site));
+  const canIonize = (atomId: AtomId): boolean =>
+    isSp3Carbon(molecule, atomId) && (allylicIds.includes(atomId) || getCarbonDegree(molecule, atomId) === 3);
+  return groups.filter(({ kind, atomIds }) => (kind === 'ether' || kind === 'arylEther') && !atomIds.some(canIonize));
+}
+
+/** Adds HX, water or an alcohol through the most stable cation. */
+export const applyAcidAddition: Transform = (context) => {
+  const hasDiene = context.sites.some(({ kind }) => kind === 'conjugatedAlkene');
+  const result = hasDiene ? addToDiene(context) : addToIsolatedPiBond(context);
+  if (result.status !== 'reacted') return result;
+  return hasTrait(context.reagent, 'excess')
+    ? { ...result, extent: 'everyGroup' }
+    : { ...result, claimedGroups: findSlowerEthers(context) };
+};
