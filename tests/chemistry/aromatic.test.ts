@@ -135,7 +135,7 @@ describe('traps', () => {
 });
 
 test('misconception 29: a substituted ring adds chlorine as an alkene does', () => {
-  const titles = predictMatched('Cc1ccc(C)cc1', 'cl2_fecl3').traps.map((trap) => trap.title);
+  const titles = predictMatched('Cc1ccccc1', 'cl2_fecl3').traps.map((trap) => trap.title);
   expect(titles).toContain('Addition, as to an alkene');
 });
 

@@ -24,6 +24,8 @@ describe('bromination with NBS', () => {
     ['the more substituted benzylic carbon reacts', 'Cc1ccc(C(C)C)cc1', 'nbs_light', 'Cc1ccc(C(C)(C)Br)cc1'],
     ['an ester on the ring survives', 'COC(=O)c1ccc(C)cc1', 'nbs_light', 'COC(=O)c1ccc(CBr)cc1'],
     ['tert-butylbenzene has no benzylic hydrogen', 'CC(C)(C)c1ccccc1', 'nbs_light', 'no reaction'],
+    ['a bromine beside one of two benzylic carbons is outside the rules', 'Cc1ccc(CBr)cc1', 'nbs_light', 'unsupported'],
+    ['a methoxy group on the ring survives', 'COc1ccc(C)cc1', 'nbs_light', 'COc1ccc(CBr)cc1'],
     ['a doubly allylic carbon is outside the rules', 'C=CCC=C', 'nbs_light', 'unsupported'],
   ])('%s', (_rule, reactant, reagents, expected) => {
     expectOutcome(reactant, reagents, expected);

@@ -47,7 +47,7 @@ function replaceDiazonium(mechanism: Mechanism, [carbon, nitrogen]: readonly Ato
   }
 }
 
-export const applyDiazoniumReplacement: Transform = ({ molecule, reagent, sites }) => {
+export const applyDiazoniumReplacement: Transform = ({ molecule, reagent, sites, predictWith }) => {
   if (sites.length > 1) return { status: 'unsupported' };
   const [{ atomIds }] = sites;
   const species = getSpecies(reagent, 'nucleophile');
@@ -66,6 +66,11 @@ export const applyDiazoniumReplacement: Transform = ({ molecule, reagent, sites 
       occurrence: 'not_formed',
       alternativeReagentId,
     });
+  const buildRingBrominationTrap = (): TrapCandidate => {
+    const [aniline] = replaceNitrogenGroup(molecule, atomIds, 'N');
+    const source = species.smiles.startsWith('Br') ? predictWith('br2_febr3', aniline) : [];
+    return buildTrap(text.ringBromination, values, { source, occurrence: 'not_formed' });
+  };
   return {
     status: 'reacted',
     reactionId: REACTION_IDS[pathway],
@@ -76,6 +81,7 @@ export const applyDiazoniumReplacement: Transform = ({ molecule, reagent, sites 
       labelIds: [pathway === 'copper' ? 'sandmeyer' : 'diazoniumReplacement'],
     }),
     findTraps: () => [
+      buildRingBrominationTrap(),
       buildReplacementTrap(text.phenol, 'O', 'h3o_heat'),
       buildReplacementTrap(text.chloride, 'Cl'),
       buildReplacementTrap(pathway === 'hydrogen' ? text.reducedToAmine : text.amine, 'N'),

@@ -15,8 +15,8 @@ import {
 import type { Transform, TransformResult } from '../../types';
 import { type Electrophile, generateElectrophile, substituteHydrogen } from './electrophiles';
 import { explainSubstitution } from './explainSubstitution';
-import { substituteFusedRings } from './naphthalene';
-import { selectPosition } from './selectPosition';
+import { substituteParentArene } from './parentArenes';
+import { hasFusedArenes, selectPosition } from './selectPosition';
 import { nameSubstituent } from './substituentNames';
 import { findSubstitutionTraps } from './substitutionTraps';
 
@@ -68,13 +68,10 @@ export const applyElectrophilicSubstitution: Transform = (context) => {
   const isFriedelCrafts = getElement(electrophile.mechanism.molecule, electrophile.atomId) === 'C';
   const arenes = filterGroups(groups, 'arene');
   const heteroarenes = filterGroups(groups, 'heteroarene');
-  if (heteroarenes.length > 0) {
-    const isBlocked =
-      isFriedelCrafts && arenes.length === 0 && heteroarenes.every((ring) => isPyridine(molecule, ring));
-    return isBlocked ? { status: 'inert', reason: TEXT.noReaction.pyridine } : UNSUPPORTED;
-  }
-  const areneAtomIds = arenes.flatMap(({ atomIds }) => atomIds);
-  if (new Set(areneAtomIds).size < areneAtomIds.length) return substituteFusedRings(context, electrophile, reactionId);
+  const isPyridineOnly = arenes.length === 0 && heteroarenes.every((ring) => isPyridine(molecule, ring));
+  if (isFriedelCrafts && isPyridineOnly) return { status: 'inert', reason: TEXT.noReaction.pyridine };
+  if (heteroarenes.length > 0 || hasFusedArenes(groups))
+    return substituteParentArene(context, electrophile, reactionId);
 
   const rings = arenes.map(({ atomIds }) => describeRing(molecule, atomIds));
   if (!rings.every(isDefined)) return UNSUPPORTED;

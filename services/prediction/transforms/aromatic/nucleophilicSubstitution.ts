@@ -24,6 +24,7 @@ import { getRingRelation, isOrthoOrPara } from '../../selectivity/directingEffec
 import { rankCandidates } from '../../selectivity/rankCandidates';
 import type { Factor, Figure, Transform, TransformContext, TrapCandidate } from '../../types';
 import { delocalizeIntoAcceptor, getFormChargedAt, getRingResonanceForms } from './ringResonance';
+import { hasFusedArenes } from './selectPosition';
 
 interface NitroarylHalide {
   ring: Ring;
@@ -129,10 +130,8 @@ export const applyNucleophilicSubstitution: Transform = (context) => {
   ]);
   const [halide] = favored;
   const values = getTextValues(molecule, halide, species);
-  const areneAtomIds = filterGroups(groups, 'arene').flatMap(({ atomIds }) => atomIds);
   // A fused ring carries the charge further than the ortho and para carbons, and a phenol is deprotonated instead.
-  if (new Set(areneAtomIds).size < areneAtomIds.length || filterGroups(groups, 'phenol').length > 0)
-    return { status: 'not_applicable' };
+  if (hasFusedArenes(groups) || filterGroups(groups, 'phenol').length > 0) return { status: 'not_applicable' };
   if (halide.activators.length === 0) return { status: 'inert', reason: fillText(TEXT.metaNitro, values) };
   if (favored.length > 1) return { status: 'unsupported' };
 

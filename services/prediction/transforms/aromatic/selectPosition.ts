@@ -1,4 +1,5 @@
 import { sortBy, uniqueBy } from '../../../../utils/collections';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import type { Molecule } from '../../../chemistry/molecule';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
 import {
@@ -17,6 +18,11 @@ export type PositionRanking = Ranking<RingPosition, PositionFeature>;
 export interface PositionChoice extends PositionRanking {
   /** The rings that are less reactive than the chosen one, most reactive first. */
   otherRings: readonly SubstitutedRing[];
+}
+
+export function hasFusedArenes(groups: readonly FunctionalGroup[]): boolean {
+  const atomIds = filterGroups(groups, 'arene').flatMap((arene) => arene.atomIds);
+  return new Set(atomIds).size < atomIds.length;
 }
 
 export function rankDistinctPositions(molecule: Molecule, ring: SubstitutedRing): PositionRanking {

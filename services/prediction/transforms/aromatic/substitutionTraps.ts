@@ -1,19 +1,22 @@
 import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/aromaticTraps.json';
 import { sortBy } from '../../../../utils/collections';
-import { type AtomId, findPiPartnerId, getElement, getNeighborIds } from '../../../chemistry/molecule';
+import { type AtomId, findPiPartnerId, getElement, getHeavyNeighborIds } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
+import { areEquivalentAtoms } from '../../../chemistry/symmetry';
 import { buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import { removeReagentFragments } from '../../products';
 import { getRingRelation, isMetaDirector, type RingPosition } from '../../selectivity/directingEffects';
 import type { TrapCandidate } from '../../types';
-import { substituteHydrogen } from './electrophiles';
+import { type Electrophile, substituteHydrogen } from './electrophiles';
 import { findDecidingGroup, isDirectedBy, type Substitution } from './explainSubstitution';
 import { type PositionRanking, rankDistinctPositions } from './selectPosition';
 import { nameSubstituent } from './substituentNames';
 
 type Competitor = PositionRanking['disfavored'][number];
+
+const ALKYLATION_KINDS: readonly Electrophile['kind'][] = ['methylation', 'alkylation', 'rearrangedAlkylation'];
 
 function substituteAt({ electrophile, context }: Substitution, { atomId }: RingPosition): Mechanism {
   return substituteHydrogen(electrophile, context.reagent, atomId).mechanism;
@@ -53,8 +56,12 @@ function findPositionTraps(substitution: Substitution): TrapCandidate[] {
 function findOtherRingTraps(substitution: Substitution): TrapCandidate[] {
   return substitution.choice.otherRings.slice(0, 1).flatMap((ring) => {
     const { favored, disfavored } = rankDistinctPositions(substitution.context.molecule, ring);
-    return [...favored, ...disfavored.map(({ candidate }) => candidate)].map((position) =>
-      buildTrap(TEXT.otherRing, {}, { source: substituteAt(substitution, position), occurrence: 'minor' }),
+    return [...favored, ...disfavored.map(({ candidate }) => candidate)].map((position, index) =>
+      buildTrap(
+        index === 0 ? TEXT.otherRing : TEXT.otherRingPosition,
+        {},
+        { source: substituteAt(substitution, position), occurrence: 'minor' },
+      ),
     );
   });
 }
@@ -66,17 +73,17 @@ function findUnshiftedTraps({ context, electrophile, position }: Substitution): 
   return [buildTrap(TEXT.missedShift, {}, { source, occurrence: 'minor' })];
 }
 
-function buildAdditionTrap({ context, electrophile, position, attack }: Substitution): TrapCandidate {
-  const product = removeReagentFragments(attack.mechanism.molecule, context.molecule);
+/** Only a position with equivalent neighbors gives the same adduct from both Kekulé forms. */
+function findAdditionTraps({ context: { molecule }, electrophile, position, attack }: Substitution): TrapCandidate[] {
+  const [firstId, secondId] = getHeavyNeighborIds(molecule, position.atomId);
+  if (position.orthoSubstituents.length > 0 || !areEquivalentAtoms(molecule, firstId, secondId)) return [];
+  const product = removeReagentFragments(attack.mechanism.molecule, molecule);
   const partnerId = findPiPartnerId(product, position.atomId) as AtomId;
-  const element = getElement(product, electrophile.atomId);
-  const isHalogenation = electrophile.kind === 'halogenation';
-  const canTakeHalogen = isHalogenation && getNeighborIds(product, partnerId, 'H').length > 0;
-  const saturated = rewriteMolecule(product, { bonds: [[position.atomId, partnerId, 1]] });
-  const source = canTakeHalogen
-    ? saturated.flatMap((isomer) => rewriteMolecule(isomer, { substituents: [[partnerId, element]] }))
-    : saturated;
-  return buildTrap(TEXT.addition, {}, { source, occurrence: 'not_formed' });
+  const source = rewriteMolecule(product, {
+    bonds: [[position.atomId, partnerId, 1]],
+    substituents: electrophile.kind === 'halogenation' ? [[partnerId, getElement(product, electrophile.atomId)]] : [],
+  });
+  return [buildTrap(TEXT.addition, {}, { source, occurrence: 'not_formed' })];
 }
 
 /** The mistakes about which part of the reagent ends up where. */
@@ -116,9 +123,10 @@ function findReagentTraps({ context, electrophile, position, attack }: Substitut
   }
 }
 
-function buildSecondSubstitutionTrap({ context, attack }: Substitution): TrapCandidate {
+function buildSecondSubstitutionTrap({ context, electrophile, attack }: Substitution): TrapCandidate {
+  const text = ALKYLATION_KINDS.includes(electrophile.kind) ? TEXT.polyalkylation : TEXT.twice;
   const product = removeReagentFragments(attack.mechanism.molecule, context.molecule);
-  return buildTrap(TEXT.twice, {}, { source: context.predictWith(context.reagent.id, product), occurrence: 'minor' });
+  return buildTrap(text, {}, { source: context.predictWith(context.reagent.id, product), occurrence: 'minor' });
 }
 
 export function findSubstitutionTraps(substitution: Substitution): TrapCandidate[] {
@@ -130,10 +138,10 @@ export function findSubstitutionTraps(substitution: Substitution): TrapCandidate
     ...positionTraps,
     ...otherRingTraps.slice(1, 2),
   ];
-  const additionTrap = buildAdditionTrap(substitution);
+  const additionTraps = findAdditionTraps(substitution);
   const reagentTraps = findReagentTraps(substitution);
   const secondSubstitutionTrap = buildSecondSubstitutionTrap(substitution);
   return substitution.electrophile.kind === 'halogenation'
-    ? [...traps, additionTrap, ...reagentTraps, secondSubstitutionTrap]
-    : [...traps, ...reagentTraps, secondSubstitutionTrap, additionTrap];
+    ? [...traps, ...additionTraps, ...reagentTraps, secondSubstitutionTrap]
+    : [...traps, ...reagentTraps, secondSubstitutionTrap, ...additionTraps];
 }

@@ -6,11 +6,11 @@ import { hasSameConstitution } from '../../../chemistry/isomorphism';
 import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
 import { getConfiguredCenterIds } from '../../../chemistry/stereo';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
-import { rankCandidates } from '../../selectivity/rankCandidates';
+import { type Ranking, rankCandidates } from '../../selectivity/rankCandidates';
 import type { Transform, TransformContext } from '../../types';
 import { explainBromination } from './explainBromination';
 import { type Bromination, brominateSite } from './radicalChain';
-import { findRadicalSites, type RadicalSite, rankRadicalSites } from './radicalSites';
+import { findRadicalSites, type RadicalSite, rankRadicalSites, type SiteFeature } from './radicalSites';
 import { findBrominationTraps } from './radicalTraps';
 
 function isOutsideRules(
@@ -27,6 +27,14 @@ function isOutsideRules(
     isInBridgedRing(molecule, carbonId) ||
     findSmallestRing(molecule, [carbonId])?.length === 3
   );
+}
+
+/** Courses rank radicals by resonance, then by degree, and two allylic radicals by their far ends. */
+function isTaughtComparison({ favored: [site], disfavored: [rival] }: Ranking<RadicalSite, SiteFeature>): boolean {
+  if (!rival) return true;
+  const { radical, allylPaths } = rival.candidate;
+  if (rival.feature === 'farEnd') return allylPaths.length > 0 && radical.name === site.radical.name;
+  return (site.radical.resonance !== undefined && !radical.resonance) || site.radical.degree > radical.degree;
 }
 
 /** Of the two ends of an allylic radical, bromine takes the one that leaves the more stable C=C. */
@@ -51,7 +59,8 @@ export const applyRadicalBromination: Transform = (context) => {
   const isUnsettled = ranking.favored.some(
     (site) => isOutsideRules(context, site) || (isMild && !site.radical.resonance),
   );
-  if (isUnsettled || (!isMild && filterGroups(groups, 'alkene').length > 0)) return { status: 'unsupported' };
+  if (isUnsettled || !isTaughtComparison(ranking) || (!isMild && filterGroups(groups, 'alkene').length > 0))
+    return { status: 'unsupported' };
 
   const pathways = ranking.favored.map((site) => brominateSite(molecule, reagent, site));
   const selected = pathways.flatMap(selectAllylicEnd);

@@ -59,9 +59,8 @@ export function findBrominationTraps(outcome: BrominationOutcome): TrapCandidate
   const canReactAgain = getHydrogenIds(product, brominatedId).length > 0;
   return [
     ...findOtherEndTraps(outcome),
-    ...otherSiteTraps.slice(0, 1),
     ...findPiSystemTraps(outcome),
-    ...otherSiteTraps.slice(1, 2),
+    ...otherSiteTraps.slice(0, 2),
     buildTrap(
       TRAPS.oneFace,
       {},
