@@ -1,7 +1,6 @@
-import { GROUP_NAMES } from '../../../../data/groupKinds';
 import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/carbonylCondensation.json';
-import { filterGroups } from '../../../chemistry/groups/functionalGroup';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { type AtomId, getAtom, getConnectedAtomIds, getElement } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
@@ -29,9 +28,9 @@ export const STABLE_RING_SIZES = [5, 6];
 /** The step of `formAcetal` in which water leaves. */
 const OXOCARBENIUM_STEP_INDEX = 4;
 
-/** True when an OH of the reactant can close a five- or six-membered ring on `carbonId`. */
-export function canCloseRing({ molecule, groups }: TransformContext, carbonId: AtomId): boolean {
-  return filterGroups(groups, 'alcohol').some(({ atomIds }) =>
+/** Returns the alcohols that can close a five- or six-membered ring on `carbonId`. */
+export function findRingClosingAlcohols({ molecule, groups }: TransformContext, carbonId: AtomId): FunctionalGroup[] {
+  return filterGroups(groups, 'alcohol').filter(({ atomIds }) =>
     STABLE_RING_SIZES.includes(findShortestPath(molecule, [carbonId, atomIds[1]])?.length ?? 0),
   );
 }
@@ -117,11 +116,7 @@ function findAcetalTraps(reaction: SiteReaction, isCyclic: boolean): TrapCandida
     .map((group) => {
       const other = startReaction(context, group);
       formAcetal(other);
-      return buildSiteTrap(
-        TEXT.traps.wrongCarbonyl,
-        { ...reaction, values: { ...reaction.values, other: GROUP_NAMES[group.kind] } },
-        other.mechanism,
-      );
+      return buildSiteTrap(TEXT.traps.wrongCarbonyl, reaction, other.mechanism);
     });
   const ethers = rewriteMolecule(molecule, {
     bonds: [[carbonId, oxygenId, 0]],
@@ -171,7 +166,7 @@ export const applyAcetalFormation: Transform = (context) => {
   if (!site) return UNSUPPORTED;
   const reaction = startReaction(context, site);
   const isCyclic = formAcetal(reaction);
-  if (!isCyclic && canCloseRing(context, site.atomIds[0])) return UNSUPPORTED;
+  if (!isCyclic && findRingClosingAlcohols(context, site.atomIds[0]).length > 0) return UNSUPPORTED;
   const text = isCyclic ? TEXT.cyclicAcetal : TEXT.acetal;
   return {
     status: 'reacted',

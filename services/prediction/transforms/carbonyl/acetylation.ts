@@ -16,6 +16,7 @@ import {
   getProducts,
   rewriteProducts,
   type SiteReaction,
+  sortSites,
   startReaction,
 } from './siteReaction';
 
@@ -76,7 +77,7 @@ function findAcetylationTraps(reaction: SiteReaction, sparedGroups: readonly Fun
 /** With an amine present, acylation takes the amine and leaves OH. With none, it takes every OH. */
 export const applyAcetylation: Transform = (context) => {
   const { molecule } = context;
-  const sites = context.sites.filter((site) => getHydrogenIds(molecule, getNucleophileId(site)).length > 0);
+  const sites = sortSites(context).filter((site) => getHydrogenIds(molecule, getNucleophileId(site)).length > 0);
   if (sites.length === 0) return { status: 'inert', reason: TEXT.acetylation.noHydrogen };
   const site = minBy(sites, ({ kind }) => ['amine', 'arylAmine', 'alcohol', 'phenol', 'hemiacetal'].indexOf(kind));
   const sparedGroups = isAmine(site) ? sites.filter((other) => !isAmine(other)) : [];

@@ -44,7 +44,7 @@ export function captureCation(
 export function addUnderAcid(
   mechanism: Mechanism,
   electrophile: Electrophile,
-  { nucleophile, ...medium }: Medium & { nucleophile: Species },
+  { nucleophile, ...medium }: Medium & { nucleophile: Participant },
 ): AtomId {
   activateElectrophile(mechanism, electrophile, medium);
   return captureCation(

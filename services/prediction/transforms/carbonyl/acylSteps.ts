@@ -52,7 +52,7 @@ export function substituteWithAnion({ context, mechanism }: SiteReaction, site: 
   if (getHydrogenIds(mechanism.molecule, addedId).length > 0) {
     const isLeavingGroupBasic = site.kind === 'ester' || site.kind === 'amide';
     const base = isLeavingGroupBasic ? { atomId: site.atomIds[2], name: 'the leaving group' } : nucleophile;
-    deprotonate(mechanism, addedId, { base, site: 'the new acid', purpose: PURPOSES.carboxylate });
+    deprotonate(mechanism, addedId, { base, site: 'the acid’s oxygen', purpose: PURPOSES.carboxylate });
   }
   neutralizeAnions(mechanism, context.molecule);
 }
@@ -62,7 +62,7 @@ export function hydrateNitrileInBase(mechanism: Mechanism, site: FunctionalGroup
   const [carbonId, nitrogenId] = site.atomIds;
   const oxygenId = attackElectrophile(mechanism, HYDROXIDE, toElectrophile(site)).nucleophile;
   protonate(mechanism, nitrogenId, { acid: WATER, site: 'nitrogen anion' });
-  deprotonate(mechanism, oxygenId, { base: HYDROXIDE, site: 'the new OH' });
+  deprotonate(mechanism, oxygenId, { base: HYDROXIDE, site: 'the added oxygen' });
   mechanism.allowSwappingLastSteps();
   const [acid] = mechanism.addSpecies(WATER.smiles);
   const [hydrogen] = getHydrogenIds(mechanism.molecule, acid);
@@ -89,7 +89,7 @@ function describeNeutralLeavingGroup(
 }
 
 /** Expels the leaving group of `site` from its tetrahedral intermediate and restores the neutral C=O. */
-function eliminateUnderAcid({ context, mechanism }: SiteReaction, site: FunctionalGroup): void {
+export function eliminateUnderAcid({ context, mechanism }: SiteReaction, site: FunctionalGroup): void {
   const { acid, base } = getMedium(context.reagent);
   const [, oxygenId, leavingId] = site.atomIds;
   const description = describeNeutralLeavingGroup(mechanism.molecule, site);
@@ -100,7 +100,7 @@ function eliminateUnderAcid({ context, mechanism }: SiteReaction, site: Function
   const amine = { atomId: leavingId, name: description.leavingGroup };
   deprotonate(mechanism, oxygenId, { base: amine, site: 'the carbonyl oxygen', purpose: PURPOSES.ammonium });
   if (getNeighborIds(mechanism.molecule, leavingId, 'C').length > 0) {
-    deprotonate(mechanism, leavingId, { base: HYDROXIDE, site: 'the ammonium ion', purpose: PURPOSES.freeAmine });
+    deprotonate(mechanism, leavingId, { base: HYDROXIDE, site: 'the ammonium nitrogen', purpose: PURPOSES.freeAmine });
   }
 }
 

@@ -27,19 +27,19 @@ import {
   CARBON_PI_KINDS,
   explainSparedAlkene,
   explainSparedCarbonyl,
-  getMostReactiveSite,
+  isActivated,
   NOT_APPLICABLE,
+  reverseAnhydride,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
 
 /** The step of an acid-catalyzed substitution that gives the neutral tetrahedral intermediate. */
 const TETRAHEDRAL_STEP_INDEX = 2;
-
-function isActivated({ kind }: FunctionalGroup): boolean {
-  return kind === 'acidHalide' || kind === 'anhydride';
-}
+/** The step of a basic nitrile hydrolysis that gives the amide. */
+const AMIDE_STEP_INDEX = 3;
 
 /** True for an ester whose alkoxy group is the one that the reagent would install. */
 function isAlreadyEsterOfReagent({ molecule, reagent }: TransformContext, site: FunctionalGroup): boolean {
@@ -78,13 +78,9 @@ function substituteActivatedGroup(context: TransformContext, site: FunctionalGro
   const reaction = runSubstitution(context, site);
   const mechanisms = [reaction.mechanism];
   if (site.kind === 'anhydride' && !isHydrolyzing(reagent)) {
-    const [carbonId, oxygenId, bridgeId, otherCarbonId, otherOxygenId] = site.atomIds;
-    if (!areEquivalentAtoms(molecule, carbonId, otherCarbonId)) return UNSUPPORTED;
+    if (!areEquivalentAtoms(molecule, site.atomIds[0], site.atomIds[3])) return UNSUPPORTED;
     // The two carbonyls of a meso anhydride give enantiomers.
-    mechanisms.push(
-      runSubstitution(context, { ...site, atomIds: [otherCarbonId, otherOxygenId, bridgeId, carbonId, oxygenId] })
-        .mechanism,
-    );
+    mechanisms.push(runSubstitution(context, reverseAnhydride(site)).mechanism);
   }
   const isSaponifying = isHydrolyzing(reagent) && (hasTrait(reagent, 'strongBase') || hasTrait(reagent, 'heated'));
   const sparedGroups = filterGroups(groups, 'ketone', 'aldehyde', ...(isSaponifying ? [] : (['ester'] as const)));
@@ -93,7 +89,10 @@ function substituteActivatedGroup(context: TransformContext, site: FunctionalGro
     reactionId: site.kind === 'anhydride' ? 'anhydride_substitution' : 'acid_chloride_substitution',
     mechanisms,
     extent: getHydrolysisExtent(reagent),
-    claimedGroups: [...sparedGroups, ...filterGroups(groups, 'alkylHalide', 'arylHalide', ...CARBON_PI_KINDS)],
+    claimedGroups: [
+      ...sparedGroups,
+      ...filterGroups(groups, 'alkylHalide', 'arylHalide', 'heteroarene', ...CARBON_PI_KINDS),
+    ],
     explain: () =>
       buildExplanation(reaction, {
         summary: TEXT.activated.summary,
@@ -124,7 +123,7 @@ function hydrolyzeInBase(context: TransformContext, site: FunctionalGroup): Tran
     reactionId: kind === 'ester' ? 'saponification' : `${kind}_hydrolysis`,
     mechanisms: [reaction.mechanism],
     extent: 'everyGroup',
-    claimedGroups: filterGroups(context.groups, 'carboxylicAcid', 'phenol', 'michaelAcceptor'),
+    claimedGroups: filterGroups(context.groups, 'carboxylicAcid', 'phenol', 'michaelAcceptor', 'heteroarene'),
     explain: () =>
       buildExplanation(reaction, {
         summary: text.summary,
@@ -133,7 +132,7 @@ function hydrolyzeInBase(context: TransformContext, site: FunctionalGroup): Tran
           ? []
           : explainSparedCarbonyl(reaction, filterGroups(context.groups, 'amide', 'nitrile')),
         factors: [
-          buildIntermediateFactor(text.factor, reaction, kind === 'nitrile' ? 3 : 0),
+          buildIntermediateFactor(text.factor, reaction, kind === 'nitrile' ? AMIDE_STEP_INDEX : 0),
           ...explainRetention(reaction),
         ],
       }),
@@ -148,7 +147,7 @@ function substituteEster(context: TransformContext): TransformResult {
   const canEnolize = groups.some(
     (group) => getCarbonylReactivity(group) >= 0 && getEnolizableIds(molecule, group.atomIds[0]).length > 0,
   );
-  const site = context.sites.find((ester) => !isAlreadyEsterOfReagent(context, ester));
+  const site = sortSites(context).find((ester) => !isAlreadyEsterOfReagent(context, ester));
   if (!site || (isAlkoxide && canEnolize)) return NOT_APPLICABLE;
   const reaction = runSubstitution(context, site);
   const text = isAlkoxide ? TEXT.alkoxideExchange : TEXT.aminolysis;
@@ -175,7 +174,7 @@ function substituteWithAcidCatalyst(context: TransformContext): TransformResult 
       status: 'inert',
       reason: fillText(TEXT.sameEster, { nucleophile: getSpecies(reagent, 'nucleophile').name }),
     };
-  const site = getMostReactiveSite({ sites });
+  const [site] = sortSites({ ...context, sites });
   const reaction = startReaction(context, site);
   substituteUnderAcid(reaction);
   const isHydrolysis = isHydrolyzing(reagent);
@@ -190,7 +189,7 @@ function substituteWithAcidCatalyst(context: TransformContext): TransformResult 
     reactionId: isHydrolysis ? `${hydrolysisKind}_hydrolysis` : esterReactionId,
     mechanisms: [reaction.mechanism],
     extent: getHydrolysisExtent(reagent),
-    claimedGroups: [...filterGroups(groups, ...CARBON_PI_KINDS), ...ketones],
+    claimedGroups: [...filterGroups(groups, ...CARBON_PI_KINDS, 'heteroarene', 'sulfide'), ...ketones],
     explain: () =>
       buildExplanation(reaction, {
         summary: text.summary,
@@ -214,7 +213,7 @@ function substituteWithAcidCatalyst(context: TransformContext): TransformResult 
 
 /** Every nucleophile that replaces the leaving group of an acid derivative and keeps its C=O. */
 export const applyAcylSubstitution: Transform = (context) => {
-  const site = getMostReactiveSite(context);
+  const [site] = sortSites(context);
   if (isActivated(site)) return substituteActivatedGroup(context, site);
   if (hasTrait(context.reagent, 'acidic')) return substituteWithAcidCatalyst(context);
   return isHydrolyzing(context.reagent) ? hydrolyzeInBase(context, site) : substituteEster(context);

@@ -1,13 +1,11 @@
 import { GROUP_NAMES } from '../../../../data/groupKinds';
 import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/carbonylOrganometallic.json';
-import { sortBy } from '../../../../utils/collections';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { type AtomId, getHydrogenIds } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
-import { getCarbonylReactivity } from '../../selectivity/carbonylReactivity';
 import type { Explanation, Transform, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { hydrolyzeImine } from './acidCatalysis';
 import {
@@ -35,6 +33,7 @@ import {
   NOT_APPLICABLE,
   rewriteProducts,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
@@ -152,7 +151,7 @@ function getGrignardReactionId(site: FunctionalGroup): string {
 export const applyGrignardAddition: Transform = (context) => {
   const quenchingGroup = findQuenchingGroup(context);
   if (quenchingGroup) return reportQuenching(context, quenchingGroup);
-  const sites = sortBy(context.sites, (site) => -getCarbonylReactivity(site));
+  const sites = sortSites(context);
   const [site] = sites;
   const leavingGroup = isAcylSite(site) ? getLeavingGroupName(context.molecule, site) : '';
   const reaction = startReaction(context, site, { leavingGroup });

@@ -15,6 +15,7 @@ import {
 } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findSmallestRing, isBridgehead } from '../../../chemistry/rings';
+import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { HYDRONIUM, WATER } from '../../mechanism/protonTransfers';
 import type { ReactedResult, Transform, TrapCandidate } from '../../types';
 import { STABLE_RING_SIZES } from './acetalFormation';
@@ -29,6 +30,7 @@ import {
   explainSparedAlkene,
   rewriteProducts,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
@@ -49,7 +51,7 @@ function buildHydrolysisResult(
     status: 'reacted',
     mechanisms: [reaction.mechanism],
     extent: getHydrolysisExtent(context.reagent),
-    claimedGroups: filterGroups(context.groups, ...CARBON_PI_KINDS),
+    claimedGroups: filterGroups(context.groups, ...CARBON_PI_KINDS, 'alcohol', 'hemiacetal'),
     explain: () =>
       buildExplanation(reaction, {
         summary: text.summary,
@@ -63,13 +65,16 @@ function buildHydrolysisResult(
 /** A five- or six-membered ring through only one of the oxygens, as in a glycoside, stays closed as a hemiacetal. */
 export const applyAcetalHydrolysis: Transform = (context) => {
   const { molecule } = context;
-  const [site] = context.sites;
+  const [site] = sortSites(context);
   const [carbonId, ...oxygenIds] = site.atomIds;
   const ringOxygenIds = findSmallestRing(molecule, site.atomIds)
     ? []
     : oxygenIds.filter((id) => STABLE_RING_SIZES.includes(findSmallestRing(molecule, [carbonId, id])?.length ?? 0));
   if (ringOxygenIds.length > 1 || isBridgehead(molecule, carbonId)) return UNSUPPORTED;
-  const [leavingId, donorId] = sortBy(oxygenIds, (id) => Number(ringOxygenIds.includes(id)));
+  const [leavingId, donorId] = sortBy(
+    sortBy(oxygenIds, (id) => getSymmetryClasses(molecule)[id]),
+    (id) => Number(ringOxygenIds.includes(id)),
+  );
   const reaction = startReaction(context, site);
   const { mechanism } = reaction;
   expelUnderAcid(
@@ -116,7 +121,7 @@ function findReleasedCarbonylTraps(reaction: SiteReaction, oxygenId: AtomId): Tr
 
 export const applyImineHydrolysis: Transform = (context) => {
   const { molecule } = context;
-  const [group] = context.sites;
+  const [group] = sortSites(context);
   const isEnamine = group.kind === 'enamine';
   const site = { ...group, atomIds: group.atomIds.slice(-2) };
   const [carbonId, nitrogenId] = site.atomIds;

@@ -15,6 +15,7 @@ import {
   buildSiteTrap,
   getProducts,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
@@ -76,8 +77,8 @@ export const applyCuprateCoupling: Transform = (context) => {
 };
 
 export const applyCuprateAcylation: Transform = (context) => {
-  const { molecule, groups, sites } = context;
-  const [site] = sites;
+  const { molecule, groups } = context;
+  const [site] = sortSites(context);
   const [carbonId, oxygenId, halogenId] = site.atomIds;
   const reaction = startReaction(context, site, { halide: getLeavingGroupName(molecule, site) });
   coupleAtCopper(reaction, halogenId);

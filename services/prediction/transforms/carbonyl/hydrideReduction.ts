@@ -19,10 +19,10 @@ import {
   explainSparedCarbonyl,
   findConjugatedAlkene,
   findSingleEnantiomerTraps,
-  getMostReactiveSite,
   hasBridgedFaces,
   rewriteProducts,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
@@ -76,6 +76,7 @@ function findSubstrateTraps(reaction: SiteReaction, substrate: Substrate): TrapC
   const { context, site } = reaction;
   const [carbonId, heteroatomId] = site.atomIds;
   const { traps } = TEXT;
+  const { solvent } = context.reagent.species;
   const rewrite = (edit: Rewrite): Molecule[] => rewriteMolecule(context.molecule, edit);
   const removal: Rewrite = { bonds: [[carbonId, heteroatomId, 0]], discardedAtomIds: [heteroatomId] };
   const buildAldehydeTrap = (): TrapCandidate => ({
@@ -86,6 +87,12 @@ function findSubstrateTraps(reaction: SiteReaction, substrate: Substrate): TrapC
     case 'carbonyl':
       return [
         { ...buildSiteTrap(traps.deoxygenated, reaction, rewrite(removal)), alternativeReagentId: 'wolff_kishner' },
+        buildSiteTrap(traps.oxidized, reaction, site.kind === 'aldehyde' ? 'tollens' : []),
+        buildSiteTrap(
+          traps.solventAdded,
+          reaction,
+          solvent ? rewrite({ bonds: [[carbonId, heteroatomId, 1]], substituents: [[carbonId, solvent.smiles]] }) : [],
+        ),
       ];
     case 'acid':
       return [buildAldehydeTrap(), buildSiteTrap(traps.deoxygenated, reaction, rewriteProducts(reaction, removal))];
@@ -158,7 +165,7 @@ function findReductionTraps(reaction: SiteReaction, substrate: Substrate): TrapC
 
 /** NaBH₄ and LiAlH₄. The reaction records decide which groups each of them reaches. */
 export const applyHydrideReduction: Transform = (context) => {
-  const site = getMostReactiveSite(context);
+  const [site] = sortSites(context);
   const substrate = SUBSTRATES_BY_KIND[site.kind] as Substrate;
   const leavingGroup = substrate === 'acyl' ? getLeavingGroupName(context.molecule, site) : '';
   const reaction = startReaction(context, site, { leavingGroup });

@@ -100,7 +100,7 @@ function reduceAzide(reaction: SiteReaction): void {
 function reduceHemiacetal(reaction: SiteReaction): void {
   const { context, mechanism, site } = reaction;
   const { atomIds } = site;
-  deprotonate(mechanism, atomIds[1], { base: METHOXIDE, site: 'the hemiacetal OH' });
+  deprotonate(mechanism, atomIds[1], { base: METHOXIDE, site: 'the hemiacetal oxygen' });
   collapseIntermediate(mechanism, { atomIds, leavingGroup: 'the other oxygen' });
   protonate(mechanism, atomIds[2], { acid: getSpecies(context.reagent, 'acid'), site: 'released oxygen' });
   addHydride(reaction, { atomIds, name: 'exposed C=O' });

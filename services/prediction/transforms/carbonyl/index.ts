@@ -9,6 +9,7 @@ import { applyConjugateAddition } from './conjugateAddition';
 import { applyCuprateAcylation, applyCuprateCoupling } from './cuprateCoupling';
 import { applyCarbanionCapture, applyGrignardFormation } from './grignardReagent';
 import { applyHydrideReduction, applyPartialReduction } from './hydrideReduction';
+import { applyLactonization } from './lactonization';
 import { applyThionylChloride } from './thionylChloride';
 import { applyWittigReaction } from './wittig';
 
@@ -31,5 +32,6 @@ export const CARBONYL_TRANSFORMS: Record<string, Transform> = {
   imineHydrolysis: applyImineHydrolysis,
   acylSubstitution: applyAcylSubstitution,
   acetylation: applyAcetylation,
+  lactonization: applyLactonization,
   thionylChloride: applyThionylChloride,
 };

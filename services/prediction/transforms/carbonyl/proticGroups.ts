@@ -10,6 +10,7 @@ const ACIDIC_KINDS: GroupKind[] = [
   'alcohol',
   'hemiacetal',
   'amide',
+  'heteroarene',
   'arylAmine',
   'amine',
 ];

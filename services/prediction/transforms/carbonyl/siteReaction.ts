@@ -45,6 +45,10 @@ export const CARBON_PI_KINDS: GroupKind[] = [
   'terminalAlkyne',
 ];
 
+export function isActivated({ kind }: FunctionalGroup): boolean {
+  return kind === 'acidHalide' || kind === 'anhydride';
+}
+
 /** Starts an empty mechanism. `{group}` and `{nucleophile}` are available to every text. */
 export function startReaction(context: TransformContext, site: FunctionalGroup, values: TextValues = {}): SiteReaction {
   const nucleophile = context.reagent.species.nucleophile?.name ?? context.reagent.scheme[0];
@@ -56,8 +60,22 @@ export function startReaction(context: TransformContext, site: FunctionalGroup, 
   };
 }
 
-export function getMostReactiveSite({ sites }: Pick<TransformContext, 'sites'>): FunctionalGroup {
-  return maxBy(sites, getCarbonylReactivity);
+/** Returns an anhydride with its other carbonyl first. */
+export function reverseAnhydride(site: FunctionalGroup): FunctionalGroup {
+  const [carbonId, oxygenId, bridgeId, otherCarbonId, otherOxygenId] = site.atomIds;
+  return { ...site, atomIds: [otherCarbonId, otherOxygenId, bridgeId, carbonId, oxygenId] };
+}
+
+/** Orders the sites of a repeating reagent, most reactive first. Symmetry classes break ties, so atom order does not. */
+export function sortSites({ molecule, sites }: Pick<TransformContext, 'molecule' | 'sites'>): FunctionalGroup[] {
+  const classes = getSymmetryClasses(molecule);
+  const orientedSites = sites.map((site) =>
+    site.kind === 'anhydride' && classes[site.atomIds[3]] < classes[site.atomIds[0]] ? reverseAnhydride(site) : site,
+  );
+  return sortBy(
+    sortBy(orientedSites, ({ atomIds }) => classes[atomIds[0]]),
+    (site) => -getCarbonylReactivity(site),
+  );
 }
 
 /** Returns the site that one equivalent attacks, or undefined when two sites are equally reactive. */
@@ -121,7 +139,9 @@ export function buildProductFactor(text: ComparisonText, reaction: SiteReaction,
 
 function getSparedText({ site }: SiteReaction, spared: FunctionalGroup): FactorText | undefined {
   const texts: Partial<Record<GroupKind, FactorText>> = TEXT.spared;
-  return spared.kind === site.kind ? TEXT.sparedConjugated : texts[spared.kind];
+  if (spared.kind === site.kind) return TEXT.sparedConjugated;
+  const isOutpaced = isActivated(site) && ['aldehyde', 'ketone'].includes(spared.kind);
+  return isOutpaced ? TEXT.sparedWithoutLeavingGroup : texts[spared.kind];
 }
 
 /** Explains why the most reactive of the other C=X groups among `candidates` is left alone. */
@@ -139,11 +159,15 @@ export function explainSparedCarbonyl(reaction: SiteReaction, candidates = react
   if (!text) return [];
   const { molecule } = context;
   return [
-    buildFactor(text, values, {
-      kind: 'comparison',
-      favored: { molecule, highlightedAtomIds: site.atomIds, caption: TEXT.captions.reacts },
-      disfavored: { molecule, highlightedAtomIds: spared.atomIds, caption: TEXT.captions.spared },
-    }),
+    buildFactor(
+      text,
+      { ...values, other: GROUP_NAMES[spared.kind] },
+      {
+        kind: 'comparison',
+        favored: { molecule, highlightedAtomIds: site.atomIds, caption: TEXT.captions.reacts },
+        disfavored: { molecule, highlightedAtomIds: spared.atomIds, caption: TEXT.captions.spared },
+      },
+    ),
   ];
 }
 

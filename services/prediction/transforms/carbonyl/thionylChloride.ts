@@ -11,8 +11,8 @@ import {
   buildExplanation,
   buildIntermediateFactor,
   buildSiteTrap,
-  getMostReactiveSite,
   type SiteReaction,
+  sortSites,
   startReaction,
   UNSUPPORTED,
 } from './siteReaction';
@@ -77,7 +77,7 @@ function findThionylChlorideTraps(reaction: SiteReaction): TrapCandidate[] {
 
 /** Converts a carboxylic acid to its chloride and a primary amide to a nitrile. */
 export const applyThionylChloride: Transform = (context) => {
-  const site = getMostReactiveSite(context);
+  const [site] = sortSites(context);
   const isAmide = site.kind === 'amide';
   if (isAmide && getHydrogenIds(context.molecule, site.atomIds[2]).length < 2) return UNSUPPORTED;
   const reaction = startReaction(context, site);
