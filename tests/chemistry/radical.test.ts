@@ -8,6 +8,7 @@ describe('bromination with Br₂', () => {
     ['two secondary carbons give a mixture', 'CCCCC', 'br2_light', 'CCC[C@H](C)Br CCC[C@@H](C)Br CCC(Br)CC'],
     ['benzylic beats tertiary', 'CC(C)Cc1ccccc1', 'br2_light', 'CC(C)[C@H](Br)c1ccccc1 CC(C)[C@@H](Br)c1ccccc1'],
     ['benzene has no sp³ hydrogen', 'c1ccccc1', 'br2_light', 'no reaction'],
+    ['a halogen nearby steers the bromine atom', 'CC(C)C(C)Br', 'br2_light', 'unsupported'],
     ['an alkene also adds Br₂', 'CC=CC', 'br2_light', 'unsupported'],
   ])('%s', (_rule, reactant, reagents, expected) => {
     expectOutcome(reactant, reagents, expected);

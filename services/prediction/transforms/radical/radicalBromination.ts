@@ -3,6 +3,7 @@ import TEXT from '../../../../data/text/radical.json';
 import { uniqueBy, uniqueWith } from '../../../../utils/collections';
 import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
+import { getHeavyNeighborIds } from '../../../chemistry/molecule';
 import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
 import { getConfiguredCenterIds } from '../../../chemistry/stereo';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
@@ -17,13 +18,13 @@ function isOutsideRules(
   { molecule, groups }: TransformContext,
   { carbonId, radical, allylPaths }: RadicalSite,
 ): boolean {
-  // A halogen or another polar group steers the bromine atom, which matters unless one C–H bond is clearly the weakest.
+  // A halogen or another polar group steers the bromine atom, so only a resonance-stabilized site is still certain.
   const hasPolarGroup = groups.some(({ kind }) => kind !== 'alkane' && kind !== 'arene');
-  const isClearlyWeakest = radical.resonance !== undefined || radical.degree === 3;
+  const hasHeteroatom = getHeavyNeighborIds(molecule, carbonId).length > radical.degree;
   return (
-    radical.resonance === 'heteroatom' ||
+    hasHeteroatom ||
     allylPaths.length > 1 ||
-    (hasPolarGroup && !isClearlyWeakest) ||
+    (hasPolarGroup && !radical.resonance) ||
     isInBridgedRing(molecule, carbonId) ||
     findSmallestRing(molecule, [carbonId])?.length === 3
   );
