@@ -154,7 +154,8 @@ export function applyCrossedAldol(context: TransformContext): TransformResult {
   if (!choice || sites[0].pKa < choice.site.pKa) return { status: 'unsupported' };
   const donor = choice.site;
   const isPlainDonor = isAldehydeOrKetone(donor.groups[0]) && filterCarbonylGroups(groups).length === 1;
-  if (!isPlainDonor && !isStabilized(donor)) return { status: 'unsupported' };
+  const isDoublyActivated = isStabilized(donor) && donor.groups[0].kind !== 'nitro';
+  if (!isPlainDonor && !isDoublyActivated) return { status: 'unsupported' };
   const partner = getSpecies(reagent, 'electrophile');
   const combined = appendMolecule(molecule, parseBundledSmiles(partner.smiles));
   const acceptorIds = [molecule.nextAtomId, getNeighborIds(combined, molecule.nextAtomId, 'O')[0]];

@@ -22,7 +22,6 @@ import { protonate } from '../../mechanism/protonTransfers';
 import { type AcidicSite } from '../../selectivity/acidity';
 import { getSubstituentBulk } from '../../selectivity/sterics';
 import type { Factor, TrapCandidate } from '../../types';
-import { isStabilized } from './alphaSites';
 import { attackCarbonyl, createTrapBuilder, formEnolate, removeAlphaProton } from './enolateSteps';
 
 /** The α carbon of an aldol, with the β carbon and its oxygen: the two atoms of the carbonyl that is attacked. */
@@ -43,9 +42,14 @@ export function canDehydrate(aldol: Molecule, { donor, acceptorIds: [betaId] }: 
   return getHydrogenIds(aldol, donor.atomId).length > 0 && !isBridgehead(aldol, betaId);
 }
 
+/** A nitrile is linear and takes up little room, so it does not decide the geometry. */
+function getCarbonylIds({ groups }: AcidicSite): AtomId[] {
+  return groups.filter(({ kind }) => kind !== 'nitrile').map(({ atomIds }) => atomIds[0]);
+}
+
 /** Returns the β substituent that ends up trans to the carbonyl, or undefined where the geometry is no choice. */
 function findTransSubstituentId(enone: Molecule, { donor, acceptorIds: [betaId] }: AldolUnit): AtomId | undefined {
-  if (isStabilized(donor) || findGeometryFixingRing(enone, [donor.atomId, betaId])) return undefined;
+  if (getCarbonylIds(donor).length !== 1 || findGeometryFixingRing(enone, [donor.atomId, betaId])) return undefined;
   const getBulk = (atomId: AtomId): number => getSubstituentBulk(enone, [betaId, atomId]);
   const [smallerId, largerId] = sortBy(getSubstituentIds(enone, betaId, donor.atomId), getBulk);
   return getBulk(largerId) > getBulk(smallerId) ? largerId : undefined;
@@ -55,9 +59,7 @@ export function retainTransEnone(mechanism: Mechanism, unit: AldolUnit): void {
   const transId = findTransSubstituentId(mechanism.molecule, unit);
   if (transId === undefined) return;
   const { donor, acceptorIds } = unit;
-  mechanism.retainIsomers(
-    (enone) => !areCis(enone, [donor.groups[0].atomIds[0], donor.atomId, acceptorIds[0], transId]),
-  );
+  mechanism.retainIsomers((enone) => !areCis(enone, [getCarbonylIds(donor)[0], donor.atomId, acceptorIds[0], transId]));
 }
 
 /** Continues `mechanism` with the E1cB loss of water. */

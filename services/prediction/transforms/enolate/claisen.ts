@@ -5,7 +5,7 @@ import { uniqueBy } from '../../../../utils/collections';
 import { fillText, spellCount } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
-import { appendMolecule, type AtomId, getFragment, type Molecule } from '../../../chemistry/molecule';
+import { appendMolecule, type AtomId, getFragment, hasAtom, type Molecule } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
@@ -89,6 +89,8 @@ function findSharedTraps(
   const buildTrap = createTrapBuilder();
   const [carbonId, , oxygenId] = esterIds;
   const { traps } = TEXT.claisen;
+  const isIntermolecular = !hasAtom(getFragment(molecule, donor.atomId), carbonId);
+  const betaIds = isIntermolecular ? findBetaCarbonIds(molecule, donor.atomId) : [];
   const acylateBeta = (betaId: AtomId): Molecule[] =>
     rewriteMolecule(molecule, {
       bonds: [
@@ -99,9 +101,7 @@ function findSharedTraps(
     });
   return [
     buildTrap(traps.hemiacetal, addToCarbonyl(molecule, donor.atomId, esterIds)),
-    ...findBetaCarbonIds(molecule, donor.atomId).map((betaId) =>
-      buildTrap(TEXT.aldol.traps.betaCarbon, acylateBeta(betaId)),
-    ),
+    ...betaIds.map((betaId) => buildTrap(TEXT.aldol.traps.betaCarbon, acylateBeta(betaId))),
     ...(donor.groups[0].kind === 'ester'
       ? [buildTrap(traps.decarboxylation, predictWith('h3o_heat', getFragment(mechanism.molecule, donor.atomId)))]
       : []),

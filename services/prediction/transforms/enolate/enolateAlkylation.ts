@@ -1,6 +1,7 @@
 import { GROUP_NAMES } from '../../../../data/groupKinds';
 import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/enolate.json';
+import { sortBy } from '../../../../utils/collections';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
-import { areEquivalentAtoms } from '../../../chemistry/symmetry';
+import { areEquivalentAtoms, getSymmetryClasses } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM, protonate, WATER } from '../../mechanism/protonTransfers';
@@ -42,7 +43,8 @@ function findOxyanionForms(
     getBondOrder(molecule, alphaId, carbonId) === 2
       ? [{ molecule, anionId: heteroatomId }]
       : getResonanceForms(molecule, alphaId);
-  return forms.filter(({ anionId }) => getElement(molecule, anionId) === 'O');
+  const oxyanionForms = forms.filter(({ anionId }) => getElement(molecule, anionId) === 'O');
+  return sortBy(oxyanionForms, ({ anionId }) => getSymmetryClasses(molecule)[anionId]).slice(0, 1);
 }
 
 function findAlkylationTraps(

@@ -122,7 +122,7 @@ export function applyAlphaBromination({ molecule, reagent, groups }: TransformCo
 export function applyAcidBromination({ molecule, reagent, sites }: TransformContext): TransformResult {
   if (sites.length > 1) return { status: 'unsupported' };
   const [alphaId] = findEnolizableCarbonIds(molecule, sites[0]);
-  if (alphaId === undefined) return { status: 'unsupported' };
+  if (alphaId === undefined) return { status: 'inert', reason: TEXT.inert.noEnol };
   const [carbon, oxygen, hydroxyl] = sites[0].atomIds;
   const mechanism = new Mechanism(molecule);
   const [bromine, phosphorus] = mechanism.addSpecies('BrP(Br)Br');

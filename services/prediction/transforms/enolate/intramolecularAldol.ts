@@ -63,6 +63,12 @@ function runClosure(
   return { addition, product: isCondensed ? dehydrateInBase(addition, closure, reagent) : addition };
 }
 
+/** Orders the losing rings as students draw them: unstrained, then large before small, then bridged. */
+function getImplausibility(ring: RingClosure): number {
+  if (isUnstrained(ring)) return 0;
+  return 1 + LARGEST_TEMPTING_RING_SIZE - (ring.isBridged ? 0 : ring.atomIds.length);
+}
+
 function getRivalFeature(rival: AldolClosure, feature: ClosureFeature): ClosureFeature {
   if (feature !== 'strain') return feature;
   if (rival.ring.isBridged) return 'bridge';
@@ -115,9 +121,7 @@ export function closeAldolRing(context: TransformContext, closures: readonly Ald
   const isHeated = hasTrait(reagent, 'heated');
   if (favored.length > 1 || getHydrogenCount(molecule, closure.donor) < 2 || (isHeated && product === addition))
     return { status: 'unsupported' };
-  const rivals = sortBy(disfavored, ({ candidate: { ring } }) =>
-    isUnstrained(ring) ? 0 : 10 - ring.atomIds.length + Number(ring.isBridged) * 10,
-  );
+  const rivals = sortBy(disfavored, ({ candidate }) => getImplausibility(candidate.ring));
   const size = spellCount(closure.ring.atomIds.length);
   const isRobinson = isHeated && isRobinsonClosure(molecule, closure);
   const buildTrap = createTrapBuilder({ size });
@@ -140,7 +144,7 @@ export function closeAldolRing(context: TransformContext, closures: readonly Ald
       ],
     }),
     findTraps: () => [
-      ...rivals
+      ...uniqueBy(rivals, ({ candidate, feature }) => getRivalFeature(candidate, feature))
         .slice(0, 2)
         .map(({ candidate, feature }) =>
           buildTrap(TEXT.closure.traps[getRivalFeature(candidate, feature)], runClosure(context, candidate).product),
