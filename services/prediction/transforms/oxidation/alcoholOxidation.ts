@@ -1,6 +1,6 @@
 import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/oxidationAlcohol.json';
-import { minBy } from '../../../../utils/collections';
+import { minBy, sortBy, uniqueBy } from '../../../../utils/collections';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import {
@@ -41,26 +41,36 @@ function explainTertiarySites({ molecule, groups }: TransformContext): Factor[] 
   return [buildFactor(TEXT.tertiaryFactor, {}, figure)];
 }
 
-function explainOxidation(context: TransformContext, { site, product }: Oxidation): Explanation {
+function getProductKind({ molecule, reagent }: TransformContext, site: FunctionalGroup): Oxidation['product'] {
+  if (getCarbonDegree(molecule, site.atomIds[0]) === 2) return 'ketone';
+  return hasTrait(reagent, 'mild') ? 'aldehyde' : 'acid';
+}
+
+/** The engine shows only the first pass's explanation, so it covers the primary and the secondary alcohols alike. */
+function explainOxidation(context: TransformContext, oxidizableSites: readonly FunctionalGroup[]): Explanation {
   const { molecule, reagent } = context;
-  const [carbonId] = site.atomIds;
-  const degree = getCarbonDegree(molecule, carbonId);
-  const values = {
-    oxidant: getSpecies(reagent, 'electrophile').name,
-    alcohol: degree === 0 ? 'methanol' : 'the primary alcohol',
-  };
-  const figure = buildMoleculeFigure(
-    molecule,
-    [...site.atomIds, ...getHydrogenIds(molecule, carbonId)],
-    [{ atomId: carbonId, text: getDegreeMark(degree) }],
-  );
+  const oxidant = getSpecies(reagent, 'electrophile').name;
+  const getDegree = (site: FunctionalGroup): number => getCarbonDegree(molecule, site.atomIds[0]);
+  const parts = uniqueBy(sortBy(oxidizableSites, getDegree), getDegree).map((site) => {
+    const [carbonId] = site.atomIds;
+    const text = TEXT[getProductKind(context, site)];
+    const values = { oxidant, alcohol: getDegree(site) === 0 ? 'methanol' : 'the primary alcohol' };
+    const figure = buildMoleculeFigure(
+      molecule,
+      [...site.atomIds, ...getHydrogenIds(molecule, carbonId)],
+      [{ atomId: carbonId, text: getDegreeMark(getDegree(site)) }],
+    );
+    return { summary: fillText(text.summary, values), factor: buildFactor(text.factor, values, figure) };
+  });
+  const isMild = hasTrait(reagent, 'mild');
+  const mixedSummary = fillText(isMild ? TEXT.mixedSummaries.mild : TEXT.mixedSummaries.strong, { oxidant });
   const explanation: Explanation = {
-    summary: fillText(TEXT[product].summary, values),
-    factors: [...explainTertiarySites(context), buildFactor(TEXT[product].factor, values, figure)],
+    summary: parts.length > 1 ? mixedSummary : parts[0].summary,
+    factors: [...explainTertiarySites(context), ...parts.map(({ factor }) => factor)],
     labelIds: ['alcoholOxidation'],
   };
-  const reasons = { ...(hasTrait(reagent, 'mild') && TEXT.sparedByMild), ...(reagent.species.base && TEXT.spared) };
-  return addSparedGroups(explanation, context, { reasons, values });
+  const reasons = { ...(isMild && TEXT.sparedByMild), ...(reagent.species.base && TEXT.spared) };
+  return addSparedGroups(explanation, context, { reasons, values: { oxidant } });
 }
 
 /** Breaks the bond to the smaller substituent of the site's carbon, which a ring keeps and a chain loses. */
@@ -107,7 +117,8 @@ function findOxidationTraps(context: TransformContext, { site, product, mechanis
   }
   if (filterGroups(groups, 'alkene', 'michaelAcceptor').length > 0)
     traps.push(buildReagentTrap(context, TEXT.traps.alkene, 'kmno4_heat'));
-  else traps.push(buildReagentTrap(context, TEXT.traps.dehydration, 'h2so4_heat'));
+  else if (filterGroups(groups, 'alcohol').length === 1)
+    traps.push(buildReagentTrap(context, TEXT.traps.dehydration, 'h2so4_heat'));
   return traps;
 }
 
@@ -121,7 +132,7 @@ export const applyAlcoholOxidation: Transform = (context) => {
   // A strong oxidant cleaves a 1,2-diol and takes methanol past formic acid, which courses leave out.
   if (!isMild && (degree === 0 || findVicinalDiols(molecule, groups).length > 0)) return { status: 'unsupported' };
 
-  const product = degree === 2 ? 'ketone' : isMild ? 'aldehyde' : 'acid';
+  const product = getProductKind(context, site);
   const mechanism = new Mechanism(molecule);
   oxidizeCarbinol(mechanism, site.atomIds, { reagent, substrate: 'alcohol' });
   if (product === 'acid') {
@@ -133,7 +144,7 @@ export const applyAlcoholOxidation: Transform = (context) => {
     reactionId: isMild ? 'mild_alcohol_oxidation' : 'strong_alcohol_oxidation',
     mechanisms: [mechanism],
     extent: 'everyGroup',
-    explain: () => explainOxidation(context, { site, product, mechanism }),
+    explain: () => explainOxidation(context, oxidizableSites),
     findTraps: () => findOxidationTraps(context, { site, product, mechanism }),
   };
 };

@@ -2,6 +2,7 @@ import { getSpecies } from '../../../../data/reagents';
 import STEPS from '../../../../data/steps/oxidation.json';
 import TEXT from '../../../../data/text/oxidationCleavage.json';
 import { sortBy } from '../../../../utils/collections';
+import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import {
   type AtomId,
   type AtomPair,
@@ -47,7 +48,13 @@ function ozonize({ molecule, reagent }: TransformContext, [first, second]: AtomP
   return mechanism;
 }
 
+/** Cleavage would turn a vinyl halide into an acid halide, which neither workup leaves intact. */
+function hasVinylHalide({ groups }: TransformContext): boolean {
+  return filterGroups(groups, 'vinylHalide').length > 0;
+}
+
 export const applyOzonolysis: Transform = (context) => {
+  if (hasVinylHalide(context)) return { status: 'unsupported' };
   const { molecule } = context;
   const text = TEXT.ozonolysis;
   const doubleBond = selectDoubleBond(context);
@@ -59,7 +66,10 @@ export const applyOzonolysis: Transform = (context) => {
     mechanisms: [mechanism],
     extent: 'exhaustive',
     explain: () => {
-      const factors = explainCleavage(molecule, doubleBond, { fates: TEXT.carbonylFates, cause: text.cause });
+      const factors = explainCleavage(molecule, context.sites.map(getPiBond), {
+        fates: TEXT.carbonylFates,
+        cause: text.cause,
+      });
       const explanation = { summary: text.summary, factors, labelIds: ['ozonolysis', 'oxidativeCleavage'] } as const;
       return addSparedGroups(explanation, context, { reasons: text.spared });
     },
@@ -86,6 +96,7 @@ function formsAlkylArylKetone(molecule: Molecule, carbonId: AtomId, partnerId: A
 }
 
 export const applyPermanganateCleavage: Transform = (context) => {
+  if (hasVinylHalide(context)) return { status: 'unsupported' };
   const { molecule, reagent } = context;
   const text = TEXT.permanganate;
   const doubleBond = selectDoubleBond(context);
@@ -111,7 +122,7 @@ export const applyPermanganateCleavage: Transform = (context) => {
     extent: 'exhaustive',
     explain: () => ({
       summary: text.summary,
-      factors: explainCleavage(molecule, doubleBond, { fates: text.fates, cause: text.cause }),
+      factors: explainCleavage(molecule, context.sites.map(getPiBond), { fates: text.fates, cause: text.cause }),
       labelIds: ['oxidativeCleavage'],
     }),
     findTraps: () => [

@@ -28,7 +28,7 @@ export const applyAlkyneCleavage: Transform = ({ molecule, reagent, sites }) => 
     extent: 'exhaustive',
     explain: () => ({
       summary: fillText(text.summary, values),
-      factors: explainCleavage(molecule, tripleBond, text),
+      factors: explainCleavage(molecule, sites.map(getPiBond), text),
       labelIds: ['oxidativeCleavage'],
     }),
     findTraps: () => [

@@ -15,7 +15,7 @@ import {
   isSp3Carbon,
   type Molecule,
 } from '../../../chemistry/molecule';
-import { type Rewrite } from '../../../chemistry/rewriteMolecule';
+import type { Rewrite } from '../../../chemistry/rewriteMolecule';
 import { findSmallestRing, getAromaticRings, isAromatic } from '../../../chemistry/rings';
 import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
@@ -162,6 +162,7 @@ function findOxidationTraps({ molecule }: TransformContext, { reactiveIds, block
   const [oxygenId] = getNeighborIds(molecule, firstId, 'O');
   if (oxygenId === undefined) addTrap('alcohol', { substituents: [[firstId, 'O']] });
   else if (isSp3Carbon(molecule, firstId)) addTrap('carbonyl', { bonds: [[firstId, oxygenId, 2]] });
+  else addTrap('ketone', {});
   return traps;
 }
 

@@ -93,14 +93,14 @@ export const applyDiolCleavage: Transform = (context) => {
   if (isLockedAnti(molecule, diol)) return { status: 'inert', reason: text.lockedReason };
 
   const mechanism = cleaveDiol(context, diol);
-  const bond: AtomPair = [diol[0].atomIds[0], diol[1].atomIds[0]];
+  const bonds = diols.map(([first, second]): AtomPair => [first.atomIds[0], second.atomIds[0]]);
   return {
     status: 'reacted',
     reactionId: 'periodate_diol_cleavage',
     mechanisms: [mechanism],
     extent: 'everyGroup',
     explain: () => {
-      const factors = explainCleavage(molecule, bond, { fates: TEXT.carbonylFates, cause: text.cause });
+      const factors = explainCleavage(molecule, bonds, { fates: TEXT.carbonylFates, cause: text.cause });
       const explanation = { summary: text.summary, factors, labelIds: ['oxidativeCleavage'] } as const;
       return addSparedGroups(explanation, context, { reasons: text.spared });
     },

@@ -8,6 +8,7 @@ import { applyBenzylicOxidation } from './benzylicOxidation';
 import { applyDihydroxylation } from './dihydroxylation';
 import { applyDiolCleavage } from './diolCleavage';
 import { applyEpoxidation } from './epoxidation';
+import { applyKetoneCleavage } from './ketoneCleavage';
 
 export const OXIDATION_TRANSFORMS: Record<string, Transform> = {
   alcoholOxidation: applyAlcoholOxidation,
@@ -18,6 +19,7 @@ export const OXIDATION_TRANSFORMS: Record<string, Transform> = {
   dihydroxylation: applyDihydroxylation,
   diolCleavage: applyDiolCleavage,
   epoxidation: applyEpoxidation,
+  ketoneCleavage: applyKetoneCleavage,
   ozonolysis: applyOzonolysis,
   permanganateCleavage: applyPermanganateCleavage,
 };

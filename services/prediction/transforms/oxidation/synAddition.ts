@@ -2,6 +2,7 @@ import TEXT from '../../../../data/text/oxidationCommon.json';
 import { isSameMolecule } from '../../../chemistry/isomorphism';
 import { type AtomId, type AtomPair, getAtom, type Molecule } from '../../../chemistry/molecule';
 import { type Attachment, getAdditionMode, getMirrorImage, invertCenters } from '../../../chemistry/stereo';
+import { hasUnspecifiedStereo } from '../../../chemistry/stereogenicity';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import { retainAddition } from '../../mechanism/stereoFilters';
@@ -46,6 +47,7 @@ function getAntiProducts(addition: SynAddition, products: readonly Molecule[]): 
 }
 
 function isRacemic([first, second, ...others]: readonly Molecule[]): boolean {
+  if (hasUnspecifiedStereo(first)) return false;
   return second !== undefined && others.length === 0 && isSameMolecule(getMirrorImage(first), second);
 }
 

@@ -1,11 +1,14 @@
 import TEXT from '../../../../data/text/reductionHydrogenation.json';
+import { maxBy, sortBy } from '../../../../utils/collections';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
+import { getCarbonDegree } from '../../naming';
 import { getPiBond } from '../../selectivity/alkeneReactivity';
 import { addSparedGroups, selectNextSite } from '../../selectivity/chemoselectivity';
 import type { Explanation, Transform, TransformContext, TrapCandidate } from '../../types';
-import { buildReagentTrap, getProducts } from '../oxidation/outcomes';
+import { buildReagentTrap, buildRewriteTrap, getProducts } from '../oxidation/outcomes';
 import { explainSynAddition, findStereoTraps, retainSynAddition, type SynAddition } from '../oxidation/synAddition';
 import { findOverreductionTraps, findRingReductionTraps } from './overreduction';
 import { saturateBond } from './reductionSteps';
@@ -23,16 +26,32 @@ function explainHydrogenation(context: TransformContext, site: FunctionalGroup, 
   return addSparedGroups(explanation, context, { reasons: TEXT.spared });
 }
 
-function findHydrogenationTraps(context: TransformContext, addition: SynAddition): TrapCandidate[] {
+function buildHydrationTrap({ molecule }: TransformContext, site: FunctionalGroup): TrapCandidate {
+  const bond = getPiBond(site);
+  const classes = getSymmetryClasses(molecule);
+  const carbonId = maxBy(
+    sortBy(bond, (id) => classes[id]),
+    (id) => getCarbonDegree(molecule, id),
+  );
+  const trap = buildRewriteTrap(TEXT.alkene.traps.hydration, [molecule], {
+    bonds: [[...bond, 1]],
+    substituents: [[carbonId, 'O']],
+  });
+  return { ...trap, alternativeReagentId: 'h3o' };
+}
+
+function findHydrogenationTraps(
+  context: TransformContext,
+  site: FunctionalGroup,
+  addition: SynAddition,
+): TrapCandidate[] {
   const products = getProducts(addition.mechanism, context.molecule);
   const hasCarbonyl = filterGroups(context.groups, 'aldehyde', 'ketone').length > 0;
   return [
     ...findStereoTraps(addition, TEXT.alkene.traps.anti),
     ...findOverreductionTraps(products),
     ...findRingReductionTraps(products),
-    hasCarbonyl
-      ? buildReagentTrap(context, TEXT.alkene.traps.hydride, 'nabh4')
-      : buildReagentTrap(context, TEXT.alkene.traps.hydration, 'h3o'),
+    hasCarbonyl ? buildReagentTrap(context, TEXT.alkene.traps.hydride, 'nabh4') : buildHydrationTrap(context, site),
   ];
 }
 
@@ -60,6 +79,6 @@ export const applyAlkeneHydrogenation: Transform = (context) => {
     mechanisms: [mechanism],
     extent: 'exhaustive',
     explain: () => explainHydrogenation(context, site, addition),
-    findTraps: () => findHydrogenationTraps(context, addition),
+    findTraps: () => findHydrogenationTraps(context, site, addition),
   };
 };

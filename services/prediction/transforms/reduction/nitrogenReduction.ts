@@ -5,7 +5,7 @@ import TEXT from '../../../../data/text/reductionNitrogen.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { getAtom, getBondOrder } from '../../../chemistry/molecule';
-import { findSmallestRing } from '../../../chemistry/rings';
+import { findSmallestRing, isAromatic } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDROXIDE, protonate } from '../../mechanism/protonTransfers';
@@ -72,6 +72,9 @@ function findReductionTraps(context: TransformContext, site: FunctionalGroup, me
     ...findOverreductionTraps(products),
     ...(site.kind === 'nitro'
       ? [buildRewriteTrap(TEXT.traps.hydroxylamine, products, { substituents: [[nitrogenId, 'O']] })]
+      : []),
+    ...(site.kind === 'nitro' && isAromatic(molecule, carbonId) && filterGroups(groups, 'nitro').length === 1
+      ? [buildRewriteTrap(TEXT.traps.unchanged, [molecule], {})]
       : []),
     ...(isMetalInAcid ? [] : findRingReductionTraps(products)),
     ...(site.kind === 'imine' && findSmallestRing(molecule, site.atomIds)
