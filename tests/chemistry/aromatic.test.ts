@@ -59,7 +59,7 @@ describe('electrophilic substitution', () => {
       'br2_h2o',
       'Nc1c(Br)cc([N+](=O)[O-])cc1Br',
     ],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -70,7 +70,7 @@ describe('five-membered heteroarenes and pyridine', () => {
     ['thiophene is acylated next to sulfur', 'c1ccsc1', 'accl_alcl3', 'CC(=O)c1cccs1'],
     ['pyridine reacts two carbons from nitrogen', 'c1ccncc1', 'br2_febr3', 'Brc1cccnc1'],
     ['a substituted heteroarene is outside the rules', 'Cc1cccs1', 'br2_febr3', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -84,6 +84,12 @@ describe('nucleophilic substitution', () => {
       'CN(C)c1ccc([N+](=O)[O-])cc1[N+](=O)[O-]',
     ],
     [
+      'azide replaces an activated fluorine',
+      'Fc1ccc([N+](=O)[O-])cc1',
+      'nan3_dmf',
+      '[N-]=[N+]=Nc1ccc([N+](=O)[O-])cc1',
+    ],
+    [
       'only the halogen para to nitro is replaced',
       'Clc1ccc([N+](=O)[O-])cc1Cl',
       'naome_meoh',
@@ -93,7 +99,7 @@ describe('nucleophilic substitution', () => {
     ['a meta nitro group does not activate', 'Brc1cccc([N+](=O)[O-])c1', 'naome_meoh', 'no reaction'],
     ['an unactivated halide does not react', 'Cc1ccc(Cl)cc1', 'naoh_h2o', 'no reaction'],
     ['nitration activates a halobenzene', 'Clc1ccccc1', 'hno3_h2so4 naoet_etoh', 'CCOc1ccc([N+](=O)[O-])cc1'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -105,7 +111,7 @@ describe('diazonium salts', () => {
     ['an amine directs and is then removed', 'Nc1ccccc1', 'br2_h2o nano2_hcl h3po2', 'Brc1cc(Br)cc(Br)c1'],
     ['a secondary aniline is not diazotized', 'CNc1ccccc1', 'nano2_hcl', 'unsupported'],
     ['CuBr needs the diazonium salt', 'Nc1ccccc1', 'cubr', 'no reaction'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -129,7 +135,7 @@ describe('traps', () => {
     ['misconception 31: everything directs ortho and para', 'N#Cc1ccccc1', 'cl2_fecl3', 'N#Cc1ccc(Cl)cc1'],
     ['misconception 32: the alkyl chain does not rearrange', 'c1ccccc1', 'prcl_alcl3', 'CCCc1ccccc1'],
     ['misconception 32: the alkyl chain does not rearrange', 'COc1ccccc1', 'prcl_alcl3', 'CCCc1ccc(OC)cc1'],
-  ])('%s (%s)', (_rule, reactant, reagents, expected) => {
+  ])('%s (%s)', (_rule, ...[reactant, reagents, expected]) => {
     expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
   });
 });

@@ -10,7 +10,7 @@ describe('opening in acid', () => {
     ['the epoxide reacts ahead of an alkene', 'C=CCCC1(C)CO1', 'meoh_acid', 'C=CCCC(C)(OC)CO'],
     ['the epoxide reacts ahead of an ether', 'COCC1CO1', 'hbr', 'COCC(O)CBr'],
     ['the conformation of a substituted ring is outside the rules', 'CC(C)(C)C1CCC2OC2C1', 'h3o', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -26,7 +26,7 @@ describe('opening by a nucleophile', () => {
     ['two secondary carbons give a mixture', 'CCC1OC1C', 'naome_meoh', 'CCC(O)C(C)OC CCC(OC)C(C)O'],
     ['an OH quenches a Grignard reagent', 'OCC1CO1', 'memgbr', 'unsupported'],
     ['two tertiary carbons block SN2', 'CC1(C)OC1(C)C', 'nan3_dmf', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -35,7 +35,7 @@ describe('ethylene oxide', () => {
   test.each([
     ['a Grignard reagent gains two carbons', 'CCCBr', 'mg_ether ethylene_oxide', 'CCCCCO'],
     ['an alkoxide gives a hydroxy ether', 'CCCO', 'nah ethylene_oxide', 'CCCOCCO'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -45,7 +45,7 @@ describe('traps', () => {
     ['misconception 7: the base rule is applied in acid', 'CC1(C)CO1', 'meoh_acid', 'COCC(C)(C)O'],
     ['misconception 7: the acid rule is applied in base', 'C1OC12CCCC2', 'naoet_etoh', 'CCOC1(CO)CCCC1'],
     ['frontside attack gives the cis diol', 'C1C[C@H]2O[C@H]2C1', 'naoh_h2o', 'O[C@H]1CCC[C@H]1O'],
-  ])('%s (%s)', (_rule, reactant, reagents, expected) => {
+  ])('%s (%s)', (_rule, ...[reactant, reagents, expected]) => {
     expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
   });
 });

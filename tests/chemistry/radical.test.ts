@@ -10,7 +10,7 @@ describe('bromination with Br₂', () => {
     ['benzene has no sp³ hydrogen', 'c1ccccc1', 'br2_light', 'no reaction'],
     ['a halogen nearby steers the bromine atom', 'CC(C)C(C)Br', 'br2_light', 'unsupported'],
     ['an alkene also adds Br₂', 'CC=CC', 'br2_light', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -28,7 +28,7 @@ describe('bromination with NBS', () => {
     ['a bromine beside one of two benzylic carbons is outside the rules', 'Cc1ccc(CBr)cc1', 'nbs_light', 'unsupported'],
     ['a methoxy group on the ring survives', 'COc1ccc(C)cc1', 'nbs_light', 'COc1ccc(CBr)cc1'],
     ['a doubly allylic carbon is outside the rules', 'C=CCC=C', 'nbs_light', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => {
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
     expectOutcome(reactant, reagents, expected);
   });
 });
@@ -37,7 +37,7 @@ describe('traps', () => {
   test.each([
     ['the unrearranged allylic bromide is a trap', 'C=C1CCCCC1', 'nbs_light', 'C=C1CCCC[C@H]1Br C=C1CCCC[C@@H]1Br'],
     ['ring bromination is a trap for benzylic bromination', 'CCc1ccccc1', 'nbs_light', 'CCc1ccc(Br)cc1'],
-  ])('%s (%s)', (_rule, reactant, reagents, expected) => {
+  ])('%s (%s)', (_rule, ...[reactant, reagents, expected]) => {
     expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
   });
 });

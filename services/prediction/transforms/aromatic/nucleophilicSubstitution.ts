@@ -92,7 +92,8 @@ function buildAnionFigure(anion: Molecule, { ring, carbon, activators }: Nitroar
 function findMisplacementTraps(molecule: Molecule, halide: NitroarylHalide, species: Species): TrapCandidate[] {
   const { ring, carbon, halogen, activators } = halide;
   const values = getTextValues(molecule, halide, species);
-  const smiles = species.smiles.replace(/^\[([OS])H?-\]/, '$1');
+  // `rewriteMolecule` attaches the neutral form of the nucleophile.
+  const smiles = species.smiles.replace(/^\[([NOS])H?-\]/, '$1');
   const replaceGroup = (carbonId: AtomId, leavingId: AtomId, targetId = carbonId): Molecule[] =>
     rewriteMolecule(molecule, {
       bonds: [[carbonId, leavingId, 0]],

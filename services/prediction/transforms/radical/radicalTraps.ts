@@ -4,6 +4,7 @@ import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import { getHydrogenIds } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findShortestPath } from '../../../chemistry/rings';
+import { getSymmetryKey } from '../../../chemistry/symmetry';
 import { buildTrap } from '../../explanation';
 import { removeReagentFragments } from '../../products';
 import type { TrapCandidate } from '../../types';
@@ -12,7 +13,9 @@ import { brominateSite } from './radicalChain';
 
 const { traps: TRAPS } = TEXT;
 
-/** One trap per class of radical, at the carbon of that class that is nearest to the favored one. */
+const MAX_SITE_TRAP_COUNT = 3;
+
+/** Each class of radical comes once, at its carbon nearest to the favored one, before any class repeats. */
 function findOtherSiteTraps({
   context: { molecule, reagent },
   ranking,
@@ -23,14 +26,24 @@ function findOtherSiteTraps({
     ranking.disfavored,
     ({ candidate }) => findShortestPath(molecule, [site.carbonId, candidate.carbonId])?.length ?? 0,
   );
-  const rivals = uniqueBy(nearestFirst, ({ candidate }) => candidate.radical.name);
-  return sortBy(rivals, ({ candidate }) => -candidate.radical.score).map(({ candidate, feature }) =>
-    buildTrap(
+  const rivals = uniqueBy(nearestFirst, ({ candidate }) => getSymmetryKey(molecule, [candidate.carbonId]));
+  const firstOfClass = uniqueBy(rivals, ({ candidate }) => candidate.radical.name);
+  const orderedRivals = [
+    ...sortBy(firstOfClass, ({ candidate }) => -candidate.radical.score),
+    ...rivals.filter((rival) => !firstOfClass.includes(rival)),
+  ];
+  return orderedRivals.slice(0, MAX_SITE_TRAP_COUNT).map((rival) => {
+    const { candidate, feature } = rival;
+    return buildTrap(
       feature === 'farEnd' ? TRAPS.otherAllylicSite : TRAPS.otherSite,
-      { radical: site.radical.name, rival: candidate.radical.name },
+      {
+        article: firstOfClass.includes(rival) ? 'a' : 'another',
+        radical: site.radical.name,
+        rival: candidate.radical.name,
+      },
       { source: brominateSite(molecule, reagent, candidate)[0].mechanism, occurrence: 'minor' },
-    ),
-  );
+    );
+  });
 }
 
 function findOtherEndTraps({ brominations: [bromination], otherEnd }: BrominationOutcome): TrapCandidate[] {
@@ -54,13 +67,12 @@ export function findBrominationTraps(outcome: BrominationOutcome): TrapCandidate
   const [bromination] = outcome.brominations;
   const { site, mechanism, brominatedId } = bromination;
   const product = removeReagentFragments(mechanism.molecule, molecule);
-  const otherSiteTraps = findOtherSiteTraps(outcome);
   const vinylicIds = site.allylPaths.flat().filter((atomId) => getHydrogenIds(molecule, atomId).length > 0);
   const canReactAgain = getHydrogenIds(product, brominatedId).length > 0;
   return [
     ...findOtherEndTraps(outcome),
     ...findPiSystemTraps(outcome),
-    ...otherSiteTraps.slice(0, 2),
+    ...findOtherSiteTraps(outcome),
     buildTrap(
       TRAPS.oneFace,
       {},
