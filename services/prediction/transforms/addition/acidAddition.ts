@@ -21,13 +21,19 @@ import {
   type Orientation,
 } from './orientation';
 
-/** Courses put the second halogen on the carbon that has the first, so any other outcome is left unsettled. */
-function isHalogenAwayFromCharge({ molecule }: TransformContext, { attackedId, centerId }: Orientation): boolean {
-  return getOuterIds(molecule, [attackedId, centerId]).some((atomId) => isHalogen(getElement(molecule, atomId)));
+/** Courses cover a vinyl halide only with HX, and only where the second halogen joins the first. */
+function isUncoveredVinylHalide(
+  { molecule, reagent }: TransformContext,
+  { site, attackedId, centerId }: Orientation,
+): boolean {
+  const atomIds = reagent.species.base
+    ? getSiteSubstituentIds(molecule, site)
+    : getOuterIds(molecule, [attackedId, centerId]);
+  return atomIds.some((atomId) => isHalogen(getElement(molecule, atomId)));
 }
 
 function addToAlkene(context: TransformContext, choice: Choice): TransformResult {
-  if (isHalogenAwayFromCharge(context, choice.favored[0])) return { status: 'unsupported' };
+  if (isUncoveredVinylHalide(context, choice.favored[0])) return { status: 'unsupported' };
   const pathways = choice.favored.map((orientation) => runAcidPathway(context, orientation));
   if (!pathways.every(isDefined)) return { status: 'unsupported' };
   const addition = { context, choice, pathways };

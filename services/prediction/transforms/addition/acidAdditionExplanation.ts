@@ -58,11 +58,10 @@ function explainPosition(addition: AcidAddition): Factor[] {
   if (choice.isMixture || choice.reversed !== reversed) return explainTie(molecule, choice);
   if (!reversed)
     return [buildFactor(TEXT.acid.pathway, values, buildMoleculeFigure(molecule, getPiBond(orientation.site)))];
-  const cations = [orientation, reversed].map((direction) => describeAdductCation(molecule, direction));
   const [favored, disfavored] = [orientation, reversed].map((direction) =>
     buildCationPanel(protonateAlkene(context, direction).mechanism.molecule, direction.centerId),
   );
-  const cause = explainStability(molecule, orientation, cations);
+  const cause = explainStability(molecule, [orientation, reversed], 'cation');
   return [buildFactor(TEXT.acid.position, { ...values, cause }, { kind: 'comparison', favored, disfavored })];
 }
 

@@ -100,7 +100,7 @@ export function findAcidAdditionTraps(addition: AcidAddition): TrapCandidate[] {
     ...findReversedTraps(addition),
     ...findSiteTraps(choice, runOnRival),
     ...(choice.isMixture ? [] : findDistantShiftTraps(context, pathways[0])),
-    ...(choice.isMixture ? [] : findFaceTraps(getAcidAdducts(addition), context.molecule, 'cation')),
+    ...(choice.isMixture ? [] : findFaceTraps(getAcidAdducts(addition), context.molecule)),
     ...findDoubleAdditionTraps(addition),
   ];
 }

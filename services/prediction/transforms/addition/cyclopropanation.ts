@@ -77,7 +77,7 @@ function findTraps(molecule: Molecule, choice: Choice, adducts: readonly Molecul
     buildTrap(TEXT.carbenoid.antiTrap, {}, { source: isomerizedAdducts, occurrence: 'not_formed' }),
     ...findShieldTraps(adducts, assessAlkeneFace(molecule, carbonIds), carbonIds),
     ...findSiteTraps(choice, (rival) => runAddition(molecule, rival)),
-    ...findFaceTraps(adducts, molecule, 'C=C'),
+    ...findFaceTraps(adducts, molecule),
     buildTrap(TEXT.carbenoid.methylTrap, {}, { source: methylAdducts, occurrence: 'not_formed' }),
     buildTrap(TEXT.carbenoid.iodideTrap, {}, { source: diiodides, occurrence: 'not_formed' }),
   ];

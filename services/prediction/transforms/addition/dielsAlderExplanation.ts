@@ -119,6 +119,6 @@ export function findDielsAlderTraps(reaction: DielsAlder): TrapCandidate[] {
     buildTrap(TEXT.traps.dienophileGeometry, {}, { source: isomerizedAdducts, occurrence: 'not_formed' }),
     buildTrap(TEXT.traps.dieneGeometry, {}, { source: getIsomerizedDieneAdducts(reaction), occurrence: 'not_formed' }),
     ...findDoubleBondTraps(reaction),
-    ...findFaceTraps(adducts, reactant, 'π system'),
+    ...findFaceTraps(adducts, reactant),
   ];
 }

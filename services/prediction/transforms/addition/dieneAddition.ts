@@ -191,8 +191,8 @@ function findTraps(context: TransformContext, addition: DieneAddition, otherEnd?
   );
   return [
     ...findControlTraps(context, addition),
-    ...otherAdducts.map(({ mechanism }) =>
-      buildTrap(TEXT.traps.otherEnd, values, { source: mechanism, occurrence: 'minor' }),
+    ...otherAdducts.map(({ mechanism, mode }) =>
+      buildTrap(TEXT.traps.otherEnd, { mode }, { source: mechanism, occurrence: 'minor' }),
     ),
     buildTrap(TEXT.traps.middle, values, { source: middleAdducts, occurrence: 'not_formed' }),
     buildTrap(TEXT.traps.twice, values, { source: otherEnd ? [] : doubleAdducts, occurrence: 'not_formed' }),

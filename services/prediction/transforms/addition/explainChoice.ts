@@ -4,12 +4,17 @@ import { type AtomId, type AtomPair, getElement, getHydrogenIds, type Molecule }
 import { isAromatic } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
-import { nameCation } from '../../mechanism/rearrangement';
 import { getElementName } from '../../naming';
 import { getPiBond } from '../../selectivity/alkeneReactivity';
-import type { IntermediateDescription } from '../../selectivity/intermediateStability';
 import type { Factor, Panel, TrapCandidate } from '../../types';
-import { type Choice, describeAdductCation, getOuterIds, isAlkyne, type Orientation } from './orientation';
+import {
+  type Choice,
+  describeAdductCation,
+  describeAdductRadical,
+  getOuterIds,
+  isAlkyne,
+  type Orientation,
+} from './orientation';
 
 /** Returns the name of the heteroatom on the first carbon of `piBond`. */
 function findHeteroatomName(molecule: Molecule, piBond: AtomPair): string | undefined {
@@ -38,32 +43,46 @@ export function nameCarbon(molecule: Molecule, atomId: AtomId, partnerId: AtomId
   return hydrogenSurplus > 0 ? TEXT.carbons.lessSubstituted : TEXT.carbons.moreSubstituted;
 }
 
-/** Returns a phrase such as "a secondary cation" or "an oxygen-stabilized cation". */
-export function nameAdductCation(molecule: Molecule, orientation: Orientation): string {
+type Intermediate = 'cation' | 'radical';
+
+const DESCRIBERS = { cation: describeAdductCation, radical: describeAdductRadical };
+
+/** Returns a phrase such as "a secondary radical" or "an oxygen-stabilized cation". */
+export function nameIntermediate(molecule: Molecule, orientation: Orientation, intermediate: Intermediate): string {
   const element = findHeteroatomName(molecule, [orientation.centerId, orientation.attackedId]);
-  return element
-    ? addIndefiniteArticle(fillText(TEXT.stabilizedCation, { element }))
-    : nameCation(describeAdductCation(molecule, orientation));
+  const { name } = DESCRIBERS[intermediate](molecule, orientation);
+  return addIndefiniteArticle(
+    element ? fillText(TEXT.stabilized, { element, intermediate }) : `${name} ${intermediate}`,
+  );
 }
 
-/** Returns the sentence that says why the first of two cations or radicals is the more stable. */
+export function nameAdductCation(molecule: Molecule, orientation: Orientation): string {
+  return nameIntermediate(molecule, orientation, 'cation');
+}
+
+/** Returns the sentence that says why the first orientation gives the more stable intermediate. */
 export function explainStability(
   molecule: Molecule,
-  { attackedId, centerId }: Orientation,
-  [favored, disfavored]: readonly IntermediateDescription[],
+  orientations: readonly [favored: Orientation, disfavored: Orientation],
+  intermediate: Intermediate,
 ): string {
+  const { stability } = TEXT;
+  const [{ attackedId, centerId }] = orientations;
   const element = findHeteroatomName(molecule, [centerId, attackedId]);
-  if (element) return fillText(TEXT.stability.heteroatom, { element });
+  if (element) return fillText(stability.heteroatom, { element, intermediate });
+  const [favored, disfavored] = orientations.map((orientation) => DESCRIBERS[intermediate](molecule, orientation));
   if (favored.resonance && !disfavored.resonance)
-    return favored.degree < disfavored.degree ? TEXT.stability.closeResonance : TEXT.stability.resonance;
-  return favored.degree > disfavored.degree ? TEXT.stability.degree : TEXT.stability.withdrawal;
+    return fillText(favored.degree < disfavored.degree ? stability.closeResonance : stability.resonance, {
+      intermediate,
+    });
+  return fillText(favored.degree > disfavored.degree ? stability.degree : stability.withdrawal, { intermediate });
 }
 
 /** Says which π bond reacts, where the molecule has several. */
 export function explainSite(
   molecule: Molecule,
   { favored, rival }: Choice,
-  criterion: 'cation' | 'radical' | 'richness' | 'hindrance',
+  criterion: Intermediate | 'richness' | 'hindrance',
 ): Factor[] {
   const { site } = favored[0];
   if (!rival) {

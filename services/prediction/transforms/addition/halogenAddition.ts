@@ -2,10 +2,12 @@ import type { LabelId } from '../../../../data/glossary';
 import { getSpecies } from '../../../../data/reagents';
 import STEPS from '../../../../data/steps/addition.json';
 import TEXT from '../../../../data/text/addition.json';
+import { uniqueBy } from '../../../../utils/collections';
 import { fillText } from '../../../../utils/text';
 import { type AtomId, getElement, getHydrogenIds, isSp3Carbon, type Molecule } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
+import { getSymmetryKey } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { getHalideName } from '../../naming';
@@ -32,6 +34,7 @@ import {
   type Choice,
   chooseOrientation,
   getSiteSubstituentIds,
+  hasPolarSubstituent,
   isAlkyne,
   isCenterMoreSubstituted,
   isConjugated,
@@ -149,21 +152,22 @@ function findOxygenTraps(addition: HalogenAddition): TrapCandidate[] {
 
 /** The products of the two reagents that students confuse with the halogen: HX, and the halogen with light. */
 function findConfusedReagentTraps(addition: HalogenAddition): TrapCandidate[] {
-  const { context, ion } = addition;
-  if (isAqueous(context)) return [];
+  const { context, ion, capture } = addition;
+  if (isAqueous(context) || capture) return [];
   const { molecule } = context;
   const symbol = getHalogenSymbol(context);
   const values = getTextValues(addition);
   const allylicIds = getSiteSubstituentIds(molecule, ion.orientation.site).filter(
     (atomId) => isSp3Carbon(molecule, atomId) && getHydrogenIds(molecule, atomId).length > 0,
   );
+  const hasOneAllylicPosition = uniqueBy(allylicIds, (atomId) => getSymmetryKey(molecule, [atomId])).length === 1;
   return [
     buildTrap(TEXT.bridged.singleTrap, values, {
       source: sketchAddition(molecule, ion.orientation, { center: symbol }),
       occurrence: 'not_formed',
       alternativeReagentId: REAGENT_IDS[symbol].acid,
     }),
-    ...allylicIds.slice(0, 1).map((atomId) =>
+    ...(hasOneAllylicPosition ? allylicIds : []).map((atomId) =>
       buildTrap(TEXT.bridged.allylicTrap, values, {
         source: rewriteMolecule(molecule, { substituents: [[atomId, symbol]] }),
         occurrence: 'not_formed',
@@ -181,7 +185,7 @@ function findTraps(addition: HalogenAddition): TrapCandidate[] {
     buildTrap(TEXT.bridged.synTrap, getTextValues(addition), { source, occurrence: 'not_formed' }),
     ...findOxygenTraps(addition),
     ...findSiteTraps(choice, (orientation) => runAddition(context, orientation)),
-    ...findFaceTraps(adducts, context.molecule, 'C=C'),
+    ...findFaceTraps(adducts, context.molecule),
     ...findConfusedReagentTraps(addition),
   ];
 }
@@ -198,6 +202,7 @@ export const applyHalogenAddition: Transform = (context) => {
   });
   if (!choice || !isOpeningSettled(context, choice)) return { status: 'unsupported' };
   const [orientation] = choice.favored;
+  if (isAqueous(context) && hasPolarSubstituent(molecule, orientation.site)) return { status: 'unsupported' };
   if (isAlkyne(orientation.site)) return addToAlkyne(context, choice);
   const mechanisms = choice.favored.map((direction) => runAddition(context, direction));
   const describeAddition = (): HalogenAddition => ({

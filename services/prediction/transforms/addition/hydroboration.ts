@@ -154,7 +154,7 @@ function findAlkeneTraps(context: TransformContext, choice: Choice, mechanisms: 
     ...findShieldTraps(adducts, assessAlkeneFace(molecule, carbonIds), carbonIds),
     ...findSiteTraps(choice, (rival) => runAddition(context, rival)),
     ...findRearrangedTraps(context, { text: TEXT.borane.shiftTrap, reagentId: 'h3o', smiles: 'O' }),
-    ...findFaceTraps(adducts, molecule, 'C=C'),
+    ...findFaceTraps(adducts, molecule),
     buildTrap(TEXT.borane.carbonylTrap, {}, { source: carbonyls, occurrence: 'not_formed' }),
     buildTrap(TEXT.borane.diolTrap, {}, { source: diols, occurrence: 'not_formed', alternativeReagentId: 'oso4' }),
   ];

@@ -42,6 +42,8 @@ export function findCapture(
     .flatMap(({ kind, atomIds: [, oxygenId] }): Capture[] => {
       const ring = findShortestPath(molecule, [oxygenId, carbonId]);
       if (!ring || !UNSTRAINED_RING_SIZES.includes(ring.length)) return [];
+      // Only ortho substituents of an aromatic ring can reach each other.
+      if (ring.filter((atomId) => isAromatic(molecule, atomId)).length > 2) return [];
       return [{ oxygenId, ring, isSettled: kind === 'alcohol' && isFlexibleTether(molecule, ring) }];
     });
   return captures.length > 1 ? { ...captures[0], isSettled: false } : captures[0];

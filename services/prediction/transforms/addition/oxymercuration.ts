@@ -118,7 +118,7 @@ function findTraps(context: TransformContext, choice: Choice, mechanisms: readon
   }
   traps.push(
     ...findSiteTraps(choice, (rival) => runAddition(context, rival)),
-    ...findFaceTraps(getAdducts(mechanisms, centerId), molecule, 'C=C'),
+    ...findFaceTraps(getAdducts(mechanisms, centerId), molecule),
   );
   if (getHydrogenIds(molecule, centerId).length > 0) {
     const source = rewriteMolecule(molecule, {

@@ -2,7 +2,7 @@ import type { LabelId } from '../../../../data/glossary';
 import STEPS from '../../../../data/steps/addition.json';
 import TEXT from '../../../../data/text/addition.json';
 import ALKYNE_TEXT from '../../../../data/text/additionAlkyne.json';
-import { addIndefiniteArticle, fillText } from '../../../../utils/text';
+import { fillText } from '../../../../utils/text';
 import { type AtomId, getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
 import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
@@ -10,12 +10,21 @@ import { Mechanism } from '../../mechanism/Mechanism';
 import { getPiBond } from '../../selectivity/alkeneReactivity';
 import type { Explanation, Factor, Panel, Transform, TransformContext, TrapCandidate } from '../../types';
 import { sketchAddition } from './electrophile';
-import { explainSite, explainStability, explainTie, findSiteTraps, hasArylGroup, nameCarbon } from './explainChoice';
+import {
+  explainSite,
+  explainStability,
+  explainTie,
+  findSiteTraps,
+  hasArylGroup,
+  nameCarbon,
+  nameIntermediate,
+} from './explainChoice';
 import {
   type Choice,
   chooseOrientation,
   describeAdductRadical,
   getOuterIds,
+  hasPolarSubstituent,
   isAlkyne,
   isCenterMoreSubstituted,
   type Orientation,
@@ -25,7 +34,7 @@ import { explainFaces, findFaceTraps, getAdducts } from './stereoOutcome';
 
 function nameRadical(molecule: Molecule, orientation: Orientation): string {
   const { site, attackedId, centerId } = orientation;
-  if (!isAlkyne(site)) return addIndefiniteArticle(`${describeAdductRadical(molecule, orientation).name} radical`);
+  if (!isAlkyne(site)) return nameIntermediate(molecule, orientation, 'radical');
   const { terminal, alkyl, aryl } = ALKYNE_TEXT.vinylRadicals;
   if (getOuterIds(molecule, [centerId, attackedId]).length === 0) return terminal;
   return hasArylGroup(molecule, [centerId, attackedId]) ? aryl : alkyl;
@@ -82,8 +91,10 @@ function explainPosition(molecule: Molecule, choice: Choice): Factor[] {
     highlightedAtomIds: [direction.centerId],
     caption,
   });
-  const radicals = [orientation, choice.reversed].map((direction) => describeAdductRadical(molecule, direction));
-  const values = { ...getTextValues(molecule, choice), cause: explainStability(molecule, orientation, radicals) };
+  const values = {
+    ...getTextValues(molecule, choice),
+    cause: explainStability(molecule, [orientation, choice.reversed], 'radical'),
+  };
   return [
     buildFactor(TEXT.radical.position, values, {
       kind: 'comparison',
@@ -128,7 +139,7 @@ function findTraps(context: TransformContext, choice: Choice, mechanisms: readon
     ),
     ...findRearrangedTraps(context, { text: TEXT.radical.shiftTrap, reagentId: 'hbr', smiles: 'Br' }),
     ...findSiteTraps(choice, (rival) => runAddition(molecule, rival)),
-    ...findFaceTraps(getAdducts(mechanisms, orientation.centerId), molecule, 'C=C'),
+    ...findFaceTraps(getAdducts(mechanisms, orientation.centerId), molecule),
     buildTrap(
       TEXT.radical.doubleTrap,
       {},
@@ -147,7 +158,8 @@ function isOutsideRules(molecule: Molecule, { attackedId, centerId }: Orientatio
 /** Adds HBr by a radical chain, through the most stable radical. */
 export const applyRadicalAddition: Transform = (context) => {
   const { molecule, sites } = context;
-  if (sites.length > 1 && sites.some(isAlkyne)) return { status: 'unsupported' };
+  if (sites.some((site) => isAlkyne(site) && (sites.length > 1 || hasPolarSubstituent(molecule, site))))
+    return { status: 'unsupported' };
   const choice = chooseOrientation(molecule, sites, {
     getScore: (orientation) => describeAdductRadical(molecule, orientation).score,
   });

@@ -1,12 +1,12 @@
 import TEXT from '../../../../data/text/addition.json';
 import { hasSameConstitution, isSameMolecule, isSameMoleculeSet } from '../../../chemistry/isomorphism';
-import { type AtomId, getFragment, type Molecule } from '../../../chemistry/molecule';
+import { type AtomId, type AtomPair, getFragment, type Molecule } from '../../../chemistry/molecule';
 import { getConfiguredCenterIds, getMirrorImage, invertCenters } from '../../../chemistry/stereo';
 import { hasUnspecifiedStereo, isChiralityCenter } from '../../../chemistry/stereogenicity';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import { separateProducts } from '../../products';
-import type { AlkeneFace } from '../../selectivity/alkeneFace';
+import { type AlkeneFace, assessAlkeneFace } from '../../selectivity/alkeneFace';
 import type { Factor, TrapCandidate } from '../../types';
 
 type FactorText = Omit<Factor, 'figure'>;
@@ -57,10 +57,11 @@ export function explainFaces(adducts: readonly Molecule[], reactant: Molecule, s
 /** Explains syn or anti where the mode shows in the product, and otherwise the two faces of the C=C. */
 export function explainMode(
   adducts: readonly Molecule[],
-  { reactant, carbonIds }: { reactant: Molecule; carbonIds: readonly AtomId[] },
+  { reactant, carbonIds }: { reactant: Molecule; carbonIds: AtomPair },
   { text, values = {} }: { text: FactorText; values?: Record<string, string> },
 ): Factor[] {
-  if (getOppositeModeAdducts(adducts, carbonIds).length === 0) return explainFaces(adducts, reactant, 'C=C');
+  if (getOppositeModeAdducts(adducts, carbonIds).length === 0)
+    return assessAlkeneFace(reactant, carbonIds).kind === 'open' ? explainFaces(adducts, reactant, 'C=C') : [];
   const figure = buildMoleculeFigure(adducts[0], carbonIds);
   return [buildFactor(text, { ...values, outcome: describeOutcome(adducts) }, figure)];
 }
@@ -83,10 +84,10 @@ export function findShieldTraps(
 }
 
 /** One enantiomer for a racemate, or the loss of a configuration that the reaction never touches. */
-export function findFaceTraps(adducts: readonly Molecule[], reactant: Molecule, species: string): TrapCandidate[] {
+export function findFaceTraps(adducts: readonly Molecule[], reactant: Molecule): TrapCandidate[] {
   if (isRacemate(adducts)) {
     const details = { source: [adducts[0]], occurrence: 'not_formed', isIncompleteAnswer: true } as const;
-    return [buildTrap(TEXT.stereo.oneEnantiomer, { species }, details)];
+    return [buildTrap(TEXT.stereo.oneEnantiomer, {}, details)];
   }
   const oldCenterIds = getConfiguredCenterIds(reactant);
   if (adducts.length < 2 || oldCenterIds.length !== 1) return [];
