@@ -22,7 +22,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/tests/screens/**/*.test.tsx', '<rootDir>/components/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    moduleNameMapper: { '^react-native-reanimated/mock$': 'react-native-reanimated' },
+    moduleNameMapper: { '^react-native-reanimated/mock$': '<rootDir>/tests/support/actualReanimated.ts' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
   };
 }

@@ -11,7 +11,7 @@ import { createThemedStyles } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const BOND_LENGTHS = { single: 32, comparison: 26, resonance: 19 };
+const BOND_LENGTHS = { single: 32, comparison: 26, resonance: 23 };
 /** Two species wider than this, in bond lengths, would be too small side by side. */
 const MAX_PAIRED_WIDTH = 6.5;
 

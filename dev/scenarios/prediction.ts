@@ -13,7 +13,7 @@ const PROBLEMS: Record<string, [reactant: string, ...reagentIds: string[]]> = {
   large: ['CCCCCCCCCCCC(=O)O[C@H]1CC[C@]2(C)[C@H]3CC[C@]4(C)[C@@H](C(C)=O)CC[C@H]4[C@@H]3CC=C2C1', 'nabh4'],
   sequence: ['C#CCCC', 'nanh2', 'etbr', 'h2_lindlar'],
   noReaction: ['c1ccccc1', 'h2_pdc'],
-  unsupportedStep: ['CSCCC(C)(C)O', 'pocl3_pyridine', 'mcpba'],
+  unsupportedStep: ['CSCCCC=O', 'wittig_methylene', 'mcpba'],
 };
 
 function createDraftScenario(reagentIds: string[]): Scenario['seed'] {

@@ -5,7 +5,6 @@ import { classifyGroups } from '../chemistry/groups/classifyGroups';
 import { type FunctionalGroup, isSameGroup } from '../chemistry/groups/functionalGroup';
 import { isSameMoleculeSet } from '../chemistry/isomorphism';
 import { type Molecule, splitFragments } from '../chemistry/molecule';
-import { removeRedundantStereo } from '../chemistry/stereogenicity';
 import { discardFragments, removeReagentFragments, separateProducts } from './products';
 import {
   collectVerdicts,
@@ -61,9 +60,8 @@ function getNextBranches(branch: Branch, pass: Pass): Branch[] {
   return mechanisms
     .flatMap((mechanism) => mechanism.isomers)
     .map((isomer) => {
-      const molecule = removeRedundantStereo(
-        discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds),
-      );
+      // Redundant stereo stays, because a later pass can make such a center stereogenic.
+      const molecule = discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds);
       const pendingGroups = isRepeating(pass.result) ? classifyGroups(molecule).filter(isPending) : [];
       return { molecule, passes: [...branch.passes, pass], pendingGroups, isFinished: pendingGroups.length === 0 };
     });

@@ -41,7 +41,7 @@ function findPassTraps(pass: Pass): Trap[] {
  * The traps of an earlier pass leave other groups unreacted, so they are offered only where another reagent gives them.
  * Stopping ahead of the last pass is a trap of its own.
  */
-function findBranchTraps(passes: readonly Pass[]): Trap[] {
+function findBranchTraps(passes: readonly Pass[], reactants: readonly Molecule[]): Trap[] {
   const lastPass = passes[passes.length - 1];
   if (passes.length === 1) return findPassTraps(lastPass);
   const values = { group: GROUP_NAMES[lastPass.sites[0].kind] };
@@ -49,7 +49,7 @@ function findBranchTraps(passes: readonly Pass[]): Trap[] {
   return [
     ...findPassTraps(lastPass),
     resolveCandidate(stoppedEarly, lastPass),
-    ...findPassTraps(passes[0]).filter((trap) => trap.alternativeReagentId),
+    ...findPassTraps(passes[0]).filter((trap) => confirmAlternative(trap, reactants).alternativeReagentId),
   ];
 }
 
@@ -107,7 +107,7 @@ export function findStageTraps(
     ({ passes }) => passes[passes.length - 1],
   );
   if (reactedBranches.length === 0) return [];
-  const traps = mergeStereoisomerTraps(reactedBranches.map(({ passes }) => findBranchTraps(passes)));
+  const traps = mergeStereoisomerTraps(reactedBranches.map(({ passes }) => findBranchTraps(passes, reactants)));
   return selectTraps(
     traps.filter((trap) => isWrongAnswer(trap, products)).map((trap) => confirmAlternative(trap, reactants)),
     products,

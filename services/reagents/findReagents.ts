@@ -33,11 +33,15 @@ export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[
     const reaction = getReagentReactions(reagent.id).find(({ reactantPattern }) =>
       reactantPattern.some((kind) => kinds.includes(kind)),
     );
+    if (!reaction) return [];
     // Nearly every molecule has C–H bonds, so the reagents that need nothing more go last.
-    const isGeneric = reaction?.reactantPattern.includes('alkane');
-    return reaction ? [{ reagent, order: isGeneric ? Number.MAX_SAFE_INTEGER : reaction.courseOrder }] : [];
+    const courseOrder = reaction.reactantPattern.includes('alkane') ? Number.MAX_SAFE_INTEGER : reaction.courseOrder;
+    return [{ reagent, courseOrder, index: reaction.reagentIds.indexOf(reagent.id) }];
   });
-  return sortBy(matches, ({ order }) => order).map(({ reagent }) => reagent);
+  return sortBy(
+    sortBy(matches, ({ index }) => index),
+    ({ courseOrder }) => courseOrder,
+  ).map(({ reagent }) => reagent);
 }
 
 /** A search covers every reagent, whatever the filter. */

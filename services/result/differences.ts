@@ -11,35 +11,46 @@ import { hasSameConstitution } from '../chemistry/isomorphism';
 import { isAromatic } from '../chemistry/rings';
 import { areCis, findGeometryFixingRing, getConfiguredDoubleBonds } from '../chemistry/stereo';
 
-/** Describes the bonds of an atom to other heavy atoms. Atoms that a reagent brought are identified by element only. */
-function getBondKeys(molecule: Molecule, atomId: AtomId, reactant: Molecule): Map<AtomId, string> {
-  const keys = getAtom(molecule, atomId)
-    .bonds.filter(({ neighborId }) => getElement(molecule, neighborId) !== 'H')
-    .map(({ neighborId, order }): [AtomId, string] => {
-      const isAromaticBond = isAromatic(molecule, atomId) && isAromatic(molecule, neighborId);
-      return [
-        neighborId,
-        `${hasAtom(reactant, neighborId) ? neighborId : getElement(molecule, neighborId)}:${isAromaticBond ? 'aromatic' : order}`,
-      ];
-    });
-  return new Map(keys);
+const AROMATIC_BOND_ORDER = 1.5;
+
+interface ComparableBond {
+  neighborId: AtomId;
+  /** The neighbor's id, or only its element if a reagent brought it, because those ids differ between pathways. */
+  neighborKey: AtomId | string;
+  order: number;
 }
 
-/** Returns both atoms of each bond of `molecule` that `others` lack, or failing that the atoms that have lost a bond. */
+function getComparableBonds(molecule: Molecule, atomId: AtomId, reactant: Molecule): ComparableBond[] {
+  return getAtom(molecule, atomId)
+    .bonds.filter(({ neighborId }) => getElement(molecule, neighborId) !== 'H')
+    .map(({ neighborId, order }) => ({
+      neighborId,
+      neighborKey: hasAtom(reactant, neighborId) ? neighborId : getElement(molecule, neighborId),
+      order: isAromatic(molecule, atomId) && isAromatic(molecule, neighborId) ? AROMATIC_BOND_ORDER : order,
+    }));
+}
+
+/**
+ * Returns the atoms of the bonds that `molecule` has gained over `others`. Without any, it returns those of the bonds
+ * whose order has dropped, and without those the atoms that have lost a neighbor or changed their charge.
+ */
 function findChangedBondAtomIds(molecule: Molecule, others: readonly Molecule[], reactant: Molecule): AtomId[] {
   const gainedIds: AtomId[] = [];
+  const loweredIds: AtomId[] = [];
   const otherChangedIds: AtomId[] = [];
   getHeavyAtoms(molecule).forEach(({ id, charge }) => {
     const other = others.find((candidate) => hasAtom(candidate, id));
     if (!other || !hasAtom(reactant, id)) return;
-    const ownKeys = getBondKeys(molecule, id, reactant);
-    const otherKeys = Array.from(getBondKeys(other, id, reactant).values());
-    ownKeys.forEach((key, neighborId) => {
-      if (!otherKeys.includes(key)) gainedIds.push(id, neighborId);
+    const bonds = getComparableBonds(molecule, id, reactant);
+    const otherBonds = getComparableBonds(other, id, reactant);
+    bonds.forEach(({ neighborId, neighborKey, order }) => {
+      const otherOrders = otherBonds.filter((bond) => bond.neighborKey === neighborKey).map((bond) => bond.order);
+      if (!otherOrders.includes(order))
+        (order > Math.max(0, ...otherOrders) ? gainedIds : loweredIds).push(id, neighborId);
     });
-    if (otherKeys.length !== ownKeys.size || getAtom(other, id).charge !== charge) otherChangedIds.push(id);
+    if (otherBonds.length !== bonds.length || getAtom(other, id).charge !== charge) otherChangedIds.push(id);
   });
-  return gainedIds.length > 0 ? gainedIds : otherChangedIds;
+  return [gainedIds, loweredIds].find((atomIds) => atomIds.length > 0) ?? otherChangedIds;
 }
 
 /** Returns the atoms of `product` that the reaction has changed. */

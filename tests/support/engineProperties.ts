@@ -46,7 +46,7 @@ function findTrapViolations({ traps, products, reactants }: Stage) {
 
 function findTextViolations(texts: string[]) {
   return texts.flatMap((text) => [
-    /[{}]|undefined|NaN| {2}|^\s*$|\b[Aa] [aeio]|\b(\w+) \1\b/.test(text) && `malformed text: "${text}"`,
+    /[{}]|undefined|\bNaN(?![A-Z₃])| {2}|^\s*$|\b[Aa] [aeio]|\b(\w+) \1\b/.test(text) && `malformed text: "${text}"`,
     findMissingGlyphs(text).length > 0 && `glyphs ${findMissingGlyphs(text)} are missing from the font: "${text}"`,
   ]);
 }

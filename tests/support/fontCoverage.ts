@@ -1,7 +1,7 @@
-import { openSync } from 'fontkit';
+import { loadSync } from 'opentype.js';
 
-const font = openSync(`${__dirname}/../../assets/fonts/Inter_400Regular.ttf`);
+const font = loadSync(`${__dirname}/../../assets/fonts/Inter_400Regular.ttf`);
 
 export function findMissingGlyphs(text: string) {
-  return [...new Set(text)].filter((glyph) => glyph !== '\n' && !font.hasGlyphForCodePoint(glyph.codePointAt(0)));
+  return [...new Set(text)].filter((glyph) => glyph !== '\n' && font.charToGlyphIndex(glyph) <= 0);
 }

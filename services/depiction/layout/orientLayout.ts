@@ -1,6 +1,6 @@
 import { minBy, sumBy } from '../../../utils/collections';
 import { getCentroid, type Point, rotatePoint, subtractPoints } from '../../../utils/geometry';
-import { getHeavyAtoms } from '../../chemistry/molecule';
+import { getElement, getHeavyAtoms } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findSmallestRing, getRings } from '../../chemistry/rings';
 import { mapCoordinates } from '../alignCoordinates';
@@ -10,6 +10,7 @@ import { GRID_ANGLE } from './bondAngles';
 const ROTATION_COUNT = 12;
 /** In bond lengths of height. A layout already has its chains as horizontal zigzags, which only a clear gain outweighs. */
 const TURN_COST = 1.05;
+const MAX_HORIZONTAL_RISE = 0.1;
 const SIDE_WEIGHT = 0.02;
 const CARBONYL_WEIGHT = 10;
 
@@ -18,7 +19,7 @@ function orientPoint({ x, y }: Point, { xScale, index }: { xScale: number; index
 }
 
 /**
- * Turns a layout the way a textbook prints it: low and wide, with C=O pointing up and functional
+ * Turns a layout the way a textbook prints it: low and wide, with an alkyne horizontal, C=O pointing up and functional
  * groups toward the upper right.
  */
 export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordinates {
@@ -34,6 +35,12 @@ export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordin
   const functionalOffsets = functionalAtoms.map(({ id }) => getOffset(id));
   const oxoVectors = oxoAtoms.map(({ id, bonds }) => subtractPoints(getOffset(id), getOffset(bonds[0].neighborId)));
 
+  const alkyneVectors = atoms.flatMap(({ id, element, bonds }) =>
+    bonds
+      .filter(({ neighborId, order }) => order === 3 && element === 'C' && getElement(molecule, neighborId) === 'C')
+      .map(({ neighborId }) => subtractPoints(getOffset(neighborId), getOffset(id))),
+  );
+
   const orientations = [1, -1].flatMap((xScale) =>
     Array.from({ length: ROTATION_COUNT }, (_, index) => ({ xScale, index })),
   );
@@ -43,7 +50,10 @@ export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordin
     const sideCost =
       sumBy(functionalOffsets.map(transform), ({ x, y }) => y / 2 - x) / Math.max(1, functionalOffsets.length) +
       CARBONYL_WEIGHT * sumBy(oxoVectors, (vector) => transform(vector).y);
-    const isTurned = orientation.index % (ROTATION_COUNT / 2) !== 0;
+    const isTurned =
+      alkyneVectors.length > 0
+        ? Math.abs(transform(alkyneVectors[0]).y) > MAX_HORIZONTAL_RISE
+        : orientation.index % (ROTATION_COUNT / 2) !== 0;
     return Math.max(...heights) - Math.min(...heights) + TURN_COST * Number(isTurned) + SIDE_WEIGHT * sideCost;
   });
   return mapCoordinates(coordinates, (point) => orientPoint(subtractPoints(point, center), bestOrientation));

@@ -158,7 +158,11 @@ export function explainRearrangement({ cationId, molecule, shifts }: Rearrangeme
   const hasOtherPosition = getNeighborIds(molecule, cationId, 'C').some(
     (atomId) => getHydrogenIds(molecule, atomId).length < 3,
   );
-  if (cation.degree !== 2 || cation.resonance || !hasOtherPosition) return [];
+  // The conventions allow no shift to an allylic or heteroatom-bearing carbon, although that cation would be more stable.
+  const hasStabilizedNeighbor = getNeighborIds(molecule, cationId, 'C').some(
+    (atomId) => describeCation(molecule, atomId).resonance,
+  );
+  if (cation.degree !== 2 || cation.resonance || !hasOtherPosition || hasStabilizedNeighbor) return [];
   return [
     buildFactor(
       TEXT.noShiftFactor,

@@ -1,0 +1,2 @@
+// expo-router's test setup loads Reanimated's mock, which lacks isWorkletFunction. The real module runs under Jest.
+module.exports = jest.requireActual('react-native-reanimated');
