@@ -1,8 +1,19 @@
 import type { LabelId } from '../../../../data/glossary';
+import TEXT from '../../../../data/text/substitutionEliminationDisplacement.json';
+import { buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
+import { WATER } from '../../mechanism/protonTransfers';
 import type { Factor, TrapCandidate } from '../../types';
 import { isRearranged } from './cation';
-import { type Attack, displace, explainInversion, findRetentionTraps, getInversionLabelIds } from './displacement';
+import {
+  type Attack,
+  displace,
+  explainInversion,
+  findRetentionTraps,
+  getAttackTextValues,
+  getInversionLabelIds,
+} from './displacement';
+import { planE2 } from './elimination';
 import { explainSn1, findSn1Traps, getRearrangementLabelIds, planSn1 } from './sn1';
 
 /** A halide ion replacing a protonated oxygen, by either mechanism. */
@@ -14,6 +25,15 @@ export interface AcidSubstitution {
   findTraps: () => TrapCandidate[];
 }
 
+function buildAlkeneTrap(attack: Attack): TrapCandidate {
+  const elimination = planE2(attack.substrate, { start: attack.start, base: WATER, control: 'smallBase' });
+  return buildTrap(TEXT.alkeneInAcidTrap, getAttackTextValues(attack), {
+    source: elimination?.mechanisms[0] ?? [],
+    occurrence: 'not_formed',
+    alternativeReagentId: 'pocl3_pyridine',
+  });
+}
+
 export function substituteFromBack(attack: Attack): AcidSubstitution {
   const mechanism = displace(attack);
   return {
@@ -21,7 +41,7 @@ export function substituteFromBack(attack: Attack): AcidSubstitution {
     isRearranged: false,
     labelIds: ['sn2', ...getInversionLabelIds(attack.substrate)],
     explain: () => explainInversion(attack, mechanism),
-    findTraps: () => findRetentionTraps(attack, mechanism),
+    findTraps: () => [...findRetentionTraps(attack, mechanism), buildAlkeneTrap(attack)],
   };
 }
 

@@ -25,6 +25,9 @@ import { getReactiveAtom, getSpecies } from './halidePathway';
 import { findCationTraps } from './sn1';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 
+/** Larger polyols, such as sugars, give cyclic esters and mixtures. */
+const MAX_HYDROXYL_COUNT = 3;
+
 interface Halogenation {
   reactionId: string;
   /** The hydrogen halide that makes the same substitution through a cation. */
@@ -81,8 +84,10 @@ function findConstitutionTraps(
 
 function halogenate(context: TransformContext, { reactionId, acidReagentId, run }: Halogenation): TransformResult {
   const { molecule, reagent } = context;
-  const alcohol = findMostIonizable(describeAlcohols(context));
-  if (describeAlcohols(context).some(({ cation }) => cation.degree === 3)) return { status: 'unsupported' };
+  const alcohols = describeAlcohols(context);
+  const alcohol = findMostIonizable(alcohols);
+  if (alcohols.length > MAX_HYDROXYL_COUNT || alcohols.some(({ cation }) => cation.degree === 3))
+    return { status: 'unsupported' };
   const mechanism = run(context, alcohol);
   const attack = {
     start: new Mechanism(molecule),

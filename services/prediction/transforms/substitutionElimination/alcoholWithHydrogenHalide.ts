@@ -5,12 +5,10 @@ import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/fu
 import { getBondOrder } from '../../../chemistry/molecule';
 import { isBridgehead } from '../../../chemistry/rings';
 import { buildFactor, buildTrap } from '../../explanation';
-import { WATER } from '../../mechanism/protonTransfers';
-import type { ReactedResult, Transform, TransformContext, TrapCandidate } from '../../types';
+import type { ReactedResult, Transform, TransformContext } from '../../types';
 import { type AcidSubstitution, substituteFromBack, substituteThroughCation } from './acidSubstitution';
 import { describeAlcohols, findMostIonizable, protonateHydroxyl } from './alcoholActivation';
-import { type Attack, displace, getAttackTextValues } from './displacement';
-import { planE2 } from './elimination';
+import { type Attack, displace, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { getReactiveAtom, getSpecies } from './halidePathway';
 import { addSiteChoice, type SiteChoice } from './siteChoice';
 import { buildSubstrateFigure, canIonize, isAlphaToCarbonyl, isNeopentyl, type Substrate } from './substrate';
@@ -38,17 +36,6 @@ function findOutpacedGroups({ molecule, groups, reagent }: TransformContext, alc
     atomIds.some((atomId) => getBondOrder(molecule, atomId, alcohol.carbonId) > 0),
   );
   return [...allylicAlkenes, ...filterGroups(groups, 'ether', 'arylEther')];
-}
-
-function findPrimaryAlkeneTraps(attack: Attack): TrapCandidate[] {
-  const elimination = planE2(attack.substrate, { start: attack.start, base: WATER, control: 'smallBase' });
-  return [
-    buildTrap(TEXT.hydrogenHalide.alkeneTrap, getAttackTextValues(attack), {
-      source: elimination?.mechanisms[0] ?? [],
-      occurrence: 'not_formed',
-      alternativeReagentId: 'pocl3_pyridine',
-    }),
-  ];
 }
 
 function compareAlcohols(context: TransformContext, attack: Attack, rival: Substrate): SiteChoice {
@@ -81,7 +68,7 @@ function reportSubstitution(
         labelIds: substitution.labelIds,
       };
     },
-    findTraps: () => [...substitution.findTraps(), ...(route === 'backside' ? findPrimaryAlkeneTraps(attack) : [])],
+    findTraps: () => [...substitution.findTraps(), ...findReplacedHydrogenTraps(attack)],
   };
 }
 
@@ -92,9 +79,7 @@ export const applyAlcoholWithHydrogenHalide: Transform = (context) => {
   const others = alcohols.filter((other) => other !== alcohol);
   const halogen = getReactiveAtom(getSpecies(reagent, 'nucleophile')).element;
   const route = chooseRoute(alcohol, halogen);
-  const isVicinalDiol = others.some(({ carbonId }) => getBondOrder(molecule, carbonId, alcohol.carbonId) > 0);
-  if (!route || isBridgehead(molecule, alcohol.carbonId) || (isVicinalDiol && route !== 'backside'))
-    return { status: 'unsupported' };
+  if (!route || isBridgehead(molecule, alcohol.carbonId)) return { status: 'unsupported' };
   const attack = prepareAttack(context, alcohol);
   const substitution =
     route === 'backside' ? substituteFromBack(attack) : substituteThroughCation(attack, UNSHIFTED_REAGENT_IDS[halogen]);

@@ -95,6 +95,7 @@ function findTraps({ molecule, sites }: TransformContext, route: Route): TrapCan
     substituents: sites.map(({ atomIds }) => [atomIds[0], 'N'] as const),
     discardedAtomIds: halogenIds,
   });
+  const isGeminal = sites.length === 2 && sites[0].atomIds[0] === sites[1].atomIds[0];
   const vinylHalide = route.start.steps.length > 0 ? route.start : [];
   return [
     buildTrap(
@@ -103,7 +104,7 @@ function findTraps({ molecule, sites }: TransformContext, route: Route): TrapCan
       { source: vinylHalide, occurrence: 'not_formed', alternativeReagentId: 'koh_etoh_heat' },
     ),
     buildTrap(TEXT.alkeneTrap, {}, { source: alkene, occurrence: 'not_formed' }),
-    buildTrap(TEXT.amineTrap, {}, { source: amine, occurrence: 'not_formed' }),
+    buildTrap(TEXT.amineTrap, {}, { source: isGeminal ? [] : amine, occurrence: 'not_formed' }),
   ];
 }
 
@@ -121,8 +122,8 @@ export const applyAlkyneFormation: Transform = (context) => {
     status: 'reacted',
     reactionId: 'alkyne_from_dihalide',
     mechanisms: [mechanism],
-    claimedGroups: filterGroups(groups, 'alkene', 'conjugatedAlkene').filter(({ atomIds }) =>
-      atomIds.includes(route.betaId),
+    claimedGroups: filterGroups(groups, 'alkene', 'conjugatedAlkene', 'michaelAcceptor').filter(({ atomIds }) =>
+      tripleBond.every((atomId) => atomIds.includes(atomId)),
     ),
     explain: () => {
       const productFigure = buildMoleculeFigure(mechanism.molecule, tripleBond);

@@ -7,7 +7,7 @@ import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import { isAlkeneCarbon } from '../../../chemistry/groups/unsaturatedGroups';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
 import { type AtomId, type AtomPair, getAtom, getFragment } from '../../../chemistry/molecule';
-import { findShortestPath } from '../../../chemistry/rings';
+import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
 import { removeRedundantStereo } from '../../../chemistry/stereogenicity';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
@@ -98,8 +98,13 @@ export function captureCation(cation: Cation, captor: Captor): Capture | undefin
   if (otherPiBonds.length > 0) return undefined;
   if (!piBond) return { ...captor, mechanisms: [mechanism], carbonId };
   const far = bondToFarEnd(cation, piBond, captor);
-  if (hasSameConstitution(getFragment(mechanism.molecule, carbonId), getFragment(far.mechanism.molecule, carbonId)))
-    return { ...captor, mechanisms: [mechanism], carbonId };
+  if (hasSameConstitution(getFragment(mechanism.molecule, carbonId), getFragment(far.mechanism.molecule, carbonId))) {
+    // On a ring, the two equivalent ends can lead to mirror images.
+    const mechanisms = findSmallestRing(cation.molecule, [...piBond, carbonId])
+      ? [mechanism, far.mechanism]
+      : [mechanism];
+    return { ...captor, mechanisms, carbonId };
+  }
   const { favored, disfavored } = rankCandidates(
     [{ mechanism, carbonId, doubleBond: piBond }, far],
     captor.base ? IRREVERSIBLE_CRITERIA : REVERSIBLE_CRITERIA,
@@ -156,8 +161,10 @@ export function explainCapture(cation: Cation, capture: Capture): Factor[] {
   ];
 }
 
-export function findAllylicEndTraps({ otherEnd, nucleophile }: Capture): TrapCandidate[] {
-  if (!otherEnd?.feature) return [];
+export function findAllylicEndTraps({ otherEnd, nucleophile, mechanisms }: Capture): TrapCandidate[] {
+  if (!otherEnd) return [];
+  if (!otherEnd.feature)
+    return [buildTrap(TEXT.oneEndTrap, {}, { source: mechanisms[0], occurrence: 'minor', isIncompleteAnswer: true })];
   const text = { title: TEXT.otherEndTitle, reason: TEXT.allylicEnds[otherEnd.feature].trapReason };
   return [
     buildTrap(text, { nucleophile: nucleophile.name }, { source: otherEnd.adduct.mechanism, occurrence: 'minor' }),

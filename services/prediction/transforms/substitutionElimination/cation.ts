@@ -3,7 +3,9 @@ import COMMON_STEPS from '../../../../data/steps/common.json';
 import STEPS from '../../../../data/steps/substitutionElimination.json';
 import TEXT from '../../../../data/text/substitutionEliminationCations.json';
 import { isDefined } from '../../../../utils/collections';
-import { type AtomId, findPiPartnerId, getNeighborIds, type Molecule } from '../../../chemistry/molecule';
+import { classifyGroups } from '../../../chemistry/groups/classifyGroups';
+import { filterGroups } from '../../../chemistry/groups/functionalGroup';
+import { type AtomId, findPiPartnerId, getBondOrder, getNeighborIds, type Molecule } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { applyArrows } from '../../mechanism/applyArrows';
 import type { Mechanism } from '../../mechanism/Mechanism';
@@ -41,8 +43,16 @@ export function ionize(start: Mechanism, { carbonId, leavingId, leavingGroup, ca
   return mechanism;
 }
 
+/** A halogen or an OH on a β carbon bridges to the cation or drives a shift. */
+function hasParticipatingNeighbor({ molecule, carbonId }: Substrate): boolean {
+  return filterGroups(classifyGroups(molecule), 'alkylHalide', 'alcohol').some(
+    ({ atomIds }) => getBondOrder(molecule, atomIds[0], carbonId) > 0,
+  );
+}
+
 /** Ionizes `substrate` and lets the cation rearrange. Undefined when none forms or the rules do not settle its fate. */
 export function formCation(start: Mechanism, substrate: Substrate): Cation | undefined {
+  if (hasParticipatingNeighbor(substrate)) return undefined;
   const ionized = ionize(start, substrate);
   const rearrangement = rearrangeCation(ionized, substrate.carbonId);
   if (!rearrangement) return undefined;

@@ -11,6 +11,7 @@ import type { Mechanism } from '../../mechanism/Mechanism';
 import { addParticipant, deprotonate, type Participant } from '../../mechanism/protonTransfers';
 import { removeReagentFragments } from '../../products';
 import type { Factor, TrapCandidate } from '../../types';
+import { findBetaSites } from './betaSites';
 import { getSubstrateTextValues, type Substrate } from './substrate';
 
 /** A nucleophile and its target. */
@@ -99,6 +100,19 @@ export function findRetentionTraps(attack: Attack, mechanism: Mechanism): TrapCa
   return [
     buildTrap(isKept ? TEXT.flippedLetterTrap : TEXT.retentionTrap, getAttackTextValues(attack), {
       source: getEpimers(substrate, mechanism),
+      occurrence: 'not_formed',
+    }),
+  ];
+}
+
+/** Where no alkene can form, the remaining mistake is to keep the leaving group and replace a hydrogen. */
+export function findReplacedHydrogenTraps(attack: Attack): TrapCandidate[] {
+  const { substrate } = attack;
+  const [leavingId] = getHydrogenIds(substrate.molecule, substrate.carbonId);
+  if (leavingId === undefined || findBetaSites(substrate).length > 0) return [];
+  return [
+    buildTrap(TEXT.replacedHydrogenTrap, getAttackTextValues(attack), {
+      source: displace({ ...attack, substrate: { ...substrate, leavingId, leavingGroup: 'hydride' } }),
       occurrence: 'not_formed',
     }),
   ];

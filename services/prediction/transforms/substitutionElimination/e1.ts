@@ -26,8 +26,9 @@ export function eliminateFromCation(cation: Cation, base: Species): E1 | undefin
   return elimination && { cation, elimination };
 }
 
-export function explainE1({ cation, elimination }: E1): Factor[] {
-  return [...explainCation(cation), ...explainElimination(elimination)];
+/** `pathwayFactors` stand between those on the cation and those on the alkene. */
+export function explainE1({ cation, elimination }: E1, ...pathwayFactors: Factor[]): Factor[] {
+  return [...explainCation(cation), ...pathwayFactors, ...explainElimination(elimination)];
 }
 
 /** The second sentence of a summary, on what becomes of the cation. */

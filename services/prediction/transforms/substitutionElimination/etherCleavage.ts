@@ -13,7 +13,7 @@ import { rankCandidates } from '../../selectivity/rankCandidates';
 import { getStericHindrance } from '../../selectivity/sterics';
 import type { Transform, TransformContext, TrapCandidate } from '../../types';
 import { type AcidSubstitution, substituteFromBack, substituteThroughCation } from './acidSubstitution';
-import { type Attack, displace, getAttackTextValues } from './displacement';
+import { type Attack, displace, getAttackTextValues, getEpimers, hasConfiguration } from './displacement';
 import { getReactiveAtom, getSpecies } from './halidePathway';
 import {
   buildSubstrateFigure,
@@ -31,10 +31,10 @@ function hasStableCation({ cation }: Substrate): boolean {
 }
 
 function findSides({ molecule, sites }: TransformContext): Substrate[] {
-  return sites.flatMap(({ atomIds: [firstId, oxygenId, secondId] }) =>
+  return sites.flatMap(({ kind, atomIds: [firstId, oxygenId, secondId] }) =>
     [firstId, secondId].map((carbonId) => ({
       ...describeSubstrate(molecule, [carbonId, oxygenId]),
-      leavingGroup: 'the oxygen',
+      leavingGroup: kind === 'arylEther' ? 'the phenol' : 'the alcohol',
     })),
   );
 }
@@ -71,6 +71,12 @@ function findOtherSideTraps(attack: Attack, cause: SideCause, otherSide: Substra
       occurrence: cause === 'aryl' ? 'not_formed' : 'minor',
     }),
   ];
+}
+
+function findInvertedAlcoholTraps(otherSide: Substrate, cleavage: Mechanism): TrapCandidate[] {
+  if (!hasConfiguration(otherSide)) return [];
+  const source = getEpimers(otherSide, cleavage);
+  return [buildTrap(TEXT.cleavage.invertedAlcoholTrap, {}, { source, occurrence: 'not_formed' })];
 }
 
 /** With one equivalent of acid, the answer that goes on to replace the new OH as well. */
@@ -122,6 +128,7 @@ export const applyEtherCleavage: Transform = (context) => {
     },
     findTraps: () => [
       ...findOtherSideTraps(attacks[0], cause, otherSide),
+      ...findInvertedAlcoholTraps(otherSide, substitutions[0].mechanisms[0]),
       ...findExcessTraps(context, substitutions[0].mechanisms[0]),
       ...substitutions[0].findTraps(),
     ],

@@ -155,10 +155,15 @@ export function getEliminationLabelIds(elimination: Elimination): LabelId[] {
   return labelIds.filter(isDefined);
 }
 
-function buildPositionTrap(elimination: Elimination, { candidate, feature }: Loser): TrapCandidate {
+function getPositionTrapText({ favored: [site] }: Elimination, { candidate, feature }: Loser): typeof TEXT.methylTrap {
   const isMethyl = getHydrogenIds(candidate.molecule, candidate.betaId).length === 3;
-  const text = feature === 'substitution' && isMethyl ? TEXT.methylTrap : TEXT.positionTraps[feature];
-  return buildTrap(text, getTextValues(elimination, candidate), {
+  const isMoreSubstituted = candidate.alkene.substituentCount > site.alkene.substituentCount;
+  if (feature === 'substitution' && isMethyl) return TEXT.methylTrap;
+  return TEXT.positionTraps[feature === 'exposure' && !isMoreSubstituted ? 'hindrance' : feature];
+}
+
+function buildPositionTrap(elimination: Elimination, { candidate, feature }: Loser): TrapCandidate {
+  return buildTrap(getPositionTrapText(elimination, { candidate, feature }), getTextValues(elimination, candidate), {
     source: eliminate(elimination, candidate),
     occurrence: feature === 'anti' ? 'not_formed' : 'minor',
     alternativeReagentId: ALTERNATIVE_REAGENT_IDS[feature],

@@ -58,17 +58,20 @@ function runPathway(context: TransformContext, candidate: Candidate): TransformR
 /** Whether a second reactive site can change the course of the reaction at the first. */
 function interferes({ molecule, reagent }: TransformContext, first: Candidate, second: Candidate): boolean {
   const carbonIds = [first.carbonId, second.carbonId] as const;
-  const isVicinal = getBondOrder(molecule, ...carbonIds) > 0;
+  const carbonCount = findShortestPath(molecule, carbonIds)?.length ?? Infinity;
+  const isVicinal = carbonCount === 2;
   if (hasTrait(reagent, 'strongBase') && first.pathway.kind !== second.pathway.kind) return true;
-  if (first.pathway.kind === 'e2')
-    return isVicinal && !findSmallestRing(molecule, carbonIds) && !areEquivalentAtoms(molecule, ...carbonIds);
   if (first.pathway.kind === 'solvolysis') return isVicinal;
+  if (first.pathway.kind === 'e2') {
+    const isOrdered = findSmallestRing(molecule, carbonIds) || areEquivalentAtoms(molecule, ...carbonIds);
+    // In a 1,3-dihalide, the first C=C makes the second halide allylic and changes its pathway.
+    return carbonCount === 3 || (isVicinal && !isOrdered);
+  }
   const nucleophile = getSpecies(reagent, 'nucleophile');
   const { id, element } = getReactiveAtom(nucleophile);
   const canAttackTwice = getHydrogenIds(parseBundledSmiles(nucleophile.smiles), id).length > 0;
-  const ringSize = (findShortestPath(molecule, carbonIds)?.length ?? Infinity) + 1;
   // Iodide eliminates both halogens of a vicinal dihalide.
-  const hasSideReaction = (isVicinal && element === 'I') || (canAttackTwice && ringSize <= LARGEST_FAVORED_RING_SIZE);
+  const hasSideReaction = (isVicinal && element === 'I') || (canAttackTwice && carbonCount < LARGEST_FAVORED_RING_SIZE);
   return hasSideReaction || getAbility(second) > getAbility(first);
 }
 

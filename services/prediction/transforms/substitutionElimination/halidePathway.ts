@@ -68,6 +68,8 @@ function chooseWithStrongBase(substrate: Substrate, reagent: Reagent): Pathway {
   const favorsElimination = hasTrait(reagent, 'heated') || hasTrait(reagent, 'bulky');
   // A strong base enolizes an α-halo carbonyl compound or adds to it, unless the conditions force elimination.
   if (isAlphaToCarbonyl(substrate) && (sites.length === 0 || !favorsElimination)) return UNSUPPORTED;
+  // Between two enones, a bulky base does not reliably follow the Hofmann rule.
+  if (isAlphaToCarbonyl(substrate) && hasTrait(reagent, 'bulky') && sites.length > 1) return UNSUPPORTED;
   if (sites.length === 0) {
     if (degree < 2) return chooseSn2(substrate);
     return degree === 2 && !isNeopentyl(substrate) ? { kind: 'sn2', cause: 'noBetaHydrogen' } : UNSUPPORTED;

@@ -1,8 +1,8 @@
 import { hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
-import { filterGroups } from '../../../chemistry/groups/functionalGroup';
-import { getHydrogenIds } from '../../../chemistry/molecule';
+import { isHalogen } from '../../../chemistry/elements';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { buildFactor, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
@@ -12,6 +12,7 @@ import {
   type Attack,
   displace,
   explainInversion,
+  findReplacedHydrogenTraps,
   findRetentionTraps,
   getAttackTextValues,
   getInversionLabelIds,
@@ -29,9 +30,15 @@ function isAmine({ reagent }: TransformContext): boolean {
   return element === 'N' && charge === 0;
 }
 
-/** An amine turns a COOH into its salt before it can substitute, and the workup restores the acid. */
+/** Returns the COOH that a weakly basic nucleophile turns into its salt. The workup restores it. */
+function findSaltFormingAcids({ reagent, groups }: TransformContext): FunctionalGroup[] {
+  const { element } = getReactiveAtom(getSpecies(reagent, 'nucleophile'));
+  if (hasTrait(reagent, 'strongBase') || isHalogen(element)) return [];
+  return filterGroups(groups, 'carboxylicAcid').slice(0, 1);
+}
+
 function runSn2(context: TransformContext, attack: Attack): Mechanism {
-  const [acid] = isAmine(context) ? filterGroups(context.groups, 'carboxylicAcid') : [];
+  const [acid] = findSaltFormingAcids(context);
   if (!acid) return displace(attack);
   const start = attack.start.clone();
   deprotonate(start, acid.atomIds[2], { base: attack.nucleophile, site: 'the COOH', purpose: TEXT.acid.salt });
@@ -80,24 +87,15 @@ function findWrongGroupTraps({ reagent, predictWith }: TransformContext, attack:
   return [buildTrap(TEXT.traps.alcohol, values, { ...details, occurrence: 'not_formed' })];
 }
 
-function buildReplacedHydrogenTrap(attack: Attack): TrapCandidate {
-  const { substrate } = attack;
-  const [leavingId] = getHydrogenIds(substrate.molecule, substrate.carbonId);
-  return buildTrap(TEXT.traps.replacedHydrogen, getAttackTextValues(attack), {
-    source: displace({ ...attack, substrate: { ...substrate, leavingId, leavingGroup: 'hydride' } }),
-    occurrence: 'not_formed',
-  });
-}
-
 export function substituteHalide(context: TransformContext, substrate: Substrate, cause: Sn2Cause): ReactedResult {
   const nucleophile = getSpecies(context.reagent, 'nucleophile');
   const attack = { start: new Mechanism(context.molecule), substrate, nucleophile };
   const mechanism = runSn2(context, attack);
   return {
     status: 'reacted',
-    reactionId: isAmine(context) ? 'amine_alkylation' : 'sn2',
+    reactionId: isAmine(context) ? 'halide_amination' : 'sn2',
     mechanisms: [mechanism],
-    claimedGroups: isAmine(context) ? filterGroups(context.groups, 'carboxylicAcid').slice(0, 1) : [],
+    claimedGroups: findSaltFormingAcids(context),
     explain: () => {
       const values = getAttackTextValues(attack);
       const figure = buildSubstrateFigure(substrate);
@@ -111,15 +109,13 @@ export function substituteHalide(context: TransformContext, substrate: Substrate
         labelIds: ['sn2', ...getInversionLabelIds(substrate)],
       };
     },
-    findTraps: () => {
-      const traps = [
-        ...findAmideTraps(context, attack),
-        ...findRetentionTraps(attack, mechanism),
-        ...findAlkeneTraps(context, attack),
-        ...findCationTraps(attack),
-        ...findWrongGroupTraps(context, attack),
-      ].filter(({ source }) => source instanceof Mechanism || source.length > 0);
-      return traps.length > 0 ? traps : [buildReplacedHydrogenTrap(attack)];
-    },
+    findTraps: () => [
+      ...findAmideTraps(context, attack),
+      ...findRetentionTraps(attack, mechanism),
+      ...findAlkeneTraps(context, attack),
+      ...findCationTraps(attack),
+      ...findWrongGroupTraps(context, attack),
+      ...findReplacedHydrogenTraps(attack),
+    ],
   };
 }

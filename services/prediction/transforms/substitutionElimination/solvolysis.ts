@@ -6,7 +6,7 @@ import { Mechanism } from '../../mechanism/Mechanism';
 import { WATER } from '../../mechanism/protonTransfers';
 import type { Factor, ReactedResult, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { bondToCation, findInternalHydroxylIds } from './capture';
-import { type Attack, getAttackTextValues } from './displacement';
+import { type Attack, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { type E1, eliminateFromCation, explainE1, findE1Traps, getE1LabelIds, summarizeProtonLoss } from './e1';
 import { getSpecies } from './halidePathway';
 import { closeRingOnCation } from './internalCapture';
@@ -44,7 +44,11 @@ function reportSn1(sn1: Sn1): ReactedResult {
       factors: [explainIonization(sn1.attack), ...explainSn1(sn1)],
       labelIds: ['sn1', ...getRearrangementLabelIds(sn1.cation)],
     }),
-    findTraps: () => [...findSn1Traps(sn1, { alkene: 'etoh_heat' }), ...findAlcoholTraps(sn1)],
+    findTraps: () => [
+      ...findSn1Traps(sn1, { alkene: 'etoh_heat' }),
+      ...findAlcoholTraps(sn1),
+      ...findReplacedHydrogenTraps(sn1.attack),
+    ],
   };
 }
 
@@ -59,8 +63,7 @@ function reportE1(e1: E1, { attack, capture }: Sn1): ReactedResult {
         summary: summarize(attack, summarizeProtonLoss(e1)),
         factors: [
           explainIonization(attack),
-          buildFactor(TEXT.heat, getAttackTextValues(attack), figure),
-          ...explainE1(e1),
+          ...explainE1(e1, buildFactor(TEXT.heat, getAttackTextValues(attack), figure)),
         ],
         labelIds: getE1LabelIds(e1),
       };
