@@ -10,7 +10,7 @@ describe('deprotonation', () => {
     ['hydroxide is too weak for a terminal alkyne', 'CCCC#C', 'naoh_h2o', 'no reaction'],
     ['an internal alkyne has no acidic proton', 'CC#CCC', 'nanh2', 'no reaction'],
     ['two different alcohols are a tie', 'CC(O)CCO', 'nah', 'unsupported'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
 
 describe('protonation', () => {
@@ -21,7 +21,7 @@ describe('protonation', () => {
     ['an alcohol is too weak an acid for a carboxylate', 'CCC(=O)[O-]', 'meoh', 'no reaction'],
     ['an enolate drawn with its charge on oxygen gives the ketone', '[O-]C1=CCCCC1', 'h2o', 'O=C1CCCCC1'],
     ['the workup of a saponification gives the acid', 'COC(=O)c1ccccc1', 'naoh_heat h3o', 'OC(=O)c1ccccc1'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
 
 describe('alkylation', () => {
@@ -34,7 +34,7 @@ describe('alkylation', () => {
     ['one equivalent alkylates acetylene once', 'C#C', 'nanh2 etbr', 'CCC#C'],
     ['a tertiary amine gives the quaternary salt', 'CN1CCCC1', 'bnbr', 'C[N+]1(Cc2ccccc2)CCCC1'],
     ['a neutral alcohol needs a base first', 'CCCO', 'mei', 'no reaction'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 
   test('inversion of the alcohol carbon is a trap', () => {
     expect(getTrapAnswers('CC[C@H](C)O', 'nah mei')).toContain(toAnswer('CC[C@@H](C)OC'));

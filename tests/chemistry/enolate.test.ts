@@ -13,6 +13,8 @@ describe('enolate alkylation', () => {
     ],
     ['a benzylic nitrile is alkylated', 'N#CCc1ccccc1', 'lda mei', 'C[C@H](C#N)c1ccccc1 C[C@@H](C#N)c1ccccc1'],
     ['a tertiary amide is alkylated', 'CC(=O)N(C)C', 'lda etbr', 'CCCC(=O)N(C)C'],
+    ['an enone with NaH may give an extended enolate', 'CC1=CC(=O)CCC1', 'nah mei', 'unsupported'],
+    ['a diketone with NaH may cyclize', 'CC(=O)CCCCC(C)=O', 'nah mei', 'unsupported'],
     ['two CH₂ sides are a tie', 'CCC(=O)CCC', 'lda', 'unsupported'],
     ['a ketone without an α-hydrogen gives no enolate', 'O=C(c1ccccc1)c1ccccc1', 'lda', 'no reaction'],
     ['the malonic ester synthesis gives an acid', 'CCOC(=O)CC(=O)OCC', 'naoet_etoh etbr h3o_heat', 'CCCC(=O)O'],
@@ -25,7 +27,7 @@ describe('enolate alkylation', () => {
     ['a cyano ester is doubly activated', 'CCOC(=O)CC#N', 'naoet_etoh mei', 'CCOC(=O)[C@H](C)C#N CCOC(=O)[C@@H](C)C#N'],
     ['a tethered halide closes a ring', 'CCOC(=O)C(CCCCBr)C(C)=O', 'naoet_etoh h3o_heat', 'CC(=O)C1CCCC1'],
     ['an enamine is alkylated and hydrolyzed', 'O=C1CCCC1', 'me2nh mei h3o', 'C[C@H]1CCCC1=O C[C@@H]1CCCC1=O CNC'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 
   test.each([
     ['CC1CCCCC1=O', 'CC1(C)CCCCC1=O'],
@@ -66,8 +68,9 @@ describe('aldol reactions', () => {
       'benzaldehyde_naoh',
       'CCOC(=O)C(=Cc1ccccc1)C(=O)OCC',
     ],
+    ['a nitrile is smaller than an ester', 'CCOC(=O)CC#N', 'benzaldehyde_naoh', 'CCOC(=O)/C(C#N)=C/c1ccccc1'],
     ['an ester enolate adds to acetone', 'CCOC(C)=O', 'lda acetone', 'CCOC(=O)CC(C)(C)O'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 
   test.each([
     ['CCC=O', 'CC[C@H](O)CCC=O CC[C@@H](O)CCC=O'],
@@ -101,7 +104,7 @@ describe('Claisen and Michael reactions', () => {
       'mvk_naoet naoet_etoh_heat',
       'CCOC(=O)[C@]12CCCCC1=CC(=O)CC2 CCOC(=O)[C@@]12CCCCC1=CC(=O)CC2',
     ],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
 
 describe('halogenation and decarboxylation', () => {
@@ -124,5 +127,5 @@ describe('halogenation and decarboxylation', () => {
     ['decarboxylation racemizes the α carbon', 'CC[C@](C)(C(C)=O)C(=O)O', 'heat', 'CC[C@H](C)C(C)=O CC[C@@H](C)C(C)=O'],
     ['a β-keto nitrile is hydrolyzed and decarboxylated', 'N#CCC(=O)c1ccccc1', 'h3o_heat', 'CC(=O)c1ccccc1'],
     ['saponification, workup and heat decarboxylate', 'CCOC(=O)C(C)(C)C(C)=O', 'naoh_heat h3o heat', 'CC(=O)C(C)C'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });

@@ -1,12 +1,14 @@
-import type { GroupKind } from '../../../../data/groupKinds';
+import { GROUP_NAMES, type GroupKind } from '../../../../data/groupKinds';
 import { getSpecies, hasTrait } from '../../../../data/reagents';
+import STEPS from '../../../../data/steps/common.json';
 import TEXT from '../../../../data/text/anion.json';
 import { fillText } from '../../../../utils/text';
-import { filterGroups } from '../../../chemistry/groups/functionalGroup';
-import { getHydrogenIds, getNeighborIds, isSp3Carbon } from '../../../chemistry/molecule';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { getElement, getHydrogenIds, getNeighborIds, isSp3Carbon } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { buildFactor, buildTrap } from '../../explanation';
-import type { Mechanism } from '../../mechanism/Mechanism';
+import { Mechanism } from '../../mechanism/Mechanism';
+import { getElementName } from '../../naming';
 import {
   type AcidicSite,
   canDeprotonate,
@@ -73,6 +75,21 @@ function explainDeprotonation(context: TransformContext, site: AcidicSite, mecha
   };
 }
 
+/** The base adds to the C=O or nitrile of `group` instead of taking a proton. */
+export function buildAdditionTrap({ molecule, reagent }: TransformContext, group: FunctionalGroup): TrapCandidate {
+  const base = getSpecies(reagent, 'base');
+  const [carbon, heteroatom] = group.atomIds;
+  const source = new Mechanism(molecule);
+  const [nucleophile] = source.addSpecies(base.smiles);
+  const values = {
+    nucleophile: base.name,
+    site: GROUP_NAMES[group.kind],
+    heteroatom: getElementName(getElement(molecule, heteroatom)),
+  };
+  source.applyStep(STEPS.piBondAttack, { nucleophile, carbon, heteroatom }, values);
+  return buildTrap(TEXT.traps.addition, values, { source, occurrence: 'not_formed' });
+}
+
 function findNucleophileTraps(context: TransformContext, site: AcidicSite): TrapCandidate[] {
   const { molecule, reagent, predictWith } = context;
   const base = getSpecies(reagent, 'base');
@@ -93,7 +110,7 @@ function findNucleophileTraps(context: TransformContext, site: AcidicSite): Trap
     if (base.smiles === '[H-]') return [buildAlternative(TEXT.traps.reduction, 'lialh4')];
     if (base.smiles === '[O-]C') return [buildAlternative(TEXT.traps.esterification, 'meoh_acid')];
     if (base.smiles === '[O-]CC') return [buildAlternative(TEXT.traps.esterification, 'etoh_acid')];
-    return [buildAlternative(TEXT.traps.decarboxylation, 'heat')];
+    return [buildAdditionTrap(context, site.groups[0]), buildAlternative(TEXT.traps.decarboxylation, 'heat')];
   }
   const cleaved = rewriteMolecule(molecule, { bonds: [[carbonId, site.atomId, 0]], discardedAtomIds: [site.atomId] });
   return [

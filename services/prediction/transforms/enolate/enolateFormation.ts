@@ -18,10 +18,11 @@ import {
 import { findRingClosure } from '../../selectivity/ringClosure';
 import type { ReactedResult, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { buildAnionFigure, getSiteName, removeProton } from '../anion/anions';
-import { WEAKER_ACID_KINDS } from '../anion/deprotonation';
+import { buildAdditionTrap, WEAKER_ACID_KINDS } from '../anion/deprotonation';
 import {
   type AlphaChoice,
   buildPositionFactors,
+  filterCarbonylGroups,
   findAlphaSites,
   findBetaCarbonIds,
   getGroupName,
@@ -82,6 +83,7 @@ function findFormationTraps(context: TransformContext, { site, rival }: AlphaCho
           ),
         ]
       : []),
+    buildAdditionTrap(context, site.groups[0]),
     ...[...formylIds, ...findBetaCarbonIds(molecule, site.atomId)].map((atomId) =>
       buildTrap(TEXT.formation.traps.notAlpha, removeProton(molecule, atomId, reagent)),
     ),
@@ -180,23 +182,28 @@ function closeRing(
   };
 }
 
-/** NaH and NaNH₂ at room temperature let an aldehyde or a simple ester condense before it is all deprotonated. */
-function condensesDuringFormation({ reagent, groups }: TransformContext, site: AcidicSite): boolean {
-  return !hasTrait(reagent, 'cold') && !isStabilized(site) && filterGroups(groups, 'aldehyde', 'ester').length > 0;
+/** Without cooling, a simple enolate reacts on with an aldehyde, an ester, an enone or a second carbonyl group. */
+function reactsDuringFormation({ reagent, groups }: TransformContext, site: AcidicSite): boolean {
+  if (hasTrait(reagent, 'cold') || isStabilized(site)) return false;
+  return (
+    filterGroups(groups, 'aldehyde', 'ester', 'michaelAcceptor').length > 0 || filterCarbonylGroups(groups).length > 1
+  );
+}
+
+/** LDA has no other reaction with a carbonyl compound that lacks an acidic hydrogen, unless it is conjugated. */
+function isInertToBase({ molecule, reagent, groups }: TransformContext): boolean {
+  return (
+    hasTrait(reagent, 'cold') &&
+    findAcidicSites(molecule).length === 0 &&
+    filterGroups(groups, 'michaelAcceptor').length === 0
+  );
 }
 
 /** A base removes an α-hydrogen. A leaving group within reach is then displaced. */
 export function applyEnolateFormation(context: TransformContext): TransformResult {
   const { molecule, reagent, groups } = context;
   const strongestSites = findMostAcidicSites(molecule);
-  if (
-    findAcidicSites(molecule).length === 0 &&
-    !hasTrait(reagent, 'protic') &&
-    filterGroups(groups, 'michaelAcceptor').length === 0 &&
-    hasTrait(reagent, 'bulky')
-  ) {
-    return { status: 'inert', reason: reagent.noReactionReasons.default };
-  }
+  if (isInertToBase(context)) return { status: 'inert', reason: reagent.noReactionReasons.default };
   if (!stopsAtEnolate(context) || !strongestSites.some(({ isAlpha }) => isAlpha)) return { status: 'not_applicable' };
   const choice = selectAlphaSite(
     molecule,
@@ -206,7 +213,7 @@ export function applyEnolateFormation(context: TransformContext): TransformResul
   const leavingGroups = filterGroups(groups, 'alkylHalide', 'sulfonate');
   if (!choice || !strongestSites.every(({ isAlpha }) => isAlpha) || leavingGroups.length > 1)
     return { status: 'unsupported' };
-  if (choice.site.groups[0].kind === 'nitro' || condensesDuringFormation(context, choice.site))
+  if (choice.site.groups[0].kind === 'nitro' || reactsDuringFormation(context, choice.site))
     return { status: 'unsupported' };
   const result =
     leavingGroups.length > 0 ? closeRing(context, choice, leavingGroups[0]) : stopAtEnolate(context, choice);

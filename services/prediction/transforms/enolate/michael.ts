@@ -14,16 +14,18 @@ import { getElementName } from '../../naming';
 import { isAldehydeOrKetone, WATER_PKA } from '../../selectivity/acidity';
 import type { TransformContext, TransformResult } from '../../types';
 import { buildAnionFigure } from '../anion/anions';
-import { buildPositionFactors, findAlphaSites, selectAlphaSite } from './alphaSites';
+import { buildPositionFactors, filterCarbonylGroups, findAlphaSites, selectAlphaSite } from './alphaSites';
 import { addToCarbonyl, createTrapBuilder, formEnolate } from './enolateSteps';
 
 /** An enolate adds to the β carbon of the reagent's enone. */
-export function applyMichaelAddition({ molecule, reagent, predictWith }: TransformContext): TransformResult {
+export function applyMichaelAddition({ molecule, reagent, groups, predictWith }: TransformContext): TransformResult {
   const sites = findAlphaSites(molecule);
   if (sites.length === 0) return { status: 'not_applicable' };
   const choice = selectAlphaSite(molecule, sites, 'thermodynamic');
-  const isWellStabilized = choice !== undefined && choice.site.pKa < WATER_PKA;
-  if (!choice || !(isWellStabilized || isAldehydeOrKetone(choice.site.groups[0]))) return { status: 'unsupported' };
+  if (!choice) return { status: 'unsupported' };
+  const isWellStabilized = choice.site.pKa < WATER_PKA;
+  const isSimpleDonor = isAldehydeOrKetone(choice.site.groups[0]) && filterCarbonylGroups(groups).length === 1;
+  if (!isWellStabilized && !isSimpleDonor) return { status: 'unsupported' };
   const partner = getSpecies(reagent, 'electrophile');
   const enone = parseBundledSmiles(partner.smiles);
   const combined = appendMolecule(molecule, enone);
