@@ -3,7 +3,7 @@ import TEXT from '../../../../data/text/carbonylAcyl.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
-import { getAtom, getFragment } from '../../../chemistry/molecule';
+import { getAtom, getBondOrder, getFragment } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { areEquivalentAtoms } from '../../../chemistry/symmetry';
@@ -29,6 +29,7 @@ import {
   explainSparedCarbonyl,
   isActivated,
   NOT_APPLICABLE,
+  releasesUnstableGroup,
   reverseAnhydride,
   type SiteReaction,
   sortSites,
@@ -88,7 +89,8 @@ function substituteActivatedGroup(context: TransformContext, site: FunctionalGro
     status: 'reacted',
     reactionId: site.kind === 'anhydride' ? 'anhydride_substitution' : 'acid_chloride_substitution',
     mechanisms,
-    extent: getHydrolysisExtent(reagent),
+    // With acid, an alcohol goes on to esterify the acid that an anhydride releases.
+    extent: hasTrait(reagent, 'acidic') ? 'exhaustive' : 'everyGroup',
     claimedGroups: [
       ...sparedGroups,
       ...filterGroups(groups, 'alkylHalide', 'arylHalide', 'heteroarene', ...CARBON_PI_KINDS),
@@ -114,7 +116,16 @@ function substituteActivatedGroup(context: TransformContext, site: FunctionalGro
   };
 }
 
+/** Base takes a cyanohydrin back to its carbonyl compound faster than it hydrolyzes the nitrile. */
+function isCyanohydrin({ molecule, groups }: TransformContext, site: FunctionalGroup): boolean {
+  return (
+    site.kind === 'nitrile' &&
+    filterGroups(groups, 'alcohol').some(({ atomIds }) => getBondOrder(molecule, atomIds[0], site.atomIds[0]) > 0)
+  );
+}
+
 function hydrolyzeInBase(context: TransformContext, site: FunctionalGroup): TransformResult {
+  if (isCyanohydrin(context, site)) return UNSUPPORTED;
   const reaction = runSubstitution(context, site);
   const kind = site.kind as keyof typeof TEXT.basicHydrolysis;
   const text = TEXT.basicHydrolysis[kind];
@@ -213,6 +224,7 @@ function substituteWithAcidCatalyst(context: TransformContext): TransformResult 
 
 /** Every nucleophile that replaces the leaving group of an acid derivative and keeps its C=O. */
 export const applyAcylSubstitution: Transform = (context) => {
+  if (releasesUnstableGroup(context)) return UNSUPPORTED;
   const [site] = sortSites(context);
   if (isActivated(site)) return substituteActivatedGroup(context, site);
   if (hasTrait(context.reagent, 'acidic')) return substituteWithAcidCatalyst(context);

@@ -123,7 +123,8 @@ export function neutralizeAnions(mechanism: Mechanism, reactant: Molecule, acid:
   );
   const names = anions.map(({ id }) => getAnionName(molecule, id));
   anions.forEach(({ id }, index) => {
-    const site = names.indexOf(names[index]) < index ? `other ${names[index]}` : names[index];
+    const earlierCount = names.slice(0, index).filter((name) => name === names[index]).length;
+    const site = `${['', 'other '][earlierCount] ?? 'remaining '}${names[index]}`;
     protonate(mechanism, id, { acid, site, purpose: acid === HYDRONIUM ? PURPOSES.workup : '' });
     if (index === 1) mechanism.allowSwappingLastSteps();
   });

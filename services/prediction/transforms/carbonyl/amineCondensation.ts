@@ -9,6 +9,7 @@ import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import {
   type AtomId,
   findPiPartnerId,
+  getElement,
   getHeavyNeighborIds,
   getHydrogenIds,
   getNeighborIds,
@@ -128,6 +129,9 @@ function completeEnamine(iminiumReaction: SiteReaction, nitrogenId: AtomId): Tra
   ]);
   if (favored.length === 0)
     return { status: 'inert', reason: fillText(TEXT.enamine.noAlphaHydrogen, iminiumReaction.values) };
+  const hasHeteroatom = (alphaId: AtomId): boolean =>
+    getHeavyNeighborIds(molecule, alphaId).some((id) => getElement(molecule, id) !== 'C');
+  if (favored.some(hasHeteroatom)) return UNSUPPORTED;
   const form = (alphaId: AtomId): Mechanism => formEnamine(iminium, [alphaId, carbonId, nitrogenId]);
   const mechanisms = favored.map(form);
   const reaction = { ...iminiumReaction, mechanism: mechanisms[0] };

@@ -15,6 +15,7 @@ import {
   replaceLeavingGroup,
   toElectrophile,
 } from './additionSteps';
+import { getEnolizableIds } from './amineCondensation';
 import { addConjugately } from './conjugateAddition';
 import { applyCarbanionCapture } from './grignardReagent';
 import { findProticGroup, findQuenchingGroup } from './proticGroups';
@@ -147,10 +148,17 @@ function getGrignardReactionId(site: FunctionalGroup): string {
   return site.kind === 'nitrile' ? 'grignard_nitrile_addition' : 'grignard_addition';
 }
 
+/** A C–H between two C=O groups may be deprotonated ahead of any addition. */
+function hasDoublyActivatedHydrogen({ molecule, sites }: TransformContext): boolean {
+  const alphaIds = sites.flatMap(({ atomIds }) => getEnolizableIds(molecule, atomIds[0]));
+  return new Set(alphaIds).size < alphaIds.length;
+}
+
 /** All sites react in one mechanism, because a workup between them would leave an O–H that quenches the reagent. */
 export const applyGrignardAddition: Transform = (context) => {
   const quenchingGroup = findQuenchingGroup(context);
   if (quenchingGroup) return reportQuenching(context, quenchingGroup);
+  if (hasDoublyActivatedHydrogen(context)) return UNSUPPORTED;
   const sites = sortSites(context);
   const [site] = sites;
   const leavingGroup = isAcylSite(site) ? getLeavingGroupName(context.molecule, site) : '';

@@ -11,13 +11,15 @@ import {
   getBondOrder,
   getElement,
   getHydrogenIds,
+  getNeighborIds,
   getSubstituentIds,
 } from '../../../chemistry/molecule';
-import { isInBridgedRing } from '../../../chemistry/rings';
+import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { applyArrows } from '../../mechanism/applyArrows';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM } from '../../mechanism/protonTransfers';
+import { getCarbonDegree } from '../../naming';
 import type { Figure, Transform, TrapCandidate } from '../../types';
 import { substituteWithNeutralNucleophile } from './acylSteps';
 import {
@@ -113,6 +115,10 @@ export const applyConjugateAddition: Transform = (context) => {
   const reaction = startReaction(context, site, { acceptor: GROUP_NAMES[acceptor.kind] });
   const addedId = addConjugately(reaction.mechanism, getSpecies(reagent, 'nucleophile'), site);
   const isAmine = getElement(reaction.mechanism.molecule, addedId) === 'N';
+  const isRingFusion =
+    getCarbonDegree(molecule, betaId) === 3 &&
+    getNeighborIds(molecule, betaId).every((id) => findSmallestRing(molecule, [betaId, id]));
+  if (isAmine && isRingFusion) return UNSUPPORTED;
   const text = isAmine ? TEXT.amineConjugate : TEXT.cuprateConjugate;
   const annotations = [
     { atomId: alphaId, text: 'α' },

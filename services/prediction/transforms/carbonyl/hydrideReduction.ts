@@ -20,6 +20,7 @@ import {
   findConjugatedAlkene,
   findSingleEnantiomerTraps,
   hasBridgedFaces,
+  releasesUnstableGroup,
   rewriteProducts,
   type SiteReaction,
   sortSites,
@@ -122,7 +123,19 @@ function findSubstrateTraps(reaction: SiteReaction, substrate: Substrate): TrapC
       ];
     }
     case 'azide':
-      return [buildSiteTrap(traps.azideRemoved, reaction, rewriteProducts(reaction, removal))];
+      return [
+        buildSiteTrap(
+          traps.azideAsNitrile,
+          reaction,
+          rewriteProducts(reaction, { ...removal, substituents: [[carbonId, 'CN']] }),
+        ),
+        buildSiteTrap(traps.azideRemoved, reaction, rewriteProducts(reaction, removal)),
+        buildSiteTrap(
+          traps.azideToAlcohol,
+          reaction,
+          rewriteProducts(reaction, { ...removal, substituents: [[carbonId, 'O']] }),
+        ),
+      ];
     case 'imine':
       return [buildSiteTrap(traps.imineHydrolyzed, reaction, 'h3o')];
     case 'hemiacetal':
@@ -165,6 +178,7 @@ function findReductionTraps(reaction: SiteReaction, substrate: Substrate): TrapC
 
 /** NaBH₄ and LiAlH₄. The reaction records decide which groups each of them reaches. */
 export const applyHydrideReduction: Transform = (context) => {
+  if (releasesUnstableGroup(context)) return UNSUPPORTED;
   const [site] = sortSites(context);
   const substrate = SUBSTRATES_BY_KIND[site.kind] as Substrate;
   const leavingGroup = substrate === 'acyl' ? getLeavingGroupName(context.molecule, site) : '';

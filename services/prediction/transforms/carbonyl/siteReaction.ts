@@ -49,6 +49,18 @@ export function isActivated({ kind }: FunctionalGroup): boolean {
   return kind === 'acidHalide' || kind === 'anhydride';
 }
 
+/** True for an enol ester, an enamide or an acylated hemiacetal, whose cleavage releases a group that reacts further. */
+export function releasesUnstableGroup({ groups, sites }: TransformContext): boolean {
+  const hasEster = filterGroups(sites, 'ester').length > 0;
+  const hasAmide = filterGroups(sites, 'amide').length > 0;
+  return groups.some(
+    ({ kind }) =>
+      (hasEster && kind === 'enolEther') ||
+      (hasAmide && kind === 'enamine') ||
+      ((hasEster || hasAmide) && kind === 'unclassified'),
+  );
+}
+
 /** Starts an empty mechanism. `{group}` and `{nucleophile}` are available to every text. */
 export function startReaction(context: TransformContext, site: FunctionalGroup, values: TextValues = {}): SiteReaction {
   const nucleophile = context.reagent.species.nucleophile?.name ?? context.reagent.scheme[0];
