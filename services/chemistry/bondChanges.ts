@@ -7,7 +7,6 @@ import {
   getBondOrder,
   getElement,
   getHydrogenIds,
-  getNeighborIds,
   getSubstituentIds,
   isSp3Carbon,
   type Molecule,
@@ -17,9 +16,9 @@ import { isAromatic } from './rings';
 import {
   areCis,
   clearDoubleBondGeometry,
+  enumerateConfigurations,
   findGeometryFixingRing,
   getConfiguredDoubleBonds,
-  invertCenters,
   setDoubleBondGeometry,
   type Torsion,
 } from './stereo';
@@ -152,12 +151,7 @@ function findNewCenterIds(before: Molecule, after: Molecule): AtomId[] {
 export function enumerateNewStereoisomers(before: Molecule, after: Molecule): Molecule[] {
   let isomers = [after];
   findNewCenterIds(before, after).forEach((centerId) => {
-    isomers = isomers.flatMap((isomer) => {
-      const configured = replaceAtoms(isomer, [
-        { ...getAtom(isomer, centerId), configuration: getNeighborIds(after, centerId) },
-      ]);
-      return [configured, invertCenters(configured, [centerId])];
-    });
+    isomers = isomers.flatMap((isomer) => enumerateConfigurations(isomer, centerId));
   });
   getCarbonDoubleBonds(after)
     .filter((doubleBond) => !hasTwoTrigonalEnds(before, doubleBond) && canStoreGeometry(after, doubleBond))

@@ -50,6 +50,13 @@ export function invertCenters(molecule: Molecule, centerIds: readonly AtomId[]):
   return replaceAtoms(molecule, invertedAtoms);
 }
 
+export function enumerateConfigurations(molecule: Molecule, centerId: AtomId): [Molecule, Molecule] {
+  const configured = replaceAtoms(molecule, [
+    { ...getAtom(molecule, centerId), configuration: getNeighborIds(molecule, centerId) },
+  ]);
+  return [configured, invertCenters(configured, [centerId])];
+}
+
 export function getConfiguredCenterIds(molecule: Molecule): AtomId[] {
   return molecule.atoms.filter((atom) => atom.configuration).map((atom) => atom.id);
 }

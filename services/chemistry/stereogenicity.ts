@@ -8,6 +8,7 @@ import {
   getFragment,
   getNeighborIds,
   getSubstituentIds,
+  hasAtom,
   isSp3Carbon,
   type Molecule,
   replaceAtoms,
@@ -15,6 +16,7 @@ import {
 import { getRings } from './rings';
 import {
   clearDoubleBondGeometry,
+  enumerateConfigurations,
   findGeometryFixingRing,
   getConfiguredCenterIds,
   getConfiguredDoubleBonds,
@@ -86,23 +88,46 @@ export function getUnspecifiedDoubleBonds(molecule: Molecule): AtomPair[] {
   );
 }
 
-/** True when a ring has two cis/trans centers and fewer than two configurations, as a flat 1,4-dimethylcyclohexane. */
-function hasUnspecifiedRingFaces(molecule: Molecule): boolean {
-  const rings = getRings(molecule);
-  return rings.some((ring) => {
+/** Returns the centers without a configuration in rings that have cis and trans forms, as a flat 1,4-dimethylcyclohexane. */
+function getUnspecifiedRingCenterIds(molecule: Molecule): AtomId[] {
+  return getRings(molecule).flatMap((ring) => {
     const centerIds = ring.filter((atomId) => {
       const substituentIds = getNeighborIds(molecule, atomId).filter((neighborId) => !ring.includes(neighborId));
-      const isInOneRing = rings.filter((other) => other.includes(atomId)).length === 1;
-      return isInOneRing && isSp3Carbon(molecule, atomId) && areAllDistinct(molecule, substituentIds);
+      return (
+        countRings(molecule, atomId) === 1 && isSp3Carbon(molecule, atomId) && areAllDistinct(molecule, substituentIds)
+      );
     });
-    return centerIds.length >= 2 && centerIds.filter((atomId) => getAtom(molecule, atomId).configuration).length < 2;
+    const unspecifiedIds = centerIds.filter((atomId) => !getAtom(molecule, atomId).configuration);
+    return centerIds.length >= 2 && centerIds.length - unspecifiedIds.length < 2 ? unspecifiedIds : [];
   });
 }
 
+function countRings(molecule: Molecule, atomId: AtomId): number {
+  return getRings(molecule).filter((ring) => ring.includes(atomId)).length;
+}
+
+const getUnspecifiedCenterIds = memoizeByIdentity((molecule: Molecule): AtomId[] => {
+  const chiralityCenterIds = molecule.atoms
+    .filter((atom) => atom.bonds.length === 4 && !atom.configuration && isChiralityCenter(molecule, atom.id))
+    .map((atom) => atom.id);
+  return Array.from(new Set([...chiralityCenterIds, ...getUnspecifiedRingCenterIds(molecule)]));
+});
+
 export function hasUnspecifiedStereo(molecule: Molecule): boolean {
-  return (
-    molecule.atoms.some((atom) => !atom.configuration && isChiralityCenter(molecule, atom.id)) ||
-    getUnspecifiedDoubleBonds(molecule).length > 0 ||
-    hasUnspecifiedRingFaces(molecule)
-  );
+  return getUnspecifiedCenterIds(molecule).length > 0 || getUnspecifiedDoubleBonds(molecule).length > 0;
+}
+
+/**
+ * A reaction can make a stereocenter of a carbon that it never touches, as C4 of 4-methylcyclohexanone on reduction.
+ * Nothing was left unspecified in `reactant`, so both configurations form. Returns the stereoisomers of `product`.
+ */
+export function enumerateRevealedCenters(reactant: Molecule, product: Molecule): Molecule[] {
+  return getUnspecifiedCenterIds(product)
+    .filter(
+      (atomId) =>
+        hasAtom(reactant, atomId) &&
+        countRings(product, atomId) < 2 &&
+        !getUnspecifiedCenterIds(reactant).includes(atomId),
+    )
+    .reduce((isomers, centerId) => isomers.flatMap((isomer) => enumerateConfigurations(isomer, centerId)), [product]);
 }

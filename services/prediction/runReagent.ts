@@ -5,6 +5,7 @@ import { classifyGroups } from '../chemistry/groups/classifyGroups';
 import { type FunctionalGroup, isSameGroup } from '../chemistry/groups/functionalGroup';
 import { isSameMoleculeSet } from '../chemistry/isomorphism';
 import { type Molecule, splitFragments } from '../chemistry/molecule';
+import { enumerateRevealedCenters } from '../chemistry/stereogenicity';
 import { discardFragments, removeReagentFragments, separateProducts } from './products';
 import {
   collectVerdicts,
@@ -50,6 +51,7 @@ function includesGroup(groups: readonly FunctionalGroup[], group: FunctionalGrou
   return groups.some((other) => isSameGroup(other, group));
 }
 
+/** Redundant stereo stays on a branch, because a later pass can make such a center stereogenic. */
 function getNextBranches(branch: Branch, pass: Pass): Branch[] {
   const { mechanisms, claimedGroups = [], discardedAtomIds = [], extent } = pass.result;
   const previousGroups = classifyGroups(branch.molecule);
@@ -59,9 +61,9 @@ function getNextBranches(branch: Branch, pass: Pass): Branch[] {
       : extent === 'exhaustive';
   return mechanisms
     .flatMap((mechanism) => mechanism.isomers)
-    .map((isomer) => {
-      // Redundant stereo stays, because a later pass can make such a center stereogenic.
-      const molecule = discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds);
+    .map((isomer) => discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds))
+    .flatMap((isomer) => enumerateRevealedCenters(branch.molecule, isomer))
+    .map((molecule) => {
       const pendingGroups = isRepeating(pass.result) ? classifyGroups(molecule).filter(isPending) : [];
       return { molecule, passes: [...branch.passes, pass], pendingGroups, isFinished: pendingGroups.length === 0 };
     });

@@ -10,6 +10,7 @@ import {
   removeDuplicateMolecules,
 } from '../chemistry/isomorphism';
 import type { Molecule } from '../chemistry/molecule';
+import { enumerateRevealedCenters } from '../chemistry/stereogenicity';
 import { buildTrap } from './explanation';
 import { Mechanism } from './mechanism/Mechanism';
 import { removeReagentFragments, separateProducts } from './products';
@@ -26,7 +27,7 @@ function resolveCandidate({ source, isIncompleteAnswer = false, ...text }: TrapC
   const steps = source instanceof Mechanism ? source.steps : [];
   return {
     ...text,
-    products: separateProducts(isomers).products,
+    products: separateProducts(isomers.flatMap((isomer) => enumerateRevealedCenters(pass.reactant, isomer))).products,
     steps,
     reactionId: pass.result.reactionId,
     isIncompleteAnswer,
