@@ -1,5 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MechanismSource } from '../../services/mechanism/mechanismSource';
 import { listPlayerPages } from '../../services/mechanism/playerPages';
@@ -8,13 +8,15 @@ import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { PageCaption } from './PageCaption';
-import { PlayerControls } from './PlayerControls';
+import { PageButtons, SecondaryAction } from './PlayerControls';
 import { PlayerProgress } from './PlayerProgress';
 import { ProductFigure } from './ProductFigure';
 import { StepFigure } from './StepFigure';
 import { SwipeArea } from './SwipeArea';
 
 const MIN_FIGURE_HEIGHT = 250;
+/** In a lower window, the secondary action scrolls with the caption and leaves it the room. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function MechanismPlayer({
   source,
@@ -26,12 +28,22 @@ export function MechanismPlayer({
   const pages = useMemo(() => listPlayerPages(source.stages), [source]);
   const [pageIndex, setPageIndex] = useState(0);
   const page = pages[pageIndex];
-  const openPage = (index: number): void => setPageIndex(Math.min(pages.length - 1, Math.max(0, index)));
+  const scrollRef = useRef<ScrollView>(null);
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const openPage = (index: number): void => {
+    setPageIndex(Math.min(pages.length - 1, Math.max(0, index)));
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  };
+  const controls = { pageIndex, pageCount: pages.length, onOpenPage: openPage, onPractice };
   return (
     <Screen
       header={<ScreenHeader title={source.title} dismissal="close" />}
+      scrollRef={scrollRef}
       footer={
-        <PlayerControls pageIndex={pageIndex} pageCount={pages.length} onOpenPage={openPage} onPractice={onPractice} />
+        <>
+          <PageButtons {...controls} />
+          {isTall && <SecondaryAction {...controls} />}
+        </>
       }
     >
       <PlayerProgress pages={pages} pageIndex={pageIndex} />
@@ -45,6 +57,7 @@ export function MechanismPlayer({
         </Card>
         <PageCaption page={page} />
       </SwipeArea>
+      {!isTall && <SecondaryAction {...controls} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStepKindName } from '../../services/mechanism/describeStep';
 import type { PlayerPage } from '../../services/mechanism/playerPages';
-import { SPACE } from '../theme/tokens';
+import { FONTS, SPACE } from '../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -25,7 +25,7 @@ export function PageCaption({ page }: { page: PlayerPage }): ReactElement {
       <Text variant="eyebrow" color={page.kind === 'product' ? 'success' : 'accent'}>
         {eyebrow}
       </Text>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant="headline" maxFontSizeMultiplier={1.6} style={styles.title}>
         {title}
       </Text>
       <Text color="textSecondary">{caption}</Text>
@@ -38,4 +38,6 @@ export function PageCaption({ page }: { page: PlayerPage }): ReactElement {
 
 const styles = StyleSheet.create({
   caption: { minHeight: MIN_CAPTION_HEIGHT, gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  // As large as a heading, but in the text font, which has the chemistry glyphs.
+  title: { fontFamily: FONTS.bold, fontSize: 19, lineHeight: 25 },
 });

@@ -15,37 +15,37 @@ interface PlayerControlsProps {
   onPractice: () => void;
 }
 
-/** On the last page, practice becomes the primary action. */
-export function PlayerControls({ pageIndex, pageCount, onOpenPage, onPractice }: PlayerControlsProps): ReactElement {
-  const isLastPage = pageIndex === pageCount - 1;
+/** On the last page, practice takes the place of Next. */
+export function PageButtons({ pageIndex, pageCount, onOpenPage, onPractice }: PlayerControlsProps): ReactElement {
   return (
-    <>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <Button
+        label="Previous"
+        variant="secondary"
+        icon={ChevronLeft}
+        isDisabled={pageIndex === 0}
+        onPress={() => onOpenPage(pageIndex - 1)}
+        style={styles.half}
+      />
+      {pageIndex === pageCount - 1 ? (
+        <Button label="Practice this" onPress={onPractice} style={styles.half} />
+      ) : (
         <Button
-          label="Previous"
-          variant="secondary"
-          icon={ChevronLeft}
-          isDisabled={pageIndex === 0}
-          onPress={() => onOpenPage(pageIndex - 1)}
+          label="Next"
+          trailingIcon={ChevronRight}
+          onPress={() => onOpenPage(pageIndex + 1)}
           style={styles.half}
         />
-        {isLastPage ? (
-          <Button label="Practice this" onPress={onPractice} style={styles.half} />
-        ) : (
-          <Button
-            label="Next"
-            trailingIcon={ChevronRight}
-            onPress={() => onOpenPage(pageIndex + 1)}
-            style={styles.half}
-          />
-        )}
-      </View>
-      {isLastPage ? (
-        <Button label="Start over" variant="plain" icon={RotateCcw} isCompact onPress={() => onOpenPage(0)} />
-      ) : (
-        <Button label="Practice this" variant="plain" icon={ListOrdered} isCompact onPress={onPractice} />
       )}
-    </>
+    </View>
+  );
+}
+
+export function SecondaryAction({ pageIndex, pageCount, onOpenPage, onPractice }: PlayerControlsProps): ReactElement {
+  return pageIndex === pageCount - 1 ? (
+    <Button label="Start over" variant="plain" icon={RotateCcw} isCompact onPress={() => onOpenPage(0)} />
+  ) : (
+    <Button label="Practice this" variant="plain" icon={ListOrdered} isCompact onPress={onPractice} />
   );
 }
 

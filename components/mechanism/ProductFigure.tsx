@@ -15,7 +15,7 @@ export function ProductFigure({ products }: { products: readonly SpeciesView[] }
         <MoleculeSum
           pictures={products.map(({ picture }) => picture)}
           highlightColor="successHighlight"
-          maxBondLength={isSingle ? 56 : 40}
+          maxBondLength={isSingle ? 68 : 46}
           maxHeight={isSingle ? 240 : 150}
         />
       </View>

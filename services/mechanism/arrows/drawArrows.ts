@@ -1,7 +1,7 @@
 import { sumBy } from '../../../utils/collections';
 import { getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
 import { getBondOutline } from '../../depiction/scene/bondShapes';
-import { findFreePosition, getClearance, type Obstacles } from '../../depiction/scene/freePosition';
+import { findFreePosition, getClearance, isFreePosition, type Obstacles } from '../../depiction/scene/freePosition';
 import { CHARGE_RADIUS, ELECTRON_RADIUS, type Scene, type Segment } from '../../depiction/scene/scene';
 import type { Arrow } from '../../prediction/mechanism/applyArrows';
 import { getPoint } from '../layout/conformation';
@@ -14,7 +14,7 @@ import { createBondTail, createElectronTerminal, createTip } from './terminals';
 
 const MARGIN = 0.1;
 /** A charge further than this from its atom could be read as another atom's. */
-const MAX_CHARGE_DISTANCE = 0.55;
+const MAX_CHARGE_DISTANCE = 0.6;
 
 export interface ArrowDrawing {
   snapshot: Snapshot;
@@ -50,7 +50,10 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
   let cost = 0;
   const placeMark = <Mark extends { atomId: number; center: Point }>(mark: Mark, radius: number): Mark => {
     const atom = getPoint(coordinates, mark.atomId);
-    const center = findFreePosition(atom, radius, obstacles);
+    // The scene has put the mark where a textbook does, which is kept unless something has come in the way.
+    const isInPlace =
+      isFreePosition(mark.center, radius, obstacles) && getDistance(mark.center, atom) < MAX_CHARGE_DISTANCE;
+    const center = isInPlace ? mark.center : findFreePosition(atom, radius, obstacles);
     cost += 40 * Math.max(0, radius + 0.03 - getClearance(center, obstacles));
     cost += 4 * Math.max(0, getDistance(center, atom) - MAX_CHARGE_DISTANCE);
     boxes.push(getBounds([center], radius));

@@ -23,6 +23,8 @@ const MIN_DISTANCE = 0.2;
 const MAX_DISTANCE = 0.5;
 const DISTANCE_STEP = 0.02;
 const DOT_CLEARANCE = 0.11;
+const MIN_GAP_ANGLE = 0.6 * Math.PI;
+const WIDE_GAP_ANGLE = 1.6 * Math.PI;
 /** A label whose center is further than this from its atom has letters on that side. */
 const MIN_LABEL_OFFSET = 0.08;
 
@@ -71,16 +73,26 @@ function createElectronShape(
   return { atomId, center: getCenter(distance), dots: getDots(getCenter(distance)), isMoving: false };
 }
 
-/** Returns every lone pair of an atom that gives a pair. An atom that gives one electron shows only that electron. */
-function placeAtomElectrons(fragment: DrawnFragment, atomId: AtomId, { electronCount }: Arrow): ElectronShape[] {
+/** Returns directions that a single lone pair or electron may take: the middle of each gap, and the sides of a wide one. */
+function listFreeAngles(occupiedAngles: readonly number[]): number[] {
+  if (occupiedAngles.length === 0) return spreadAngles([], 4);
+  return getAngularGaps(occupiedAngles)
+    .filter(({ width }, index) => index === 0 || width > MIN_GAP_ANGLE)
+    .flatMap(({ startAngle, width }) =>
+      (width > WIDE_GAP_ANGLE ? [1 / 2, 1 / 4, 3 / 4] : [1 / 2]).map((fraction) => startAngle + fraction * width),
+    );
+}
+
+/** An atom that gives one of several lone pairs shows them all. Any other shows only the electrons that it gives. */
+function placeAtomElectrons(fragment: DrawnFragment, { from: [atomId], electronCount }: Arrow): ElectronSlots {
   const occupiedAngles = getOccupiedAngles(fragment, atomId);
-  // A metal has no electron count, so it shows just the electrons that it gives.
-  const pairCount = Math.max(1, Math.floor(getUnsharedElectronCount(getAtom(fragment.molecule, atomId)) / 2));
-  const isAlone = occupiedAngles.length === 0;
-  const slotCount = isAlone && (electronCount === 1 || pairCount === 1) ? 4 : electronCount === 1 ? 1 : pairCount;
-  return spreadAngles(occupiedAngles, slotCount).map((angle) =>
-    createElectronShape(fragment, atomId, { angle, dotCount: electronCount }),
-  );
+  const pairCount = Math.floor(getUnsharedElectronCount(getAtom(fragment.molecule, atomId)) / 2);
+  const areAllDrawn = electronCount === 2 && pairCount > 1;
+  const angles = areAllDrawn ? spreadAngles(occupiedAngles, pairCount) : listFreeAngles(occupiedAngles);
+  return {
+    shapes: angles.map((angle) => createElectronShape(fragment, atomId, { angle, dotCount: electronCount })),
+    areAllDrawn,
+  };
 }
 
 export interface ElectronSlots {
@@ -103,9 +115,7 @@ export function placeElectrons(
     unsharedArrows.map((arrow) => {
       const [atomId] = arrow.from;
       const fragment = fragments.find(({ molecule }) => hasAtom(molecule, atomId)) as DrawnFragment;
-      const areAllDrawn =
-        arrow.electronCount === 2 && getUnsharedElectronCount(getAtom(fragment.molecule, atomId)) >= 4;
-      return [atomId, { shapes: placeAtomElectrons(fragment, atomId, arrow), areAllDrawn }];
+      return [atomId, placeAtomElectrons(fragment, arrow)];
     }),
   );
 }

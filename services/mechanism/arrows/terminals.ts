@@ -10,7 +10,7 @@ import type { ElectronShape, Snapshot } from '../stepFrame';
 const LABEL_GAP = 0.09;
 const VERTEX_GAP = 0.19;
 const BOND_GAP = 0.085;
-const ELECTRON_GAP = 0.14;
+const ELECTRON_GAP = 0.125;
 const FISHHOOK_GAP = 0.11;
 
 /** One end of an arrow. The curve runs to `point`, and is cut off where `getMargin` is negative. */
@@ -44,7 +44,9 @@ function findBondTerminal({ scene }: Snapshot, site: ElectronSite): Terminal | u
 }
 
 export function createElectronTerminal(electrons: ElectronShape): Terminal {
-  return { ...createDiscTerminal(electrons.center, ELECTRON_GAP), electrons };
+  const getMargin = (point: Point): number =>
+    Math.min(...[electrons.center, ...electrons.dots].map((dot) => getDistance(point, dot))) - ELECTRON_GAP;
+  return { point: electrons.center, getMargin, electrons };
 }
 
 /** Of a bond that is not drawn, returns the atom that the arrow's other end does not share. */

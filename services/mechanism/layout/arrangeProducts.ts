@@ -4,6 +4,7 @@ import {
   FULL_TURN,
   getAngle,
   getAngleDifference,
+  getBounds,
   getCentroid,
   getDistance,
   movePoint,
@@ -27,6 +28,7 @@ import { type DrawnFragment, drawFragment } from './drawFragment';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { placeSkeleton } from './layOutFragment';
 import { getPartnerIds, type StepChanges } from './stepChanges';
+import { untangle } from './untangle';
 
 const PRODUCT_GAP = 1.45;
 const DEPARTURE_STEP = 0.3;
@@ -57,11 +59,13 @@ export function placeProduct(product: Molecule, source: PlacedMolecule, changes:
   return { molecule: product, coordinates };
 }
 
-function placeMovedHydrogens(product: PlacedMolecule, origins: Coordinates, changes: StepChanges): PlacedMolecule {
-  return getDrawnHydrogenIds(product.molecule, changes.activeAtomIds).reduce((current, hydrogenId) => {
+/** Adds the hydrogens that have moved, on the side that they came from, and opens a ring that has broken. */
+function completeProduct(product: PlacedMolecule, origins: Coordinates, changes: StepChanges): PlacedMolecule {
+  const placed = getDrawnHydrogenIds(product.molecule, changes.activeAtomIds).reduce((current, hydrogenId) => {
     const origin = origins.get(hydrogenId);
     return placeHydrogen(current, hydrogenId, { near: origin ? [origin] : [] });
   }, product);
+  return untangle(placed, { brokenBonds: changes.brokenBonds });
 }
 
 /** Returns the direction in which `product` leaves: along the bond that it has lost, or else away from `fixed`. */
@@ -82,8 +86,13 @@ function getDepartureAngle(
 /** Returns the shortest move, in about `preferredAngle`, that leaves a gap between `outline` and `fixed`. */
 function findDeparture(outline: readonly Point[], fixed: readonly Point[], preferredAngle: number): Point {
   const move = (offset: Point): Point[] => outline.map((point) => addPoints(point, offset));
-  const isClear = (offset: Point): boolean =>
-    move(offset).every((point) => fixed.every((other) => getDistance(point, other) >= PRODUCT_GAP));
+  const isClear = (offset: Point): boolean => {
+    const moved = move(offset);
+    const bounds = getBounds(moved, PRODUCT_GAP);
+    return fixed
+      .filter(({ x, y }) => x > bounds.minX && x < bounds.maxX && y > bounds.minY && y < bounds.maxY)
+      .every((other) => moved.every((point) => getDistance(point, other) >= PRODUCT_GAP));
+  };
   if (isClear(ORIGIN)) return ORIGIN;
   const offsets = Array.from({ length: DEPARTURE_DIRECTION_COUNT }, (_, index) => {
     const angle = preferredAngle + (index * FULL_TURN) / DEPARTURE_DIRECTION_COUNT;
@@ -111,8 +120,7 @@ export function arrangeProducts(
   const expandedAtomIds = reactants.flatMap(({ depiction }) =>
     depiction.atoms.flatMap(({ id, el }) => (el === 'H' ? [] : [id])),
   );
-  const draw = (product: PlacedMolecule): DrawnFragment =>
-    drawFragment(placeMovedHydrogens(product, origins, changes), changes, { expandedAtomIds });
+  const draw = (product: PlacedMolecule): DrawnFragment => drawFragment(product, changes, { expandedAtomIds });
   const otherProducts = sortBy(
     changes.products.filter((product) => product !== mainProduct.molecule),
     ({ atoms }) => -atoms.length,
@@ -125,7 +133,7 @@ export function arrangeProducts(
   });
   return otherProducts.reduce(
     (fixed, product) => {
-      const drawn = draw(product);
+      const drawn = draw(completeProduct(product, origins, changes));
       const fixedOutline = fixed.flatMap(({ outline }) => outline);
       const offset = findDeparture(
         drawn.outline,
@@ -135,6 +143,6 @@ export function arrangeProducts(
       const coordinates = mapCoordinates(drawn.coordinates, (point) => addPoints(point, offset));
       return [...fixed, draw({ molecule: product.molecule, coordinates })];
     },
-    [draw(mainProduct)],
+    [draw(completeProduct(mainProduct, origins, changes))],
   );
 }

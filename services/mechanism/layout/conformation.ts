@@ -3,7 +3,6 @@ import {
   addPoints,
   FULL_TURN,
   getAngle,
-  getAngularGaps,
   getCrossProduct,
   getDistance,
   movePoint,
@@ -75,7 +74,8 @@ function getSelfCrowding({ coordinates }: PlacedMolecule, [firstId, secondId]: A
   );
 }
 
-function getPathBonds({ molecule }: PlacedMolecule, path: readonly AtomId[]): AtomPair[] {
+/** Returns the acyclic bonds along `path`, in its direction. */
+export function getPathBonds({ molecule }: PlacedMolecule, path: readonly AtomId[]): AtomPair[] {
   return path
     .slice(1)
     .map((atomId, index): AtomPair => [path[index], atomId])
@@ -144,22 +144,29 @@ export function orientBond(molecule: Molecule, [firstId, secondId]: AtomPair): A
   );
 }
 
-/** Spreads the two smallest branches of a four-bonded atom evenly, if they share a side, so that arrows fit between. */
-export function fanOutBranches(placed: PlacedMolecule, centerId: AtomId): PlacedMolecule {
+/** Gives `bond` and its smaller neighbor equal shares of their side of a four-bonded atom, so that arrows fit between. */
+export function fanOutBranches(placed: PlacedMolecule, bond: AtomPair): PlacedMolecule {
   const { molecule, coordinates } = placed;
-  const bonds = getNeighborIds(molecule, centerId)
-    .filter((atomId) => coordinates.has(atomId))
-    .map((atomId): AtomPair => [centerId, atomId]);
-  if (bonds.length !== 4) return placed;
-  const sortedBonds = sortBy(bonds, (bond) =>
-    findSmallestRing(molecule, bond) ? molecule.atoms.length : getBranchSize(molecule, bond),
+  const [centerId] = bond;
+  const getTurn = (startAngle: number, other: AtomPair): number =>
+    (getBondAngle(placed, other) - startAngle + 2 * FULL_TURN) % FULL_TURN;
+  const otherBonds = sortBy(
+    getNeighborIds(molecule, centerId)
+      .filter((atomId) => atomId !== bond[1] && coordinates.has(atomId))
+      .map((atomId): AtomPair => [centerId, atomId]),
+    (other) => getTurn(getBondAngle(placed, bond), other),
   );
-  const smallBonds = sortedBonds.slice(0, 2);
-  const [{ startAngle, width }] = getAngularGaps(sortedBonds.slice(2).map((bond) => getBondAngle(placed, bond)));
-  const getTurn = (bond: AtomPair): number => (getBondAngle(placed, bond) - startAngle + 2 * FULL_TURN) % FULL_TURN;
-  if (smallBonds.some((bond) => getTurn(bond) > width || findSmallestRing(molecule, bond))) return placed;
-  return sortBy(smallBonds, getTurn).reduce(
-    (current, bond, index) => swingBranch(current, bond, ((index + 1) * width) / 3 - getTurn(bond)),
+  if (otherBonds.length !== 3) return placed;
+  const [next, opposite, previous] = otherBonds;
+  const getWeight = (other: AtomPair): number =>
+    findSmallestRing(molecule, other) ? Infinity : getBranchSize(molecule, other);
+  const [first, second, startBond, endBond] =
+    getWeight(next) <= getWeight(previous) ? [bond, next, previous, opposite] : [previous, bond, opposite, next];
+  const startAngle = getBondAngle(placed, startBond);
+  const width = getTurn(startAngle, endBond);
+  if (width < Math.PI || [first, second].some((moved) => getWeight(moved) > molecule.atoms.length / 2)) return placed;
+  return [first, second].reduce(
+    (current, moved, index) => swingBranch(current, moved, ((index + 1) * width) / 3 - getTurn(startAngle, moved)),
     placed,
   );
 }

@@ -1,10 +1,12 @@
-import { getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
+import { getAngle, getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
+import { isRadical } from '../../chemistry/elements';
+import { type AtomId, getAtom, getHeavyNeighborIds, getNeighborIds, type Molecule } from '../../chemistry/molecule';
 import { depictMolecule } from '../../depiction/depictMolecule';
-import type { Depiction, PlacedMolecule } from '../../depiction/depiction';
+import type { DepictedAtom, Depiction, PlacedMolecule } from '../../depiction/depiction';
 import { createAtomLabels } from '../../depiction/scene/atomLabels';
 import { buildScene } from '../../depiction/scene/buildScene';
 import type { Scene } from '../../depiction/scene/scene';
-import type { AtomId } from '../../chemistry/molecule';
+
 import type { Snapshot } from '../stepFrame';
 import { redrawBacksideWedges } from './backsideAttack';
 import { getLetterCenters } from './crowding';
@@ -20,10 +22,35 @@ export interface DrawnFragment extends PlacedMolecule {
   outline: readonly Point[];
 }
 
-/** Writes the hydrogens of a one-atom fragment away from `target`, as in H₂O and OH₂, so that its lone pairs face it. */
-function turnLabelToward(scene: Scene, { atoms }: Depiction, target: Point): Scene {
-  const labels = createAtomLabels(atoms[0], [target.x < atoms[0].x - 0.1 ? Math.PI : 0]);
-  return { ...scene, labels, bounds: getBounds(labels.flatMap((label) => getCorners(label.bounds))) };
+/** A bare vertex would hide a reacting carbon that has no carbon neighbor, or a charge at the end of a chain. */
+function needsLabel(molecule: Molecule, atomId: AtomId, { activeAtomIds }: StepChanges): boolean {
+  const atom = getAtom(molecule, atomId);
+  if (atom.element !== 'C' || !activeAtomIds.includes(atomId)) return false;
+  const isChainEnd = getHeavyNeighborIds(molecule, atomId).length === 1;
+  return getNeighborIds(molecule, atomId, 'C').length === 0 || (isChainEnd && (atom.charge !== 0 || isRadical(atom)));
+}
+
+function labelAtom(molecule: Molecule, atom: DepictedAtom, changes: StepChanges): DepictedAtom {
+  const isOxidant = atom.el === 'O' && atom.charge === 0 && getAtom(molecule, atom.id).bonds.length === 0;
+  if (isOxidant) return { ...atom, group: { label: '[O]', reversedLabel: '[O]', hiddenAtomIds: [] } };
+  return needsLabel(molecule, atom.id, changes) ? { ...atom, isLabelled: true } : atom;
+}
+
+/** Writes the hydrogens of `atom` away from `target`, as in H₂O and OH₂, so that its lone pairs face `target`. */
+function turnLabelToward(
+  scene: Scene,
+  { atom, neighbors }: { atom: DepictedAtom; neighbors: readonly Point[] },
+  target: Point,
+): Scene {
+  const bondAngles = neighbors.map((neighbor) => getAngle(atom, neighbor));
+  const isStacked = scene.labels.filter(({ atomId }) => atomId === atom.id).length > 1;
+  if (neighbors.length > 0 && !isStacked) return scene;
+  const targetAngle = isStacked ? getAngle(atom, target) : target.x < atom.x - 0.1 ? Math.PI : 0;
+  const labels = [
+    ...scene.labels.filter(({ atomId }) => atomId !== atom.id),
+    ...createAtomLabels(atom, [...bondAngles, targetAngle]),
+  ];
+  return { ...scene, labels };
 }
 
 export interface DrawingOptions {
@@ -39,13 +66,18 @@ export function drawFragment(
   { target, expandedAtomIds = [] }: DrawingOptions = {},
 ): DrawnFragment {
   const { molecule } = placed;
-  const depiction = redrawBacksideWedges(
+  const plain = redrawBacksideWedges(
     depictMolecule(placed, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
     placed,
     changes,
   );
-  const plainScene = buildScene(depiction);
-  const scene = target && depiction.atoms.length === 1 ? turnLabelToward(plainScene, depiction, target) : plainScene;
+  const depiction = { ...plain, atoms: plain.atoms.map((atom) => labelAtom(molecule, atom, changes)) };
+  const atom = depiction.atoms.find(
+    ({ id, hCount }) => hCount > 0 && changes.arrows.some(({ from }) => from.length === 1 && from[0] === id),
+  );
+  const neighbors = depiction.atoms.filter(({ id }) => atom && getNeighborIds(molecule, atom.id).includes(id));
+  const scene =
+    target && atom ? turnLabelToward(buildScene(depiction), { atom, neighbors }, target) : buildScene(depiction);
   const atomPoints = new Map(depiction.atoms.map(({ id, x, y }) => [id, { x, y }]));
   const letterCenters = scene.labels.flatMap(({ atomId, bounds }) =>
     getLetterCenters(bounds).filter((center) => getDistance(center, atomPoints.get(atomId) as Point) > SYMBOL_RADIUS),

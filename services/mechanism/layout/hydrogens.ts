@@ -2,15 +2,16 @@ import { minBy } from '../../../utils/collections';
 import { FULL_TURN, getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../../utils/geometry';
 import {
   type AtomId,
-  getAtom,
   getElement,
   getHeavyNeighborIds,
   getHydrogenIds,
   getNeighborIds,
   hasAtom,
+  isCarbonylCarbon,
   type Molecule,
 } from '../../chemistry/molecule';
 import type { PlacedMolecule } from '../../depiction/depiction';
+import { isLinearAtom } from '../../depiction/layout/bondAngles';
 import { getPoint } from './conformation';
 import { getCrowding } from './crowding';
 import { getLabelledBondLength } from './spreadLabels';
@@ -21,16 +22,16 @@ const TRIGONAL_ANGLE = FULL_TURN / 3;
 const FREE_DIRECTION_COUNT = 12;
 const MIN_GAP_ANGLE = Math.PI / 2 - 0.01;
 
-/** Returns the active hydrogens, and the one that shares an oxygen of the substrate with an active one. */
+/** Returns the active hydrogens, any that shares an oxygen of the substrate with one, and those of aldehydes. */
 export function getDrawnHydrogenIds(molecule: Molecule, activeAtomIds: readonly AtomId[]): AtomId[] {
-  return activeAtomIds
-    .filter((atomId) => hasAtom(molecule, atomId) && getElement(molecule, atomId) === 'H')
-    .flatMap((hydrogenId) => {
-      const oxygenIds = getNeighborIds(molecule, hydrogenId, 'O').filter(
-        (oxygenId) => getHeavyNeighborIds(molecule, oxygenId).length > 0,
-      );
-      return [hydrogenId, ...oxygenIds.flatMap((oxygenId) => getHydrogenIds(molecule, oxygenId))];
-    });
+  const activeIds = activeAtomIds.filter((atomId) => hasAtom(molecule, atomId) && getElement(molecule, atomId) === 'H');
+  const parentIds = [
+    ...activeIds
+      .flatMap((hydrogenId) => getNeighborIds(molecule, hydrogenId, 'O'))
+      .filter((oxygenId) => getHeavyNeighborIds(molecule, oxygenId).length > 0),
+    ...molecule.atoms.map(({ id }) => id).filter((atomId) => isCarbonylCarbon(molecule, atomId)),
+  ];
+  return [...activeIds, ...parentIds.flatMap((parentId) => getHydrogenIds(molecule, parentId))];
 }
 
 function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId: AtomId): number[] {
@@ -40,7 +41,7 @@ function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId:
   if (bondAngles.length === 0)
     return Array.from({ length: FREE_DIRECTION_COUNT }, (_, index) => (index * FULL_TURN) / FREE_DIRECTION_COUNT);
   if (bondAngles.length === 1) {
-    const isLinear = getAtom(molecule, parentId).bonds.some(({ order }) => order === 3);
+    const isLinear = isLinearAtom(molecule, parentId);
     return (isLinear ? [Math.PI] : [TRIGONAL_ANGLE, -TRIGONAL_ANGLE]).map((angle) => bondAngles[0] + angle);
   }
   return getAngularGaps(bondAngles)

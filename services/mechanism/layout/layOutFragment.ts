@@ -7,19 +7,20 @@ import {
   getHeavyAtoms,
   getNeighborIds,
   hasAtom,
-  isSp3Carbon,
   type Molecule,
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
-import { turnLeavingGroupAnti } from './antiElimination';
+
 import { placeUmbrellaHydrogen } from './backsideAttack';
 import { fanOutBranches, foldChain, getPoint } from './conformation';
+import { turnLeavingGroupAnti, turnMigrantToDestination } from './exchangeBranches';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
+import { untangle } from './untangle';
 
 /** A path of this many atoms has a bond to rotate about. */
 const MIN_FOLDED_PATH_LENGTH = 4;
@@ -70,12 +71,14 @@ export function layOutReactant(molecule: Molecule, changes: StepChanges, referen
     placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
   );
   const fanned = changes.brokenBonds
-    .flat()
-    .filter(
-      (atomId) =>
-        hasAtom(molecule, atomId) && isSp3Carbon(molecule, atomId) && atomId !== changes.backsideAttack?.centerId,
-    )
-    .reduce(fanOutBranches, turnLeavingGroupAnti(placed, changes));
+    .flatMap(([firstId, secondId]): AtomPair[] => [
+      [firstId, secondId],
+      [secondId, firstId],
+    ])
+    .filter(([atomId]) => hasAtom(molecule, atomId) && atomId !== changes.backsideAttack?.centerId)
+    .reduce(fanOutBranches, turnMigrantToDestination(turnLeavingGroupAnti(placed, changes), changes));
   const ends = findEndsToFold(molecule, changes);
-  return ends ? foldChain(fanned, ends) : fanned;
+  return ends
+    ? untangle(foldChain(fanned, ends), { rigidAtomIds: findShortestPath(molecule, ends) })
+    : untangle(fanned);
 }

@@ -4,7 +4,9 @@ import {
   FULL_TURN,
   getAngle,
   getAngleDifference,
+  getBounds,
   getCentroid,
+  getCorners,
   getDistance,
   interpolatePoints,
   movePoint,
@@ -25,6 +27,8 @@ const DIRECTION_COUNT = 24;
 const ROTATION_COUNT = 12;
 const DISTANCES = [CONTACT_DISTANCE + 0.15, CONTACT_DISTANCE + 0.6, CONTACT_DISTANCE + 1.2];
 const MAX_CANDIDATE_COUNT = 8;
+/** Atoms further than this from the reaction center are out of a reagent's reach. */
+const NEIGHBORHOOD_RADIUS = 6;
 
 export interface ReagentPlacement {
   cost: number;
@@ -82,8 +86,15 @@ interface Orientation {
   cost: number;
 }
 
+/** A textbook prints H–Br level or upright, and the bonds of a chain or a ring at 30° and 90°, not at 60°. */
+function getTiltCost(bondAngles: readonly number[]): number {
+  const slopes = bondAngles.map((angle) => Math.abs(Math.sin(angle)));
+  if (slopes.length === 1) return slopes[0] < 0.1 ? 0 : slopes[0] > 0.95 ? 0.15 : 0.4;
+  return (0.4 * slopes.filter((slope) => slope > 0.7 && slope < 0.95).length) / Math.max(1, slopes.length);
+}
+
 function listOrientations(reagent: DrawnFragment, center: Point): Orientation[] {
-  const points = reagent.depiction.atoms;
+  const { atoms: points, bonds } = reagent.depiction;
   const rotationCount = points.length === 1 ? 1 : ROTATION_COUNT;
   return (points.length > 2 ? [1, -1] : [1]).flatMap((mirror) =>
     Array.from({ length: rotationCount }, (_, index) => {
@@ -92,9 +103,10 @@ function listOrientations(reagent: DrawnFragment, center: Point): Orientation[] 
         return rotatePoint({ x: mirror * x, y }, (index * FULL_TURN) / ROTATION_COUNT);
       };
       const offsets = points.map(mapPoint);
-      // A textbook prints H–Br level, and a chain or a ring in steps of 60°.
-      const tilt = points.length === 2 ? Math.abs(Math.sin(getAngle(offsets[0], offsets[1]))) : index % 2;
-      return { mapPoint, offsets, cost: 0.15 * tilt };
+      const angles = bonds.map(({ a, b }) =>
+        getAngle(mapPoint(getPoint(reagent.coordinates, a)), mapPoint(getPoint(reagent.coordinates, b))),
+      );
+      return { mapPoint, offsets, cost: getTiltCost(angles) };
     }),
   );
 }
@@ -121,7 +133,8 @@ function findApproach(
 export function listReagentPlacements(reagent: PlacedMolecule, context: PlacementContext): ReagentPlacement[] {
   const { changes, fixed } = context;
   const coordinates = new Map(fixed.flatMap((fragment) => Array.from(fragment.coordinates)));
-  const outline = fixed.flatMap((fragment) => fragment.outline);
+  const fullOutline = fixed.flatMap((fragment) => fragment.outline);
+  const corners = getCorners(getBounds(fullOutline));
   const getSiteId = (placed: PlacedMolecule): AtomId =>
     [...changes.activeAtomIds, ...placed.coordinates.keys()].find((atomId) => placed.coordinates.has(atomId)) as AtomId;
   const foundContacts = findContacts(reagent.molecule, context);
@@ -139,6 +152,7 @@ export function listReagentPlacements(reagent: PlacedMolecule, context: Placemen
   );
   const orientations = listOrientations(drawFragment(reagent, changes), reagentCenter);
   const approach = findApproach(contacts, coordinates, context);
+  const outline = fullOutline.filter((point) => getDistance(point, origin) < NEIGHBORHOOD_RADIUS);
   const bystanders = outline.filter((point) => getDistance(point, origin) > 0.55);
 
   const sites = DISTANCES.flatMap((distance) =>
@@ -170,7 +184,7 @@ export function listReagentPlacements(reagent: PlacedMolecule, context: Placemen
           cost +
           sumBy(points, (point) => 2 * getCrowding(point, outline) + 0.5 * getCrowding(point, passage)) +
           (contacts.length > 1 ? 3 * sumBy(contactLengths, (length) => (length - DISTANCES[0]) ** 2) : 0) +
-          0.2 * getFigureWidth([...points, ...outline])
+          0.2 * getFigureWidth([...points, ...corners])
         );
       };
       const orientation = minBy(orientations, getCost);
