@@ -1,9 +1,11 @@
 import { hasTrait } from '../../../../data/reagents';
-import { isDefined } from '../../../../utils/collections';
+import { isDefined, minBy, sumBy } from '../../../../utils/collections';
 import { isHalogen } from '../../../chemistry/elements';
 import type { FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { type AtomId, getElement, isSp3Carbon } from '../../../chemistry/molecule';
+import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { getCarbonDegree } from '../../naming';
+import { getPiBond } from '../../selectivity/alkeneReactivity';
 import type { Transform, TransformContext, TransformResult } from '../../types';
 import { explainAcidAddition, getReactionId } from './acidAdditionExplanation';
 import { findAcidAdditionTraps } from './acidAdditionTraps';
@@ -36,6 +38,8 @@ function addToAlkene(context: TransformContext, choice: Choice): TransformResult
   if (isUncoveredVinylHalide(context, choice.favored[0])) return { status: 'unsupported' };
   const pathways = choice.favored.map((orientation) => runAcidPathway(context, orientation));
   if (!pathways.every(isDefined)) return { status: 'unsupported' };
+  // An excess of HX would go on to cleave the cyclic ether.
+  if (hasTrait(context.reagent, 'excess') && pathways.some(({ capture }) => capture)) return { status: 'unsupported' };
   const addition = { context, choice, pathways };
   return {
     status: 'reacted',
@@ -46,14 +50,30 @@ function addToAlkene(context: TransformContext, choice: Choice): TransformResult
   };
 }
 
+/** Acid turns a secondary or tertiary allylic alcohol into an allylic cation before it adds to the C=C. */
+function hasIonizingAlcohol({ molecule, sites, groups }: TransformContext): boolean {
+  const allylicIds = sites.flatMap((site) => getSiteSubstituentIds(molecule, site));
+  return groups.some(
+    ({ kind, atomIds: [carbonId] }) =>
+      kind === 'alcohol' && allylicIds.includes(carbonId) && getCarbonDegree(molecule, carbonId) > 1,
+  );
+}
+
+/** An excess reaches every site in later passes, so its sites do not compete and any fixed order serves. */
+function getCompetingSites({ molecule, sites, reagent }: TransformContext): readonly FunctionalGroup[] {
+  if (!hasTrait(reagent, 'excess')) return sites;
+  const classes = getSymmetryClasses(molecule);
+  return [minBy(sites, (site) => sumBy(getPiBond(site), (atomId) => classes[atomId]))];
+}
+
 function addToIsolatedPiBond(context: TransformContext): TransformResult {
-  const { molecule, sites, groups } = context;
-  const choice = chooseOrientation(molecule, sites, {
+  const { molecule, groups } = context;
+  const choice = chooseOrientation(molecule, getCompetingSites(context), {
     getScore: (orientation) =>
       describeAdductCation(molecule, orientation).score +
       (isAlkyne(orientation.site) ? 0 : getCaptureBonus(molecule, groups, orientation)),
   });
-  if (!choice) return { status: 'unsupported' };
+  if (!choice || hasIonizingAlcohol(context)) return { status: 'unsupported' };
   return isAlkyne(choice.favored[0].site) ? addToAlkyne(context, choice) : addToAlkene(context, choice);
 }
 

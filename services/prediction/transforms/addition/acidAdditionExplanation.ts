@@ -1,5 +1,4 @@
 import type { LabelId } from '../../../../data/glossary';
-import { hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/addition.json';
 import { fillText } from '../../../../utils/text';
 import { type Molecule } from '../../../chemistry/molecule';
@@ -90,7 +89,7 @@ export function explainAcidAddition(addition: AcidAddition): Explanation {
   if (rearrangement.shifts.length > 0) labelIds.push('rearrangement');
   if (capture) labelIds.push('internalCapture');
   const factors = [
-    ...(hasTrait(reagent, 'excess') ? [] : explainSite(molecule, choice, 'cation')),
+    ...explainSite(molecule, choice, 'cation'),
     ...explainPosition(addition),
     ...(capture && rearrangement.shifts.length === 0 ? [] : explainRearrangement(rearrangement)),
     ...(capture ? [explainCapture(rearrangement.molecule, capture, getReagentNames(reagent).nucleophile)] : []),

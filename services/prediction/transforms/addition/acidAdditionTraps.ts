@@ -1,4 +1,3 @@
-import { hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/addition.json';
 import { isHalogen } from '../../../chemistry/elements';
 import { getHydrogenIds, getNeighborIds, isSp3Carbon } from '../../../chemistry/molecule';
@@ -18,7 +17,7 @@ import {
 } from './electrophile';
 import { findSiteTraps } from './explainChoice';
 import { buildMissedCaptureTrap } from './internalCapture';
-import { describeAdductCation, getOuterIds, isCenterMoreSubstituted, type Orientation } from './orientation';
+import { describeAdductCation, getOuterIds, isCenterMoreSubstituted } from './orientation';
 import { findFaceTraps } from './stereoOutcome';
 
 /** Keyed by `getNucleophileSmiles`. */
@@ -93,12 +92,10 @@ function findDoubleAdditionTraps({ context: { molecule, reagent }, choice }: Aci
 
 export function findAcidAdditionTraps(addition: AcidAddition): TrapCandidate[] {
   const { context, choice, pathways } = addition;
-  const runOnRival = (orientation: Orientation): AcidPathway['mechanism'] | undefined =>
-    hasTrait(context.reagent, 'excess') ? undefined : runAcidPathway(context, orientation)?.mechanism;
   return [
     ...pathways.flatMap((pathway) => findCationTraps(context, pathway)),
     ...findReversedTraps(addition),
-    ...findSiteTraps(choice, runOnRival),
+    ...findSiteTraps(choice, (rival) => runAcidPathway(context, rival)?.mechanism),
     ...(choice.isMixture ? [] : findDistantShiftTraps(context, pathways[0])),
     ...(choice.isMixture ? [] : findFaceTraps(getAcidAdducts(addition), context.molecule)),
     ...findDoubleAdditionTraps(addition),

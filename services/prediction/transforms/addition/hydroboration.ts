@@ -4,7 +4,7 @@ import STEPS from '../../../../data/steps/addition.json';
 import TEXT from '../../../../data/text/addition.json';
 import ALKYNE_TEXT from '../../../../data/text/additionAlkyne.json';
 import { fillText } from '../../../../utils/text';
-import { getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
+import { getHydrogenIds, isSp3Carbon, type Molecule } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import type { Attachment } from '../../../chemistry/stereo';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
@@ -44,7 +44,7 @@ const BRANCHED_BULK = 4;
 /** Boron takes the carbon with more hydrogens. Only a bulky borane also tells a branched group from a straight one. */
 function getAccessibility({ molecule, reagent }: TransformContext, { attackedId, centerId }: Orientation): number {
   const isNextToBranch = getOuterIds(molecule, [attackedId, centerId]).some(
-    (atomId) => getSubstituentBulk(molecule, [attackedId, atomId]) >= BRANCHED_BULK,
+    (atomId) => isSp3Carbon(molecule, atomId) && getSubstituentBulk(molecule, [attackedId, atomId]) >= BRANCHED_BULK,
   );
   return 2 * getHydrogenIds(molecule, attackedId).length - Number(hasTrait(reagent, 'bulky') && isNextToBranch);
 }
