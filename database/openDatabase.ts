@@ -10,11 +10,14 @@ export const MAX_ATTEMPT_COUNT = 300;
 
 const EPOCH = new Date(0).toISOString();
 
+export const EMPTY_DRILL_DAY: schemas.DrillDay = { date: '1970-01-01', answeredReactionIds: [], repeatReactionIds: [] };
+
 export interface Database {
   storage: RecordStorage;
   structures: Collection<schemas.Structure>;
   predictions: Collection<schemas.Prediction>;
   drillItems: Collection<schemas.DrillItem>;
+  drillDay: Singleton<schemas.DrillDay>;
   attempts: Collection<schemas.Attempt>;
   exam: Singleton<schemas.Exam>;
   settings: Singleton<schemas.Settings>;
@@ -57,6 +60,11 @@ export async function openDatabase(keyValueStorage: KeyValueStorage): Promise<Da
       name: 'drillItem',
       schema: schemas.drillItemSchema,
       getId: ({ reactionId }) => reactionId,
+    }),
+    drillDay: createSingleton(storage, {
+      name: 'drillDay',
+      schema: schemas.drillDaySchema,
+      defaultRecord: EMPTY_DRILL_DAY,
     }),
     attempts: createCollection(storage, {
       name: 'attempt',

@@ -52,6 +52,18 @@ export const drillItemSchema = z.object({
   dueDate: localDate,
   lastResult: z.enum(['correct', 'product_wrong', 'mechanism_wrong', 'both_wrong']).optional(),
   streak: z.int().nonnegative(),
+  /** The library example that the drill asked last. */
+  lastExampleIndex: z.int().nonnegative().optional(),
+});
+
+export const DAILY_DRILL_LIMIT = 10;
+
+/** The drill's progress on `date`, across sessions. */
+export const drillDaySchema = z.object({
+  date: localDate,
+  answeredReactionIds: z.array(z.string()).max(DAILY_DRILL_LIMIT),
+  /** The answered reactions that were missed and have not yet come back. */
+  repeatReactionIds: z.array(z.string()).max(DAILY_DRILL_LIMIT),
 });
 
 export const attemptSchema = z.object({
@@ -92,6 +104,7 @@ export type DrawingBond = Drawing['bonds'][number];
 export type Structure = z.infer<typeof structureSchema>;
 export type Prediction = z.infer<typeof predictionSchema>;
 export type DrillItem = z.infer<typeof drillItemSchema>;
+export type DrillDay = z.infer<typeof drillDaySchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
 export type Exam = z.infer<typeof examSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
