@@ -35,10 +35,7 @@ export function DragLoupe({ preview, size }: { preview: PlacedPreview; size: Can
         height="100%"
         viewBox={formatViewBox(getBounds([interpolatePoints(from, to, 0.7)], VIEW_RADIUS))}
       >
-        <SceneShapes
-          scene={{ ...buildScene(preview.drawing), highlights: preview.segments }}
-          highlightColor="accentTint"
-        />
+        <SceneShapes scene={{ ...buildScene(preview.drawing), highlights: preview.segments }} />
       </Svg>
     </View>
   );

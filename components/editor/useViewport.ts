@@ -51,6 +51,7 @@ export function useViewport(): ViewportControls {
 
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (layout.height === 0 || (layout.width === size?.width && layout.height === size.height)) return;
+    isManual.set(false);
     viewport.set(fitViewport(drawing, layout));
     setSize({ width: layout.width, height: layout.height });
   };

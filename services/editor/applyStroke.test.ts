@@ -49,6 +49,11 @@ test.each<[string, Touch[], string]>([
   ['a drag with an element attaches it', [TAP_CANVAS, 'Sulfur', { drag: 1, by: { x: 1, y: 0.5 } }], 'CCS'],
   ['a drag onto an atom closes a ring', [...BUTANE, { drag: 0, to: 3 }], 'C1CCC1'],
   ['a drag along a bond changes it', [...PROPANE, 'Double bond', { drag: 0, to: 1 }], 'C=CC'],
+  [
+    'a drag across the middle of a bond is a tap on it',
+    [TAP_CANVAS, 'Double bond', { drag: { x: 0.533, y: -0.077 }, by: { x: -0.2, y: -0.35 } }],
+    'C=C',
+  ],
   ['a charge changes the hydrogen count', [TAP_CANVAS, 'Oxygen', { tap: 1 }, 'Negative charge', { tap: 1 }], 'C[O-]'],
   ['a second tap clears a charge', [TAP_CANVAS, 'Positive charge', { tap: 1 }, { tap: 1 }], 'CC'],
   ['erasing a terminal atom shortens the chain', [...PROPANE, 'Erase', { tap: 2 }], 'CC'],

@@ -65,7 +65,8 @@ function applyDrag(drawing: Drawing, tool: Tool, stroke: Stroke): Drawing {
   if (tool.kind === 'ring' && startAtom) {
     return attachRing(drawing, startAtom, { tool, aimedAngle: snapAngle(getAngle(startAtom, stroke.end)) });
   }
-  if (tool.kind !== 'bond' && tool.kind !== 'element') return applyTap(drawing, tool, stroke);
+  const startsOnBond = !startAtom && findTarget(drawing, stroke.start, stroke.hitRadius).kind === 'bond';
+  if (startsOnBond || (tool.kind !== 'bond' && tool.kind !== 'element')) return applyTap(drawing, tool, stroke);
   const substituent =
     tool.kind === 'bond' ? { bond: tool, element: 'C' } : { bond: SINGLE_BOND, element: tool.element };
   return aimBond(startAtom ? { drawing, atom: startAtom } : addAtom(drawing, stroke.start), substituent, stroke);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Drawing, drawingSchema } from '../../database/schemas';
 import { drawTouches } from '../../tests/support/editorStrokes';

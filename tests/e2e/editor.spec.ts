@@ -86,13 +86,14 @@ test('two fingers zoom without drawing, and Fit restores the view', async ({ pag
 
 test('a tap finds its atom after two fingers have panned', async ({ page }) => {
   await page.goto('/editor?scenario=editor_drawing');
+  await drawTouches(page, ['Oxygen']);
   const fittedViewport = await readViewport(page);
   await moveFingers(
     page,
     PINCH_PATHS.map(([start]) => [start, { x: start.x, y: start.y + 100 }]),
   );
   expect((await readViewport(page)).y).toBeGreaterThan(fittedViewport.y + 50);
-  await drawTouches(page, ['Oxygen', { tap: 0 }]);
+  await drawTouches(page, [{ tap: 0 }]);
   await expect(getCanvas(page)).toHaveAccessibleName(/C₄H₉BrO/);
 });
 
