@@ -38,7 +38,7 @@ describe('substitution of halides', () => {
       'C[C@H]1CC=C[C@@H](O)C1 C[C@H]1CC=C[C@H](O)C1 C[C@@H]1CC=C[C@@H](O)C1 C[C@@H]1CC=C[C@H](O)C1',
     ],
     ['a primary halide does not solvolyze', 'CCCCBr', 'meoh', 'no reaction'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
 
 describe('elimination of halides', () => {
@@ -58,6 +58,12 @@ describe('elimination of halides', () => {
     ['E1 follows a hydride shift', 'CC(Br)C1CCCCC1', 'etoh_heat', 'CCC1=CCCCC1'],
     ['E1 ignores the anti requirement', 'C[C@@H]1CCCC[C@H]1Br', 'etoh_heat', 'CC1=CCCCC1'],
     ['a 1,3-dihalide is not guessed', 'ClCCCBr', 'kotbu', 'unsupported'],
+    [
+      'two unbranched CH₂ groups tie in a Hofmann elimination',
+      'CCCC(N)CC',
+      'hofmann_elimination',
+      'C/C=C/CCC CC/C=C/CC',
+    ],
     ['a bridgehead halide is inert to base', 'BrC12CCC(C1)CC2', 'kotbu', 'no reaction'],
     ['a geminal dihalide gives the terminal alkyne', 'CCC(C)(Br)Br', 'nanh2_excess', 'CCC#C'],
     ['a 1,1-dihalide gives the terminal alkyne', 'CCCC(Cl)Cl', 'nanh2_excess', 'CCC#C'],
@@ -70,7 +76,7 @@ describe('elimination of halides', () => {
       'hofmann_elimination hofmann_elimination',
       'C=CCC=C',
     ],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
 
 describe('alcohols and ethers', () => {
@@ -100,8 +106,9 @@ describe('alcohols and ethers', () => {
     ['excess HBr opens a cyclic ether twice', 'C1CCOCC1', 'hbr_excess', 'BrCCCCCBr'],
     ['excess HBr gives both bromides', 'CCCOC(C)C', 'hbr_excess', 'CCCBr CC(C)Br'],
     ['the benzylic side of an ether takes the halide', 'CCCOCc1ccccc1', 'hi', 'ICc1ccccc1 CCCO'],
+    ['a β branch steers ether cleavage', 'CC(C)COCC', 'hi', 'CC(C)CO CCI'],
     ['a diaryl ether is inert', 'c1ccccc1Oc1ccccc1', 'hi', 'no reaction'],
     ['a phenol closes a ring', 'Oc1ccccc1CCCBr', 'naoh_h2o', 'C1CCc2ccccc2O1'],
     ['a flat halohydrin closes', 'CC(O)CCl', 'nah', 'CC1CO1'],
-  ])('%s', (_rule, reactant, reagents, expected) => expectOutcome(reactant, reagents, expected));
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });

@@ -52,3 +52,7 @@ test('SN1 with water ionizes, captures and deprotonates', () => {
   const { steps } = predictMatched('CCC(C)(C)Br', 'h2o');
   expect(steps.map((step) => step.kind)).toEqual(['leaving_group_departure', 'nucleophilic_attack', 'proton_transfer']);
 });
+
+test('a missed shift whose Zaitsev alkene is the product shows the other unshifted alkene', () => {
+  expect(getTrapAnswers('CC(C)C(C)O', 'h2so4_heat')).toContain(toAnswer('C=CC(C)C'));
+});

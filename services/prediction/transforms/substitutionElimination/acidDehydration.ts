@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationAlcohols.json';
 import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import { getBondOrder, getHydrogenIds, getNeighborIds } from '../../../chemistry/molecule';
@@ -13,7 +14,6 @@ import { formCation } from './cation';
 import { cyclizeDiol } from './diolCyclization';
 import { type E1, eliminateFromCation, explainE1, findE1Traps, getE1LabelIds, summarizeProtonLoss } from './e1';
 import { planE2 } from './elimination';
-import { getSpecies } from './halidePathway';
 import { rearrangePinacol } from './pinacol';
 import { buildSubstrateFigure, canIonize, getSubstrateTextValues, type Substrate } from './substrate';
 

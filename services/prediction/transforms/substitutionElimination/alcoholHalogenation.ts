@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import STEPS from '../../../../data/steps/substitutionElimination.json';
 import TEXT from '../../../../data/text/substitutionEliminationAlcohols.json';
 import { fillText } from '../../../../utils/text';
@@ -21,7 +22,7 @@ import {
   getInversionLabelIds,
 } from './displacement';
 import { planE2 } from './elimination';
-import { getReactiveAtom, getSpecies } from './halidePathway';
+import { getReactiveAtom } from './halidePathway';
 import { findCationTraps } from './sn1';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationAlcohols.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
@@ -9,7 +9,7 @@ import type { ReactedResult, Transform, TransformContext } from '../../types';
 import { type AcidSubstitution, substituteFromBack, substituteThroughCation } from './acidSubstitution';
 import { describeAlcohols, findMostIonizable, protonateHydroxyl } from './alcoholActivation';
 import { type Attack, displace, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
-import { getReactiveAtom, getSpecies } from './halidePathway';
+import { getReactiveAtom } from './halidePathway';
 import { addSiteChoice, type SiteChoice } from './siteChoice';
 import { buildSubstrateFigure, canIonize, isAlphaToCarbonyl, isNeopentyl, type Substrate } from './substrate';
 

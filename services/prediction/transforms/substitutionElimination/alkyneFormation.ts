@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import type { Reagent } from '../../../../data/schemas';
 import STEPS from '../../../../data/steps/substitutionElimination.json';
 import TEXT from '../../../../data/text/substitutionEliminationAlkynes.json';
@@ -13,7 +14,6 @@ import { rankCandidates } from '../../selectivity/rankCandidates';
 import type { Transform, TransformContext, TrapCandidate } from '../../types';
 import { findBetaSites } from './betaSites';
 import { eliminate, getSiteKey } from './elimination';
-import { getSpecies } from './halidePathway';
 import { describeSubstrate, type Substrate } from './substrate';
 
 /** A vinyl halide, drawn or just formed, and the two carbons that become the triple bond. */

@@ -11,7 +11,7 @@ import { findSmallestRing, isBridgehead, type Ring } from '../../../chemistry/ri
 import { findGeometryFixingRing, getRingFace } from '../../../chemistry/stereo';
 import { type AlkeneDescription, describeAlkene } from '../../selectivity/alkeneStability';
 import { type Criterion, rankCandidates, type Ranking } from '../../selectivity/rankCandidates';
-import { getStericHindrance } from '../../selectivity/sterics';
+import { countBranchedNeighbors } from './substrate';
 
 /** The α carbon of an elimination. Without `leavingId` it is a cation. */
 export interface AlphaCarbon {
@@ -79,7 +79,7 @@ const CRITERIA_BY_RULE: Record<'zaitsev' | 'hofmann', readonly Criterion<BetaSit
   hofmann: [
     ...LEADING_CRITERIA,
     { feature: 'exposure', getScore: (site) => getHydrogenIds(site.molecule, site.betaId).length },
-    { feature: 'hindrance', getScore: (site) => -getStericHindrance(site.molecule, site.betaId) },
+    { feature: 'hindrance', getScore: (site) => -countBranchedNeighbors(site.molecule, site.betaId, site.carbonId) },
   ],
 };
 

@@ -2,10 +2,13 @@ import type { LabelId } from '../../../../data/glossary';
 import type { Species } from '../../../../data/schemas';
 import TEXT from '../../../../data/text/substitutionEliminationCations.json';
 import { fillText } from '../../../../utils/text';
+import { hasSameConstitution } from '../../../chemistry/isomorphism';
+import { type AtomId, getFragment } from '../../../chemistry/molecule';
 import { buildTrap } from '../../explanation';
+import type { Mechanism } from '../../mechanism/Mechanism';
 import type { Factor, TrapCandidate } from '../../types';
 import { type Cation, explainCation, findMissedShiftTraps, formCation, isRearranged, planE1 } from './cation';
-import type { Elimination } from './elimination';
+import { eliminate, type Elimination } from './elimination';
 import {
   describeHydrogenChoice,
   explainElimination,
@@ -41,12 +44,22 @@ export function getE1LabelIds({ cation, elimination }: E1): LabelId[] {
   return ['e1', ...getRearrangementLabelIds(cation), ...getEliminationLabelIds(elimination)];
 }
 
+/** The best alkene from the cation at `cationId` that is not the major product as well. */
+function findOtherAlkene(major: Elimination, start: Mechanism, cationId: AtomId): Mechanism | undefined {
+  const elimination = planE1(start, cationId, major.base);
+  if (!elimination) return undefined;
+  const product = getFragment(major.mechanisms[0].molecule, cationId);
+  return [...elimination.favored, ...elimination.disfavored.map(({ candidate }) => candidate)]
+    .map((site) => eliminate(elimination, site))
+    .find(({ molecule }) => !hasSameConstitution(getFragment(molecule, cationId), product));
+}
+
 /** `unshiftedReagentId` eliminates from the same reactant without a cation. */
 export function findE1Traps({ cation, elimination }: E1, unshiftedReagentId: string): TrapCandidate[] {
   return [
     ...findMissedShiftTraps(
       cation,
-      (start, cationId) => planE1(start, cationId, elimination.base)?.mechanisms[0],
+      (start, cationId) => findOtherAlkene(elimination, start, cationId),
       unshiftedReagentId,
     ),
     ...findAlkeneTraps(elimination),

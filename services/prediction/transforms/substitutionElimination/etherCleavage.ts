@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationEthers.json';
 import { isDefined, uniqueBy } from '../../../../utils/collections';
 import { fillText } from '../../../../utils/text';
@@ -10,13 +10,13 @@ import { Mechanism } from '../../mechanism/Mechanism';
 import { protonate } from '../../mechanism/protonTransfers';
 import { removeReagentFragments } from '../../products';
 import { rankCandidates } from '../../selectivity/rankCandidates';
-import { getStericHindrance } from '../../selectivity/sterics';
 import type { Transform, TransformContext, TrapCandidate } from '../../types';
 import { type AcidSubstitution, substituteFromBack, substituteThroughCation } from './acidSubstitution';
 import { type Attack, displace, getAttackTextValues, getEpimers, hasConfiguration } from './displacement';
-import { getReactiveAtom, getSpecies } from './halidePathway';
+import { getReactiveAtom } from './halidePathway';
 import {
   buildSubstrateFigure,
+  countBranchedNeighbors,
   describeSubstrate,
   isNeopentyl,
   SECONDARY_CATION_SCORE,
@@ -101,7 +101,7 @@ export const applyEtherCleavage: Transform = (context) => {
   const { favored } = rankCandidates(alkylSides, [
     { feature: 'cation', getScore: (side) => (hasStableCation(side) ? side.cation.score : 0) },
     { feature: 'degree', getScore: (side) => -side.cation.degree },
-    { feature: 'hindrance', getScore: (side) => -getStericHindrance(molecule, side.carbonId) },
+    { feature: 'hindrance', getScore: (side) => -countBranchedNeighbors(molecule, side.carbonId) },
   ]);
   const attacks = favored.map((side) => prepareAttack(context, side));
   const substitutions = attacks.map(cleave).filter(isDefined);

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
@@ -13,7 +13,7 @@ import { rankCandidates } from '../../selectivity/rankCandidates';
 import type { Transform, TransformContext, TransformResult } from '../../types';
 import { displace } from './displacement';
 import { eliminateHalide } from './halideE2';
-import { choosePathway, getReactiveAtom, getSpecies, type Pathway } from './halidePathway';
+import { choosePathway, getReactiveAtom, type Pathway } from './halidePathway';
 import { substituteHalide } from './halideSn2';
 import { findClosures } from './ringClosure';
 import { addSiteChoice, type SiteChoice } from './siteChoice';

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
 import { buildFactor, buildTrap } from '../../explanation';
@@ -13,7 +13,7 @@ import {
   findAlkeneTraps,
   getEliminationLabelIds,
 } from './explainElimination';
-import { type E2Cause, getSpecies } from './halidePathway';
+import type { E2Cause } from './halidePathway';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 
 /** The solvent that gives, by SN1, the substitution product of each base. */

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import type { Reagent, Species } from '../../../../data/schemas';
 import type TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { isHalogen } from '../../../chemistry/elements';
@@ -20,12 +20,6 @@ export type Pathway =
   | { kind: 'unsupported' };
 
 const UNSUPPORTED: Pathway = { kind: 'unsupported' };
-
-export function getSpecies(reagent: Reagent, role: keyof Reagent['species']): Species {
-  const species = reagent.species[role];
-  if (!species) throw new RangeError(`reagent "${reagent.id}" has no species.${role}`);
-  return species;
-}
 
 export function getReactiveAtom(species: Species): Atom {
   return getHeavyAtoms(parseBundledSmiles(species.smiles))[0];

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
 import { isHalogen } from '../../../chemistry/elements';
@@ -18,7 +18,7 @@ import {
   getInversionLabelIds,
 } from './displacement';
 import { planE2 } from './elimination';
-import { getReactiveAtom, getSpecies, isAlkoxide, type Sn2Cause } from './halidePathway';
+import { getReactiveAtom, isAlkoxide, type Sn2Cause } from './halidePathway';
 import { findCationTraps } from './sn1';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 

@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import type { Species } from '../../../../data/schemas';
 import STEPS from '../../../../data/steps/substitutionElimination.json';
 import TEXT from '../../../../data/text/substitutionEliminationAlkenes.json';
@@ -17,7 +18,6 @@ import {
   findAlkeneTraps,
   getEliminationLabelIds,
 } from './explainElimination';
-import { getSpecies } from './halidePathway';
 import { describeSubstrate } from './substrate';
 
 function methylateExhaustively(mechanism: Mechanism, nitrogenId: AtomId, methylIodide: Species): void {

@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationAlcohols.json';
 import { fillText } from '../../../../utils/text';
 import { findSmallestRing } from '../../../chemistry/rings';
@@ -13,7 +14,6 @@ import {
   findAlkeneTraps,
   getEliminationLabelIds,
 } from './explainElimination';
-import { getSpecies } from './halidePathway';
 import { buildSubstrateFigure } from './substrate';
 
 export const applyPhosphorylDehydration: Transform = (context) => {

@@ -1,10 +1,10 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationEthers.json';
 import { fillText, spellCount } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import type { AtomId } from '../../../chemistry/molecule';
 import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
-import { getRingFace } from '../../../chemistry/stereo';
+import { getRingFace, invertCenters } from '../../../chemistry/stereo';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDROXIDE } from '../../mechanism/protonTransfers';
@@ -16,11 +16,12 @@ import {
   explainInversion,
   findRetentionTraps,
   getAttackTextValues,
+  getEpimers,
   getInversionLabelIds,
+  hasConfiguration,
 } from './displacement';
 import { planElimination } from './elimination';
-import { getSpecies } from './halidePathway';
-import { describeSubstrate, type Substrate } from './substrate';
+import { describeSubstrate, getSubstrateTextValues, type Substrate } from './substrate';
 
 const EPOXIDE_RING_SIZE = 3;
 const LARGEST_RING_SIZE = 6;
@@ -77,6 +78,15 @@ function findOpenChainTraps({ molecule, reagent }: TransformContext, attack: Att
   ];
 }
 
+function findWrongCenterTraps({ substrate, path }: Closure, mechanism: Mechanism): TrapCandidate[] {
+  const oxygenCarbon = { ...substrate, carbonId: path[1] };
+  if (!hasConfiguration(substrate) || !hasConfiguration(oxygenCarbon)) return [];
+  const source = getEpimers(substrate, mechanism).map((epimer) => invertCenters(epimer, [oxygenCarbon.carbonId]));
+  return [
+    buildTrap(TEXT.closure.wrongCenterTrap, getSubstrateTextValues(substrate), { source, occurrence: 'not_formed' }),
+  ];
+}
+
 /** The intramolecular Williamson synthesis, which includes the closure of a halohydrin to an epoxide. */
 export const applyRingClosure: Transform = (context) => {
   const { molecule, reagent, sites } = context;
@@ -109,6 +119,7 @@ export const applyRingClosure: Transform = (context) => {
     findTraps: () => [
       // Retention on a ring would give a trans-fused product, which nobody draws.
       ...(findSmallestRing(molecule, [substrate.carbonId]) ? [] : findRetentionTraps(attack, mechanism)),
+      ...findWrongCenterTraps(closures[0], mechanism),
       ...findOpenChainTraps(context, attack, path),
     ],
   };

@@ -1,4 +1,4 @@
-import { hasTrait } from '../../../../data/reagents';
+import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
@@ -8,7 +8,6 @@ import type { Factor, ReactedResult, TransformContext, TransformResult, TrapCand
 import { bondToCation, findInternalHydroxylIds } from './capture';
 import { type Attack, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { type E1, eliminateFromCation, explainE1, findE1Traps, getE1LabelIds, summarizeProtonLoss } from './e1';
-import { getSpecies } from './halidePathway';
 import { closeRingOnCation } from './internalCapture';
 import { explainSn1, findSn1Traps, getRearrangementLabelIds, planSn1, type Sn1, summarizeCapture } from './sn1';
 import { buildSubstrateFigure, type Substrate } from './substrate';

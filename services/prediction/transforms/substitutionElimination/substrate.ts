@@ -10,7 +10,7 @@ import {
 } from '../../../chemistry/molecule';
 import { isAromatic } from '../../../chemistry/rings';
 import { buildMoleculeFigure } from '../../explanation';
-import { getHalideName } from '../../naming';
+import { getCarbonDegree, getHalideName } from '../../naming';
 import { describeCation, type IntermediateDescription } from '../../selectivity/intermediateStability';
 import type { Figure } from '../../types';
 
@@ -54,6 +54,13 @@ export function canIonize({ cation }: Substrate): boolean {
 /** True beside a quaternary carbon. */
 export function isNeopentyl({ molecule, carbonId }: Substrate): boolean {
   return getNeighborIds(molecule, carbonId, 'C').some((betaId) => getNeighborIds(molecule, betaId, 'C').length === 4);
+}
+
+/** Counts the tertiary and quaternary carbons on `carbonId`. Chain length alone is too small an effect to predict from. */
+export function countBranchedNeighbors(molecule: Molecule, carbonId: AtomId, excludedId?: AtomId): number {
+  return getNeighborIds(molecule, carbonId, 'C').filter(
+    (atomId) => atomId !== excludedId && getCarbonDegree(molecule, atomId) >= 3,
+  ).length;
 }
 
 export function isAlphaToCarbonyl({ molecule, carbonId }: Substrate): boolean {

@@ -1,3 +1,4 @@
+import { getSpecies } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationAlcohols.json';
 import { minBy } from '../../../../utils/collections';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
@@ -6,7 +7,6 @@ import type { Mechanism } from '../../mechanism/Mechanism';
 import type { ReactedResult, Transform, TransformContext, TrapCandidate } from '../../types';
 import { describeAlcohols, esterifyInPyridine } from './alcoholActivation';
 import { getEpimers, hasConfiguration } from './displacement';
-import { getSpecies } from './halidePathway';
 import { addSiteChoice } from './siteChoice';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 
