@@ -4,7 +4,7 @@ import { fillText, spellCount } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import type { AtomId } from '../../../chemistry/molecule';
 import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
-import { getRingFace, invertCenters } from '../../../chemistry/stereo';
+import { getRingFace } from '../../../chemistry/stereo';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDROXIDE } from '../../mechanism/protonTransfers';
@@ -80,8 +80,8 @@ function findOpenChainTraps({ molecule, reagent }: TransformContext, attack: Att
 
 function findWrongCenterTraps({ substrate, path }: Closure, mechanism: Mechanism): TrapCandidate[] {
   const oxygenCarbon = { ...substrate, carbonId: path[1] };
-  if (!hasConfiguration(substrate) || !hasConfiguration(oxygenCarbon)) return [];
-  const source = getEpimers(substrate, mechanism).map((epimer) => invertCenters(epimer, [oxygenCarbon.carbonId]));
+  if (!hasConfiguration(oxygenCarbon) || findSmallestRing(substrate.molecule, [path[1]])) return [];
+  const source = getEpimers(oxygenCarbon, mechanism);
   return [
     buildTrap(TEXT.closure.wrongCenterTrap, getSubstrateTextValues(substrate), { source, occurrence: 'not_formed' }),
   ];
