@@ -35,6 +35,11 @@ function splitRows(templates: readonly Template[], columnCount: number): Templat
   );
 }
 
+/** A zero-width space lets a name such as 2-Methylcyclohexanone wrap before its ring, and not at an arbitrary letter. */
+function addBreakOpportunity(name: string): string {
+  return name.replace('Methylcyclo', 'Methyl\u200Bcyclo');
+}
+
 function TemplateCard({ template, onPress }: { template: Template; onPress: () => void }): ReactElement {
   return (
     <Card label={template.name} onPress={onPress} style={styles.card}>
@@ -42,7 +47,7 @@ function TemplateCard({ template, onPress }: { template: Template; onPress: () =
         <MoleculeView picture={buildBundledPicture(template.smiles)} maxBondLength={32} maxHeight={PICTURE_HEIGHT} />
       </View>
       <Text variant="badge" isCentered>
-        {template.name}
+        {addBreakOpportunity(template.name)}
       </Text>
     </Card>
   );
