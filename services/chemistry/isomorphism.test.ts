@@ -1,6 +1,6 @@
 import { toCanonicalSmiles } from '../../dev/predict/rdkit';
 import { TEXTBOOK_CASES } from '../../tests/support/textbookCases';
-import { isCompatibleMolecule, isSameMolecule } from './isomorphism';
+import { isCompatibleMolecule, isSameMolecule, isSameMoleculeSet } from './isomorphism';
 import { parseSmiles } from './openChemLib';
 
 test.each([
@@ -42,4 +42,9 @@ test('identity agrees with RDKit on every pair of textbook structures', () => {
       .map((second) => [first.smiles, second.smiles]),
   );
   expect(disagreements).toEqual([]);
+});
+
+test('two copies of one enantiomer are not the racemate', () => {
+  const [rIsomer, sIsomer] = ['CC[C@@H](C)O', 'CC[C@H](C)O'].map(parseSmiles);
+  expect(isSameMoleculeSet([rIsomer, rIsomer], [rIsomer, sIsomer])).toBe(false);
 });

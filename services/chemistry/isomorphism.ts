@@ -132,7 +132,8 @@ export function removeDuplicateMolecules(molecules: readonly Molecule[]): Molecu
 }
 
 export function isSameMoleculeSet(first: readonly Molecule[], second: readonly Molecule[]): boolean {
-  return (
-    first.length === second.length && first.every((molecule) => second.some((other) => isSameMolecule(molecule, other)))
-  );
+  const isSubset = (subset: readonly Molecule[], superset: readonly Molecule[]): boolean =>
+    subset.every((molecule) => superset.some((other) => isSameMolecule(molecule, other)));
+  // Lists can hold a molecule twice, as the fragments of a symmetric cleavage, so one direction is not enough.
+  return first.length === second.length && isSubset(first, second) && isSubset(second, first);
 }

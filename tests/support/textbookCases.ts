@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 export interface TextbookCase {
   id: string;
@@ -11,9 +11,18 @@ export interface TextbookCase {
   expectedTraps?: string[];
 }
 
-export const TEXTBOOK_CASES: TextbookCase[] = readFileSync(`${__dirname}/../fixtures/textbookCases.jsonl`, 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => JSON.parse(line));
+const FIXTURE_DIRECTORY = `${__dirname}/../fixtures`;
 
-export const TEXTBOOK_REACTANTS = [...new Set(TEXTBOOK_CASES.map(({ reactant }) => reactant))];
+function readCases(fileName: string): TextbookCase[] {
+  return readFileSync(`${FIXTURE_DIRECTORY}/${fileName}`, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+}
+
+export const TEXTBOOK_CASES = readCases('textbookCases.jsonl');
+
+/** The textbook cases and the model-labelled ones. */
+export const ALL_CASES = readdirSync(FIXTURE_DIRECTORY)
+  .filter((fileName) => fileName.endsWith('Cases.jsonl'))
+  .flatMap(readCases);
