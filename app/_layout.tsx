@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RecoveryScreen } from '../components/app/RecoveryScreen';
 import { UnsavedChangesBanner } from '../components/app/UnsavedChangesBanner';
+import { useReminderSync } from '../components/app/useReminderSync';
+import { useStored } from '../components/app/useStored';
 import { useColors } from '../components/theme/useTheme';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
@@ -13,10 +15,17 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   const colors = useColors();
+  const { onboarded } = useStored('settings');
+  useReminderSync();
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
       <UnsavedChangesBanner />
     </GestureHandlerRootView>
   );

@@ -1,18 +1,23 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ReactionScheme } from '../components/molecule/ReactionScheme';
-import { Card } from '../components/ui/Card';
+import { useStored } from '../components/app/useStored';
+import { CountdownCard } from '../components/home/CountdownCard';
+import { DrillCard } from '../components/home/DrillCard';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { PredictCard } from '../components/home/PredictCard';
+import { ShortcutTiles } from '../components/home/ShortcutTiles';
 import { Screen } from '../components/ui/Screen';
-import { Text } from '../components/ui/Text';
-import { buildBundledPicture } from '../services/depiction/picture';
 
 export default function HomeScreen(): ReactElement {
+  const { onboarded } = useStored('settings');
+  if (!onboarded) return <Redirect href="/onboarding" />;
   return (
-    <Screen>
-      <Card>
-        <Text variant="heading">Predict</Text>
-        <ReactionScheme reactant={buildBundledPicture('CCC(C)(C)Br')} reagentIds={['naoet_etoh_heat']} />
-      </Card>
+    <Screen header={<HomeHeader />}>
+      <CountdownCard />
+      <DrillCard />
+      <PredictCard />
+      <ShortcutTiles />
     </Screen>
   );
 }

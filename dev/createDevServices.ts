@@ -1,13 +1,16 @@
 import type { AppServices } from '../components/app/AppServices';
 import { type Database, openDatabase } from '../database/openDatabase';
 import type { KeyValueStorage } from '../database/RecordStorage';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeReminders, type FakeReminders } from './fakeReminders';
 import type { Scenario } from './scenarios/scenario';
 
 const PRO_DURATION_MS = 300 * 24 * 60 * 60 * 1000;
 
 export interface DevServices extends AppServices {
   billing: FakeBilling;
+  reminders: FakeReminders;
 }
 
 export interface DevOptions extends Pick<AppServices, 'getNow' | 'createId' | 'random'> {
@@ -47,8 +50,9 @@ export async function createDevServices(scenario: Scenario, { storage, ...option
   const { active, expiresAt } = database.entitlement.get();
   const billing = createFakeBilling({
     getNow: options.getNow,
-    outcome: scenario.billingOutcome,
     expiresAt: active ? expiresAt : undefined,
+    ...scenario.billing,
   });
-  return { ...options, database, billing };
+  const reminders = createFakeReminders(scenario.reminders);
+  return { ...options, database, billing, reminders, DateTimePicker: BrowserDateTimePicker };
 }

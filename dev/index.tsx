@@ -44,7 +44,10 @@ async function loadServices(): Promise<AppServices> {
   if (Platform.OS === 'web') await selectScenarioFromUrl();
   else addScenarioMenuItems();
   const name = (await deviceStorage.getItem(SCENARIO_NAME_KEY)) ?? 'first_launch';
-  return createDevServices(getScenario(name), OPTIONS);
+  const services = await createDevServices(getScenario(name), OPTIONS);
+  if (Platform.OS === 'web') return services;
+  const { createPhoneServices } = await import('./phoneServices');
+  return { ...services, ...createPhoneServices() };
 }
 
 function DevApp(): ReactElement {

@@ -1,0 +1,63 @@
+import { type Href, router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useStored } from '../app/useStored';
+import { SPACE } from '../theme/tokens';
+import { Card } from '../ui/Card';
+import { Icon, type IconSource } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** The window width, at the default text size, below which three captions no longer fit side by side. */
+const MIN_COLUMN_LAYOUT_WIDTH = 360;
+
+interface Shortcut {
+  icon: IconSource;
+  title: string;
+  caption: string;
+  href: Href;
+}
+
+export function ShortcutTiles(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_COLUMN_LAYOUT_WIDTH;
+  const structures = useStored('structures');
+  const savedPredictions = useStored('predictions').filter(({ saved }) => saved);
+  const savedCount = structures.length + savedPredictions.length;
+  const shortcuts: Shortcut[] = [
+    { icon: BookOpen, title: 'Library', caption: 'By type', href: '/library' },
+    { icon: ListOrdered, title: 'Practice', caption: 'Mechanisms', href: '/practice' },
+    { icon: Bookmark, title: 'Saved', caption: savedCount === 1 ? '1 item' : `${savedCount} items`, href: '/saved' },
+  ];
+  return (
+    <View style={[styles.tiles, hasColumns && styles.columns]}>
+      {shortcuts.map(({ icon, title, caption, href }) => (
+        <Card
+          key={title}
+          label={`${title}, ${caption}`}
+          onPress={() => router.push(href)}
+          style={hasColumns ? styles.columnTile : styles.rowTile}
+        >
+          <Icon source={icon} size={24} />
+          <View>
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption" color="textSecondary" style={styles.caption}>
+              {caption}
+            </Text>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: 10 },
+  columns: { flexDirection: 'row' },
+  columnTile: { flex: 1, minHeight: 120, justifyContent: 'space-between', padding: 14, paddingRight: SPACE.xs },
+  rowTile: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingVertical: SPACE.md },
+  caption: { fontSize: 13 },
+});
