@@ -1,4 +1,5 @@
 import { uniqueWith } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/memoize';
 import {
   type Atom,
   type AtomId,
@@ -31,7 +32,7 @@ function hasStereo(atom: Atom): boolean {
  * Orders the heavy atoms breadth-first from a stereo atom. Terminal atoms that no stereo atom depends on are left out:
  * the class of their neighbor already implies them, and their permutations would multiply the search.
  */
-function planSearch(molecule: Molecule): SearchStep[] {
+const planSearch = memoizeByIdentity((molecule: Molecule): SearchStep[] => {
   const heavyAtoms = getHeavyAtoms(molecule);
   const orderedIds = [(heavyAtoms.find(hasStereo) ?? heavyAtoms[0]).id];
   for (let index = 0; index < orderedIds.length; index++) {
@@ -45,9 +46,8 @@ function planSearch(molecule: Molecule): SearchStep[] {
     });
   }
   const steps = orderedIds.map((atomId, index): SearchStep => {
-    const earlierIds = orderedIds.slice(0, index);
-    const mappedNeighborIds = getHeavyNeighborIds(molecule, atomId).filter((neighborId) =>
-      earlierIds.includes(neighborId),
+    const mappedNeighborIds = getHeavyNeighborIds(molecule, atomId).filter(
+      (neighborId) => orderedIds.includes(neighborId) && orderedIds.indexOf(neighborId) < index,
     );
     return { atom: getAtom(molecule, atomId), mappedNeighborIds, completedAtoms: [] };
   });
@@ -57,7 +57,7 @@ function planSearch(molecule: Molecule): SearchStep[] {
     steps[Math.max(...requiredIds.map((atomId) => orderedIds.indexOf(atomId)))].completedAtoms.push(atom);
   });
   return steps;
-}
+});
 
 function findMapping(source: Molecule, target: Molecule, mode: StereoMode): boolean {
   const sourceClasses = getSymmetryClasses(source);

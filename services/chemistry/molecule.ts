@@ -1,4 +1,5 @@
 import { sumBy } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/memoize';
 
 export type AtomId = number;
 export type AtomPair = readonly [AtomId, AtomId];
@@ -56,12 +57,24 @@ export function getHeavyAtoms(molecule: Molecule): Atom[] {
 
 /** Returns all neighbors, or only those of `element`. */
 export function getNeighborIds(molecule: Molecule, atomId: AtomId, element?: string): AtomId[] {
-  const neighborIds = getAtom(molecule, atomId).bonds.map((bond) => bond.neighborId);
-  return element ? neighborIds.filter((neighborId) => getElement(molecule, neighborId) === element) : neighborIds;
+  const { bonds } = getAtom(molecule, atomId);
+  const neighborIds: AtomId[] = [];
+  // This and getHeavyNeighborIds are the engine's innermost loops, and Hermes has no JIT to inline callbacks.
+  for (let index = 0; index < bonds.length; index++) {
+    const { neighborId } = bonds[index];
+    if (!element || molecule.atomsById[neighborId]?.element === element) neighborIds.push(neighborId);
+  }
+  return neighborIds;
 }
 
 export function getHeavyNeighborIds(molecule: Molecule, atomId: AtomId): AtomId[] {
-  return getNeighborIds(molecule, atomId).filter((neighborId) => getElement(molecule, neighborId) !== 'H');
+  const { bonds } = getAtom(molecule, atomId);
+  const neighborIds: AtomId[] = [];
+  for (let index = 0; index < bonds.length; index++) {
+    const { neighborId } = bonds[index];
+    if (molecule.atomsById[neighborId]?.element !== 'H') neighborIds.push(neighborId);
+  }
+  return neighborIds;
 }
 
 export function getHydrogenIds(molecule: Molecule, atomId: AtomId): AtomId[] {
@@ -122,13 +135,17 @@ export function getFragment(molecule: Molecule, atomId: AtomId): Molecule {
   return createMolecule(atoms, molecule.nextAtomId);
 }
 
-export function splitFragments(molecule: Molecule): Molecule[] {
+export const splitFragments = memoizeByIdentity((molecule: Molecule): readonly Molecule[] => {
   const fragments: Molecule[] = [];
-  molecule.atoms.forEach(({ id }) => {
-    if (!fragments.some((fragment) => hasAtom(fragment, id))) fragments.push(getFragment(molecule, id));
-  });
+  let assignedAtomCount = 0;
+  for (let index = 0; assignedAtomCount < molecule.atoms.length; index++) {
+    const { id } = molecule.atoms[index];
+    if (fragments.some((fragment) => hasAtom(fragment, id))) continue;
+    fragments.push(getFragment(molecule, id));
+    assignedAtomCount += fragments[fragments.length - 1].atoms.length;
+  }
   return fragments;
-}
+});
 
 /** Joins fragments whose atom ids are disjoint. */
 export function joinFragments(fragments: readonly Molecule[]): Molecule {

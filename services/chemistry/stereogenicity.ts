@@ -6,6 +6,7 @@ import {
   getAtom,
   getElement,
   getFragment,
+  getHydrogenIds,
   getNeighborIds,
   getSubstituentIds,
   hasAtom,
@@ -27,7 +28,9 @@ import { getSymmetryClasses } from './symmetry';
 
 function areAllDistinct(molecule: Molecule, atomIds: readonly AtomId[]): boolean {
   const classes = getSymmetryClasses(molecule);
-  return new Set(atomIds.map((atomId) => classes[atomId])).size === atomIds.length;
+  return atomIds.every(
+    (atomId, index) => atomIds.findIndex((otherId) => classes[otherId] === classes[atomId]) === index,
+  );
 }
 
 /** True for a carbon with four constitutionally different substituents. */
@@ -108,7 +111,13 @@ function countRings(molecule: Molecule, atomId: AtomId): number {
 
 const getUnspecifiedCenterIds = memoizeByIdentity((molecule: Molecule): AtomId[] => {
   const chiralityCenterIds = molecule.atoms
-    .filter((atom) => atom.bonds.length === 4 && !atom.configuration && isChiralityCenter(molecule, atom.id))
+    .filter(
+      (atom) =>
+        atom.bonds.length === 4 &&
+        !atom.configuration &&
+        getHydrogenIds(molecule, atom.id).length < 2 &&
+        isChiralityCenter(molecule, atom.id),
+    )
     .map((atom) => atom.id);
   return Array.from(new Set([...chiralityCenterIds, ...getUnspecifiedRingCenterIds(molecule)]));
 });

@@ -20,6 +20,9 @@ import type { DepictedAtom } from './depiction';
 
 type CondensedGroup = NonNullable<DepictedAtom['group']>;
 
+/** The tosylate, hydrogens included. */
+const MAX_GROUP_ATOM_COUNT = 18;
+
 /** Describes the branch that starts at `rootId` by the element, charge and bond counts of its atoms. */
 function getBranchSignature(molecule: Molecule, branchIds: readonly AtomId[]): string {
   const [root, ...others] = branchIds.map((atomId) => {
@@ -46,11 +49,14 @@ export function findCondensedGroups(
   const groupsByRootId = new Map<AtomId, CondensedGroup>();
   getHeavyAtoms(molecule).forEach(({ id: rootId }) => {
     const neighborIds = getNeighborIds(molecule, rootId);
-    if (neighborIds.every((atomId) => ['C', 'H'].includes(getElement(molecule, atomId)))) return;
+    const heteroatomCount = neighborIds.filter((atomId) => !['C', 'H'].includes(getElement(molecule, atomId))).length;
+    // Every condensed group has a heteroatom beside its root, and at most one other neighbor of the root is not one.
+    if (heteroatomCount === 0 || neighborIds.length - heteroatomCount > 1) return;
     getNeighborIds(molecule, rootId, 'C').forEach((parentId) => {
       const branchIds = getConnectedAtomIds(molecule, rootId, parentId);
       const hiddenAtomIds = branchIds.slice(1);
-      if (hiddenAtomIds.some((atomId) => expandedAtomIds.includes(atomId))) return;
+      if (branchIds.length > MAX_GROUP_ATOM_COUNT || hiddenAtomIds.some((atomId) => expandedAtomIds.includes(atomId)))
+        return;
       const signature = getBranchSignature(molecule, branchIds);
       const group = CONDENSED_GROUPS.find(({ smiles }) => getGroupSignature(smiles) === signature);
       if (group) groupsByRootId.set(rootId, { label: group.label, reversedLabel: group.reversedLabel, hiddenAtomIds });

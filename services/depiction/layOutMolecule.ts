@@ -1,5 +1,6 @@
 import { minBy } from '../../utils/collections';
-import type { Molecule } from '../chemistry/molecule';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { getHeavyAtoms, type Molecule } from '../chemistry/molecule';
 import { type Coordinates, inventCoordinates } from '../chemistry/openChemLib';
 import { alignCoordinates, getRigidFits } from './alignCoordinates';
 import { GRID_ANGLE } from './layout/bondAngles';
@@ -37,6 +38,18 @@ function alignFreeLayout(molecule: Molecule, reference: Coordinates): Coordinate
     : alignCoordinates(coordinates, reference, Math.PI);
 }
 
+/** Equal for molecules that differ only in R and S, which wedges show on the same coordinates. */
+function getSkeletonKey(molecule: Molecule): string {
+  return getHeavyAtoms(molecule)
+    .map(
+      ({ id, element, bonds, cisReferenceId }) =>
+        `${id}${element}${cisReferenceId ?? ''}:${bonds.map((bond) => `${bond.neighborId}-${bond.order}`)}`,
+    )
+    .join(' ');
+}
+
+const getLayoutCache = memoizeByIdentity((_reference: Coordinates) => new Map<string, Coordinates>());
+
 /**
  * Returns coordinates for the heavy atoms of a connected molecule. Atoms keep their `reference` positions wherever a
  * clean drawing allows; otherwise a fresh layout is turned to face the same way.
@@ -44,5 +57,9 @@ function alignFreeLayout(molecule: Molecule, reference: Coordinates): Coordinate
 export function layOutMolecule(molecule: Molecule, reference?: Coordinates): Coordinates {
   if (!reference || !molecule.atoms.some(({ id, element }) => element !== 'H' && reference.has(id)))
     return layOutFreely(molecule);
-  return growLayout(molecule, reference) ?? alignFreeLayout(molecule, reference);
+  const cache = getLayoutCache(reference);
+  const key = getSkeletonKey(molecule);
+  const coordinates = cache.get(key) ?? growLayout(molecule, reference) ?? alignFreeLayout(molecule, reference);
+  cache.set(key, coordinates);
+  return coordinates;
 }

@@ -8,10 +8,10 @@ import type { PlacedMolecule } from '../depiction';
 import { GRID_ANGLE } from './bondAngles';
 
 const ROTATION_COUNT = 12;
-/** In bond lengths of height. A layout already has its chains as horizontal zigzags, which only a clear gain outweighs. */
+/** In bond lengths of height. An odd multiple of 30° tips zigzags and hexagons off their usual axes. */
 const TURN_COST = 1.05;
 const MAX_HORIZONTAL_RISE = 0.1;
-const SIDE_WEIGHT = 0.02;
+const SIDE_WEIGHT = 0.05;
 const CARBONYL_WEIGHT = 10;
 
 function orientPoint({ x, y }: Point, { xScale, index }: { xScale: number; index: number }): Point {
@@ -53,7 +53,7 @@ export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordin
     const isTurned =
       alkyneVectors.length > 0
         ? Math.abs(transform(alkyneVectors[0]).y) > MAX_HORIZONTAL_RISE
-        : orientation.index % (ROTATION_COUNT / 2) !== 0;
+        : orientation.index % 2 !== 0;
     return Math.max(...heights) - Math.min(...heights) + TURN_COST * Number(isTurned) + SIDE_WEIGHT * sideCost;
   });
   return mapCoordinates(coordinates, (point) => orientPoint(subtractPoints(point, center), bestOrientation));

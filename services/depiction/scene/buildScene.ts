@@ -18,13 +18,13 @@ export interface SceneOptions {
   annotations?: readonly { atomId: AtomId; text: string }[];
 }
 
-/** A carbon is a bare vertex, except where the picture would be only a dot or a line to one label. */
+/** A carbon is a bare vertex, except where the picture would be only a dot, a bare multiple bond, or a line to one label. */
 function isLabelled(atom: DepictedAtom, graph: Molecule): boolean {
   if (atom.el !== 'C' || atom.group || atom.isLabelled) return true;
   const neighborIds = getNeighborIds(graph, atom.id);
   if (neighborIds.length !== 1) return neighborIds.length === 0;
   const neighbor = graph.atomsById[neighborIds[0]];
-  return neighbor?.element !== 'C' && neighbor?.bonds.length === 1;
+  return neighbor?.bonds.length === 1 && (neighbor.element !== 'C' || neighbor.bonds[0].order > 1);
 }
 
 /** Prefers the ring with the most double bonds, so that the second line of a fused arene stays in the arene. */
