@@ -2,6 +2,7 @@ import { BILLING_SCENARIOS } from './billing';
 import { EDITOR_SCENARIOS } from './editor';
 import { HOME_SCENARIOS } from './home';
 import { MECHANISM_SCENARIOS } from './mechanism';
+import { PRACTICE_SCENARIOS } from './practice';
 import { PREDICTION_SCENARIOS } from './prediction';
 import type { Scenario } from './scenario';
 import { STUDY_SCENARIOS } from './study';
@@ -14,6 +15,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...EDITOR_SCENARIOS,
   ...PREDICTION_SCENARIOS,
   ...MECHANISM_SCENARIOS,
+  ...PRACTICE_SCENARIOS,
   ...STUDY_SCENARIOS,
   ...BILLING_SCENARIOS,
 };
