@@ -1,14 +1,18 @@
 import type { Database } from '../../database/openDatabase';
-import { DAILY_DRILL_LIMIT, type DrillDay } from '../../database/schemas';
-import type { LocalDate } from '../../utils/localDate';
+import { type Attempt, DAILY_DRILL_LIMIT, type DrillDay } from '../../database/schemas';
+import { type LocalDate, toLocalDate } from '../../utils/localDate';
 import { getTodayProgress, type SessionEntry } from './planSession';
-import { createDrillItem, type DrillResult, scheduleDrillItem } from './schedule';
+import { createDrillItem, type DrillResult, getDrillResult, scheduleDrillItem } from './schedule';
 
 export interface Answer {
   entry: SessionEntry;
   result: DrillResult;
   today: LocalDate;
 }
+
+type GradedAttempt = Required<Pick<Attempt, 'id' | 'productCorrect' | 'orderCorrect' | 'wrongPositions'>> & {
+  now: Date;
+};
 
 function advanceProgress(progress: DrillDay, { entry: { reactionId }, result }: Answer): DrillDay {
   return {
@@ -38,4 +42,16 @@ export function recordAnswer({ drillItems, drillDay }: Database, answer: Answer)
   if (isCounted) drillDay.set(advanceProgress(progress, answer));
   if (kind === 'repeat')
     drillDay.set({ ...progress, repeatReactionIds: progress.repeatReactionIds.filter((id) => id !== reactionId) });
+}
+
+/** Stores both parts of an answer as an attempt, and reschedules the item. */
+export function recordAttempt(
+  database: Database,
+  entry: SessionEntry,
+  { now, ...attempt }: GradedAttempt,
+): DrillResult {
+  const result = getDrillResult(attempt.productCorrect, attempt.orderCorrect);
+  recordAnswer(database, { entry, result, today: toLocalDate(now) });
+  database.attempts.put({ ...attempt, reactionId: entry.reactionId, mode: 'drill', at: now.toISOString() });
+  return result;
 }
