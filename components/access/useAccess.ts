@@ -1,25 +1,40 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 
 import { type AccessRequest, canAccess, getRemainingPredictionCount, hasPro } from '../../services/billing/access';
 import { useServices } from '../app/AppServices';
-import { useStored } from '../app/useStored';
+import { useAccessState } from './useAccessState';
 
 export interface Access {
   isPro: boolean;
   remainingPredictionCount: number;
   canOpen: (request: AccessRequest) => boolean;
-  /** Runs `action` if `request` is allowed. Otherwise it opens the Paywall. */
+  /** Runs `action` if `request` is allowed. Otherwise it opens the Paywall, and runs `action` if the user returns with Pro. */
   requireAccess: (request: AccessRequest, action: () => void) => void;
 }
 
 export function useAccess(): Access {
-  const { getNow } = useServices();
-  const records = { entitlement: useStored('entitlement'), allowance: useStored('allowance') };
-  const canOpen = (request: AccessRequest): boolean => canAccess(request, { ...records, now: getNow() });
+  const { database, getNow } = useServices();
+  const state = useAccessState();
+  const blockedAction = useRef<() => void>(undefined);
+  const canOpen = (request: AccessRequest): boolean => canAccess(request, { ...state, now: getNow() });
+
+  useFocusEffect(
+    useCallback(() => {
+      const action = blockedAction.current;
+      blockedAction.current = undefined;
+      if (hasPro({ entitlement: database.entitlement.get(), now: getNow() })) action?.();
+    }, [database, getNow]),
+  );
+
   return {
-    isPro: hasPro({ ...records, now: getNow() }),
-    remainingPredictionCount: getRemainingPredictionCount({ ...records, now: getNow() }),
+    isPro: hasPro(state),
+    remainingPredictionCount: getRemainingPredictionCount(state),
     canOpen,
-    requireAccess: (request, action) => (canOpen(request) ? action() : router.push('/paywall')),
+    requireAccess(request, action) {
+      if (canOpen(request)) return action();
+      blockedAction.current = action;
+      router.navigate({ pathname: '/paywall', params: { reason: request.kind } });
+    },
   };
 }

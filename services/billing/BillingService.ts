@@ -1,4 +1,7 @@
-export type ProductId = 'pro_weekly' | 'pro_yearly';
+/** In the order that the Paywall lists them. */
+export const PRODUCT_IDS = ['pro_yearly', 'pro_weekly'] as const;
+
+export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export interface Product {
   id: ProductId;
@@ -17,12 +20,15 @@ export interface Entitlement {
 
 export type PurchaseOutcome = 'active' | 'cancelled' | 'pending' | 'error';
 
-/** `getProducts`, `restore` and `getEntitlement` reject when the store is unavailable. */
+/** `getProducts`, `restore` and `getEntitlement` reject when the store is unavailable or a query times out. */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
   purchase(productId: ProductId): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
-  /** Reports a change that happens outside a call, such as a pending purchase that completes. Returns an unsubscribe function. */
+  /**
+   * Reports every entitlement that the store confirms: during a call, after its timeout, or outside any call, such as
+   * a pending purchase that completes. Returns an unsubscribe function.
+   */
   subscribeToUpdates(listener: (entitlement: Entitlement) => void): () => void;
 }

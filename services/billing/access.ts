@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getReaction } from '../../data/reactions';
 import type { Allowance, CachedEntitlement } from '../../database/schemas';
 import { toLocalDate } from '../../utils/localDate';
 
 export const FREE_PREDICTIONS_PER_DAY = 3;
-const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 
 export type AccessRequest =
   /** A library entry, its mechanism and its practice. */
@@ -18,16 +20,24 @@ export interface AccessState {
   now: Date;
 }
 
-export function hasPro({ entitlement: { active, expiresAt }, now }: Omit<AccessState, 'allowance'>): boolean {
-  return active && expiresAt !== undefined && now.getTime() <= Date.parse(expiresAt) + GRACE_PERIOD_MS;
+/** Returns the last instant at which `entitlement` is honored, or `undefined` without a subscription. */
+export function getGraceEndMs({ active, expiresAt }: CachedEntitlement): number | undefined {
+  return active && expiresAt !== undefined ? Date.parse(expiresAt) + GRACE_PERIOD_MS : undefined;
 }
 
-function getTodayKeys({ allowance, now }: AccessState): readonly string[] {
-  return allowance.date === toLocalDate(now) ? allowance.predictionKeys : [];
+export function hasPro({ entitlement, now }: Omit<AccessState, 'allowance'>): boolean {
+  const graceEndMs = getGraceEndMs(entitlement);
+  return graceEndMs !== undefined && now.getTime() <= graceEndMs;
+}
+
+/** Only a later date renews the allowance, so a clock that moves backward restores nothing. */
+function getCurrentAllowance({ allowance, now }: AccessState): Allowance {
+  const today = toLocalDate(now);
+  return today > allowance.date ? { date: today, predictionKeys: [] } : allowance;
 }
 
 export function getRemainingPredictionCount(state: AccessState): number {
-  return Math.max(0, FREE_PREDICTIONS_PER_DAY - getTodayKeys(state).length);
+  return Math.max(0, FREE_PREDICTIONS_PER_DAY - getCurrentAllowance(state).predictionKeys.length);
 }
 
 /** The one place that decides what a user may open. */
@@ -39,13 +49,16 @@ export function canAccess(request: AccessRequest, state: AccessState): boolean {
     case 'drill':
       return false;
     case 'prediction':
-      return getTodayKeys(state).includes(request.predictionKey) || getRemainingPredictionCount(state) > 0;
+      return (
+        getCurrentAllowance(state).predictionKeys.includes(request.predictionKey) ||
+        getRemainingPredictionCount(state) > 0
+      );
   }
 }
 
 /** Returns the allowance after a matched prediction. Pro users and repeats of today's predictions spend nothing. */
 export function spendAllowance(predictionKey: string, state: AccessState): Allowance {
-  const todayKeys = getTodayKeys(state);
-  if (hasPro(state) || todayKeys.includes(predictionKey)) return state.allowance;
-  return { date: toLocalDate(state.now), predictionKeys: [...todayKeys, predictionKey] };
+  const { date, predictionKeys } = getCurrentAllowance(state);
+  if (hasPro(state) || predictionKeys.includes(predictionKey)) return state.allowance;
+  return { date, predictionKeys: [...predictionKeys, predictionKey] };
 }
