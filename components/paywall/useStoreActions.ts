@@ -19,6 +19,7 @@ export interface StoreActions {
   notice: StoreNoticeKind | undefined;
   purchase: (productId: ProductId) => void;
   restore: () => void;
+  clearNotice: () => void;
 }
 
 /** Runs one purchase or restore at a time. */
@@ -40,6 +41,7 @@ export function useStoreActions(): StoreActions {
   return {
     runningAction: status.runningAction,
     notice: status.notice,
+    clearNotice: () => setStatus({ runningAction: status.runningAction }),
     purchase: (productId) =>
       void runAction('purchase', async () => NOTICES_BY_OUTCOME[await billing.purchase(productId)]),
     restore: () =>

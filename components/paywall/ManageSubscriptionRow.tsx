@@ -1,0 +1,21 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+const MANAGEMENT_URL = Platform.select({
+  android: 'https://play.google.com/store/account/subscriptions',
+  default: 'https://apps.apple.com/account/subscriptions',
+});
+
+export function ManageSubscriptionRow(): ReactElement {
+  return (
+    <ListRow
+      title="Manage subscription"
+      onPress={() => void Linking.openURL(MANAGEMENT_URL)}
+      trailing={<Icon source={ExternalLink} color="textSecondary" />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FREE_PREDICTIONS_PER_DAY, hasPro } from '../../services/billing/access';
+import { describeSubscription } from '../../services/billing/planText';
+import { useAccessState } from '../access/useAccessState';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+
+export function SubscriptionStatusRow(): ReactElement {
+  const state = useAccessState();
+  if (hasPro(state)) {
+    return (
+      <ListRow
+        title="Arrowise Pro"
+        subtitle={describeSubscription(state.entitlement)}
+        trailing={
+          <View>
+            <Badge label="Active" tone="success" icon={Check} />
+          </View>
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      title="Free plan"
+      subtitle={`${FREE_PREDICTIONS_PER_DAY} predictions a day`}
+      trailing={<Button label="See plans" isCompact onPress={() => router.navigate('/paywall')} />}
+    />
+  );
+}
