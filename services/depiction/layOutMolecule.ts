@@ -1,8 +1,10 @@
 import { minBy } from '../../utils/collections';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { getHeavyAtoms, type Molecule } from '../chemistry/molecule';
+import { getHeavyAtoms, getHeavyNeighborIds, type Molecule } from '../chemistry/molecule';
 import { type Coordinates, inventCoordinates } from '../chemistry/openChemLib';
+import { findSmallestRing } from '../chemistry/rings';
 import { alignCoordinates, getRigidFits } from './alignCoordinates';
+import type { PlacedMolecule } from './depiction';
 import { GRID_ANGLE } from './layout/bondAngles';
 import { getInnerBridges } from './layout/bridges';
 import { findOverlaps, showsStoredGeometry } from './layout/layoutDefects';
@@ -21,12 +23,25 @@ function growLayout(molecule: Molecule, reference: Coordinates): Coordinates | u
   return showsStoredGeometry(placed) && findOverlaps(placed).length === 0 ? coordinates : undefined;
 }
 
+/** OpenChemLib draws a chain atom with four bonds as a cross. A textbook continues the zigzag and fans out the other two. */
+function fanOutCrosses({ molecule, coordinates }: PlacedMolecule): Coordinates {
+  const terminalIds = getHeavyAtoms(molecule)
+    .filter(({ id }) => getHeavyNeighborIds(molecule, id).length === 4 && !findSmallestRing(molecule, [id]))
+    .flatMap(({ id }) => getHeavyNeighborIds(molecule, id))
+    .filter((atomId) => getHeavyNeighborIds(molecule, atomId).length === 1);
+  if (terminalIds.length === 0) return coordinates;
+  return (
+    growLayout(molecule, new Map(Array.from(coordinates).filter(([atomId]) => !terminalIds.includes(atomId)))) ??
+    coordinates
+  );
+}
+
 /** OpenChemLib draws bridged rings unreadably and now and then overlaps atoms, so those layouts are grown instead. */
 function layOutFreely(molecule: Molecule): Coordinates {
   const invented = { molecule, coordinates: resolveOverlaps({ molecule, coordinates: inventCoordinates(molecule) }) };
   const isReadable = getInnerBridges(molecule).length === 0 && findOverlaps(invented).length === 0;
-  const grown = isReadable ? undefined : growLayout(molecule, new Map());
-  return orientLayout({ molecule, coordinates: grown ?? invented.coordinates });
+  const coordinates = isReadable ? fanOutCrosses(invented) : (growLayout(molecule, new Map()) ?? invented.coordinates);
+  return orientLayout({ molecule, coordinates });
 }
 
 /** A molecule whose shape has changed completely, such as an opened ring, is only flipped, so that it stays low and wide. */

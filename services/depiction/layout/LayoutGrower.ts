@@ -29,7 +29,7 @@ import { createRingShape, getRingSystems } from './ringShapes';
 const ORIGIN: Point = { x: 0, y: 0 };
 const WRONG_GEOMETRY_COST = 1000;
 /** Following the reference matters more than the zigzag of a new chain. */
-const ZIGZAG_WEIGHT = 0.1;
+const ZIGZAG_WEIGHT = 0.2;
 const COLLISION_DISTANCE = 0.9;
 const COLLISION_COST = 40;
 const MAX_EXACT_FIT_ERROR = 0.05;
@@ -193,7 +193,9 @@ export class LayoutGrower {
       getHeavyNeighborIds(this.molecule, childId).length > 1
         ? this.getCrowding(movePoint(point, angle, 0.8), atomId)
         : 0;
-    return baseCost + farCrowding / 2 + ZIGZAG_WEIGHT * weight * getAngleDifference(angle, zigzagAngle);
+    // Only one bond can continue the zigzag, so a near miss costs almost as much as a wide one.
+    const zigzagCost = ZIGZAG_WEIGHT * weight * getAngleDifference(angle, zigzagAngle) ** 0.25;
+    return baseCost + farCrowding / 2 + zigzagCost;
   }
 
   private chooseAngles(atomId: AtomId, childIds: readonly AtomId[]): number[] {

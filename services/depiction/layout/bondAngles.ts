@@ -10,7 +10,6 @@ const CHAIN_PATTERNS = [
   [
     [120, 210, 270],
     [60, 150, 270],
-    [90, 180, 270],
   ],
 ];
 const FAN_SPACING = 60 * DEGREE;
