@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useEntitlementSync } from '../components/access/useEntitlementSync';
 import { RecoveryScreen } from '../components/app/RecoveryScreen';
 import { UnsavedChangesBanner } from '../components/app/UnsavedChangesBanner';
 import { useReminderSync } from '../components/app/useReminderSync';
@@ -16,6 +17,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 export default function RootLayout(): ReactElement {
   const colors = useColors();
   const { onboarded } = useStored('settings');
+  useEntitlementSync();
   useReminderSync();
   return (
     <GestureHandlerRootView>
@@ -25,6 +27,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={!onboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <UnsavedChangesBanner />
     </GestureHandlerRootView>

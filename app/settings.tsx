@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SubscriptionSettings } from '../components/paywall/SubscriptionSettings';
 import { AboutSettings } from '../components/settings/AboutSettings';
 import { ExamSettings } from '../components/settings/ExamSettings';
 import { ReminderSettings } from '../components/settings/ReminderSettings';
@@ -16,6 +17,8 @@ export default function SettingsScreen(): ReactElement {
       <SectionHeading title="Study" />
       <ReminderSettings />
       <ResetProgressSettings />
+      <SectionHeading title="Subscription" />
+      <SubscriptionSettings />
       <SectionHeading title="About" />
       <AboutSettings />
     </Screen>

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,12 +8,15 @@ import { useToday } from '../app/useToday';
 import { ExamDatePicker } from '../settings/ExamDatePicker';
 import { RADIUS, SPACE, TEXT_STYLES } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ProtonationIllustration } from './illustrations';
+import { useIsNarrow } from './useIsNarrow';
 
 export function CountdownCard(): ReactElement {
   const styles = useStyles();
+  const hasIllustration = !useIsNarrow();
   const exam = useStored('exam');
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -24,25 +28,34 @@ export function CountdownCard(): ReactElement {
         onPress={() => setIsPickerOpen(true)}
         style={styles.card}
       >
-        <Text variant="eyebrow" color="onHeroSecondary">
-          {describeExam(exam, today)}
-        </Text>
+        <View style={styles.header}>
+          <Text variant="eyebrow" color="onHeroSecondary" style={styles.exam}>
+            {describeExam(exam, today)}
+          </Text>
+          <Icon source={CalendarDays} size={16} color="onHeroSecondary" />
+        </View>
         <View style={styles.content}>
           {dayCount === undefined ? (
-            <Text variant="title" color="onHero" style={styles.message}>
+            <Text
+              variant="title"
+              color="onHero"
+              style={[styles.text, hasIllustration && styles.messageBesideIllustration]}
+            >
               {text}
             </Text>
           ) : (
-            <Text variant="display" color="onHero" style={styles.count}>
+            <Text variant="display" color="onHero" style={styles.text}>
               {dayCount}
               <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.2} style={styles.unit}>{` ${text}`}</Text>
             </Text>
           )}
-          <View style={styles.illustrationColumn}>
-            <View style={styles.illustration}>
-              <ProtonationIllustration />
+          {hasIllustration && (
+            <View style={styles.illustrationColumn}>
+              <View style={styles.illustration}>
+                <ProtonationIllustration />
+              </View>
             </View>
-          </View>
+          )}
         </View>
       </Touchable>
       {isPickerOpen && <ExamDatePicker onClose={() => setIsPickerOpen(false)} />}
@@ -52,9 +65,11 @@ export function CountdownCard(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { minHeight: 164, padding: 20, borderRadius: RADIUS.card + SPACE.xs, backgroundColor: colors.hero },
+  header: { flexDirection: 'row', gap: SPACE.sm },
+  exam: { flex: 1 },
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm, paddingTop: SPACE.xs },
-  message: { flexShrink: 1, maxWidth: '68%' },
-  count: { flexShrink: 1 },
+  text: { flexShrink: 1 },
+  messageBesideIllustration: { maxWidth: 212 },
   // A nested text's smaller line height would clip the digits on Android.
   unit: { lineHeight: TEXT_STYLES.display.lineHeight },
   illustrationColumn: { flex: 1, alignSelf: 'center', alignItems: 'flex-end' },

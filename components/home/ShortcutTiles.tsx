@@ -3,16 +3,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStored } from '../app/useStored';
 import { SPACE } from '../theme/tokens';
 import { Card } from '../ui/Card';
 import { Icon, type IconSource } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-/** The window width, at the default text size, below which three captions no longer fit side by side. */
-const MIN_COLUMN_LAYOUT_WIDTH = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 interface Shortcut {
   icon: IconSource;
@@ -22,8 +20,7 @@ interface Shortcut {
 }
 
 export function ShortcutTiles(): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_COLUMN_LAYOUT_WIDTH;
+  const hasColumns = !useIsNarrow();
   const structures = useStored('structures');
   const savedPredictions = useStored('predictions').filter(({ saved }) => saved);
   const savedCount = structures.length + savedPredictions.length;

@@ -9,7 +9,7 @@ export function ExamPage(): ReactElement {
     <OnboardingPage
       name="exam"
       figure={<CountdownCard />}
-      title="What are you studying for?"
+      title="Which exam is next?"
       message="The date is optional. Add one and Home counts down the days."
       actionLabel="Continue"
     >

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../app/AppServices';
 import { Wordmark } from '../home/Wordmark';
@@ -14,6 +14,8 @@ import { SegmentedProgress } from '../ui/SegmentedProgress';
 import { Text } from '../ui/Text';
 
 const PAGE_NAMES = ['welcome', 'exam', 'reminder'] as const;
+/** The window height, at the default text size, below which a figure would push a page's controls out of view. */
+const MIN_HEIGHT_FOR_FIGURE_AND_CONTROLS = 700;
 
 interface OnboardingPageProps {
   name: (typeof PAGE_NAMES)[number];
@@ -34,6 +36,8 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps): ReactElement {
   const { database } = useServices();
+  const { height, fontScale } = useWindowDimensions();
+  const hasFigure = !children || height / fontScale >= MIN_HEIGHT_FOR_FIGURE_AND_CONTROLS;
   const pageIndex = PAGE_NAMES.indexOf(name);
   const nextPage = PAGE_NAMES.at(pageIndex + 1);
   // The root layout removes the onboarding route once `onboarded` is set, which leaves Home.
@@ -49,7 +53,7 @@ export function OnboardingPage({
       }
       footer={<Button label={actionLabel} onPress={nextPage ? openNextPage : finishOnboarding} />}
     >
-      {figure}
+      {hasFigure && figure}
       <View style={styles.text}>
         <View style={styles.progress}>
           <SegmentedProgress

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getReaction } from '../../data/reactions';
 import { layOutMechanism } from '../../services/mechanism/layOutMechanism';
@@ -10,6 +11,7 @@ import { Text } from '../ui/Text';
 import { OnboardingPage } from './OnboardingPage';
 
 export function WelcomePage(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   const frame = useMemo(() => layOutMechanism(presentExample(getReaction('sn2').examples[0])[0]).getFrame(0), []);
   return (
     <OnboardingPage
@@ -19,10 +21,10 @@ export function WelcomePage(): ReactElement {
           <Text variant="eyebrow" color="accent">
             SN2 · Backside attack
           </Text>
-          <AnimatedMechanismStep frame={frame} playback="loop" />
+          <AnimatedMechanismStep frame={frame} playback={isMotionReduced ? 'reactants' : 'loop'} />
         </Card>
       }
-      title="See why the product wins"
+      title="Follow the electrons"
       message="Draw any molecule and add reagents. Arrowise predicts the major product, shows the traps and plays the mechanism arrow by arrow."
       actionLabel="Get started"
     />

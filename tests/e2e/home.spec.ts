@@ -25,3 +25,10 @@ test('the countdown falls at local midnight', async ({ page }) => {
   await page.clock.fastForward('30:00');
   await expect(page.getByText('29 days left')).toBeVisible();
 });
+
+test('a drill that the reminder launched closes to Home', async ({ page }) => {
+  await page.goto('/?scenario=reminder_tapped');
+  await page.waitForURL('/drill');
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await expect(page.getByRole('heading', { name: 'Daily Drill' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { userEvent } from '@testing-library/react-native';
+import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppServicesContext } from '../../components/app/AppServices';
@@ -36,5 +36,7 @@ export async function renderApp({ route = '/', scenario = 'pro', now = TEST_NOW,
     initialUrl: route,
     wrapper: ({ children }) => <AppServicesContext value={services}>{children}</AppServicesContext>,
   });
+  // Settles the queries that start at mount, such as the notification permission and the entitlement.
+  await act(async () => undefined);
   return { ...services, clock, storage: options.storage, user: userEvent.setup() };
 }
