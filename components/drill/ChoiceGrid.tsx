@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CHOICE_GAP, CHOICE_INSET, fitChoices } from '../../services/drill/fitChoices';
+import { CHOICE_GAP, CHOICE_INSET, CHOICE_LETTER_SIZE, fitChoices } from '../../services/drill/fitChoices';
 import type { ProductChoice } from '../../services/drill/productQuestion';
 import { MoleculeSum } from '../molecule/MoleculeSum';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../theme/tokens';
@@ -53,7 +53,7 @@ export function ChoiceGrid({ choices, selectedChoice, onSelect }: ChoiceGridProp
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
+  grid: { flexGrow: 1, alignContent: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
   choice: {
     flexGrow: 1,
     padding: CHOICE_INSET - 1,
@@ -62,17 +62,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  half: { flexBasis: '40%', minHeight: 156 },
-  full: { flexBasis: '100%' },
+  half: { flexBasis: '40%', minHeight: 132, paddingBottom: SPACE.xl },
+  full: { flexBasis: '100%', flexDirection: 'row' },
   selected: { padding: CHOICE_INSET - 2, borderWidth: 2, borderColor: colors.primary },
   letter: {
-    width: 24,
-    height: 24,
+    width: CHOICE_LETTER_SIZE,
+    height: CHOICE_LETTER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceMuted,
   },
   selectedLetter: { backgroundColor: colors.primary },
-  figure: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.sm },
+  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
 }));

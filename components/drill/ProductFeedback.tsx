@@ -73,6 +73,6 @@ export function ProductFeedback({
 const useStyles = createThemedStyles((colors) => ({
   mistake: { gap: SPACE.xs, borderColor: colors.error },
   pick: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  figure: { flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
+  figure: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', paddingBottom: SPACE.xs },
   summary: { gap: SPACE.xs },
 }));

@@ -8,7 +8,6 @@ import type { Reaction } from '../../data/schemas';
 import { drawMolecule } from '../../services/depiction/depictMolecule';
 import { presentExample, type StageView } from '../../services/result/presentPrediction';
 import { useServices } from '../app/AppServices';
-import { MoleculeView } from '../molecule/MoleculeView';
 import { ReactionScheme } from '../molecule/ReactionScheme';
 import { ProductCard } from '../result/ProductCard';
 import { TrapAnswers } from '../result/TrapAnswers';
@@ -30,11 +29,9 @@ function PreparationCard({ stage }: { stage: StageView }): ReactElement {
   return (
     <Card>
       <Text variant="eyebrow" color="textSecondary">
-        First, prepare the reactant
+        First, make the reactant below
       </Text>
-      <ReactionScheme reactant={stage.reactant.picture} reagentIds={[stage.reagentId]} maxBondLength={20}>
-        <MoleculeView picture={stage.products[0].picture} maxBondLength={20} />
-      </ReactionScheme>
+      <ReactionScheme reactant={stage.reactant.picture} reagentIds={[stage.reagentId]} />
     </Card>
   );
 }

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from './captureScreen';
 
 const DRILL_URL = '/drill?scenario=drill_one_due';
-const RIGHT_PRODUCT = /tertiary alcohol|ether/;
-const WRONG_PRODUCT = /alkene/;
+/** The product of the first SN1 example, and a trap of the repeat. */
+const ALCOHOL = /tertiary alcohol/;
+const ALKENE = /alkene/;
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -16,7 +17,7 @@ async function checkProduct(page: Page, name: RegExp): Promise<void> {
 }
 
 async function missMechanism(page: Page): Promise<void> {
-  await checkProduct(page, RIGHT_PRODUCT);
+  await checkProduct(page, ALCOHOL);
   await pressButton(page, 'Next: the mechanism');
   await pressButton(page, 'Check');
 }
@@ -32,6 +33,11 @@ captureScreen('library-carbonyls', {
   height: 1700,
   prepare: (page) => page.getByRole('radio', { name: 'Carbonyls' }).click(),
 });
+captureScreen('library-large-molecules', {
+  url: '/library?scenario=pro',
+  height: 1700,
+  prepare: (page) => page.getByLabel('Search reactions').fill('ester'),
+});
 captureScreen('library-search', {
   url: '/library?scenario=pro',
   prepare: (page) => page.getByLabel('Search reactions').fill('ozone'),
@@ -41,7 +47,7 @@ captureScreen('library-no-match', {
   prepare: (page) => page.getByLabel('Search reactions').fill('taxol'),
 });
 captureScreen('reaction-detail', { url: '/library/e2_zaitsev?scenario=free' });
-captureScreen('reaction-detail-whole', { url: '/library/sn1?scenario=free', height: 3000 });
+captureScreen('reaction-detail-whole', { url: '/library/sn1?scenario=free', height: 2100 });
 captureScreen('reaction-detail-sequence', { url: '/library/malonic_ester_alkylation?scenario=pro' });
 captureScreen('reaction-detail-locked', { url: '/library/wittig_reaction?scenario=free' });
 
@@ -49,8 +55,8 @@ captureScreen('drill-product', { url: DRILL_URL, prepare: (page) => page.getByRo
 captureScreen('drill-stereochemistry', { url: '/drill?scenario=drill_stereochemistry' });
 captureScreen('drill-large-molecules', { url: '/drill?scenario=drill_large_molecules' });
 captureScreen('drill-sequence', { url: '/drill?scenario=drill_sequence' });
-captureScreen('drill-product-right', { url: DRILL_URL, prepare: (page) => checkProduct(page, RIGHT_PRODUCT) });
-captureScreen('drill-product-wrong', { url: DRILL_URL, prepare: (page) => checkProduct(page, WRONG_PRODUCT) });
+captureScreen('drill-product-right', { url: DRILL_URL, prepare: (page) => checkProduct(page, ALCOHOL) });
+captureScreen('drill-product-wrong', { url: DRILL_URL, prepare: (page) => checkProduct(page, ALKENE) });
 captureScreen('drill-mechanism-wrong', { url: DRILL_URL, prepare: missMechanism });
 captureScreen('drill-repeat', { url: DRILL_URL, prepare: finishQuestion });
 captureScreen('drill-summary', {
@@ -61,3 +67,10 @@ captureScreen('drill-summary', {
   },
 });
 captureScreen('drill-caught-up', { url: '/drill?scenario=drill_caught_up' });
+captureScreen('drill-one-step', {
+  url: '/drill?scenario=drill_one_step',
+  prepare: async (page) => {
+    await checkProduct(page, /nitrile, S/);
+    await pressButton(page, 'Next: the mechanism');
+  },
+});

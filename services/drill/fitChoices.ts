@@ -2,10 +2,14 @@ import { sumBy } from '../../utils/collections';
 import type { Picture } from '../depiction/picture';
 
 // Lengths are in points.
-const MAX_BOND_LENGTH = 32;
+const MAX_BOND_LENGTH = 34;
+/** Keeps four rows on one screen. */
+const MAX_ONE_COLUMN_BOND_LENGTH = 27;
 const MIN_TWO_COLUMN_BOND_LENGTH = 19;
 const MAX_PICTURE_HEIGHT = 150;
 const PLUS_SIGN_WIDTH = 28;
+/** In one column, the letter stands beside the picture. */
+export const CHOICE_LETTER_SIZE = 24;
 export const CHOICE_GAP = 8;
 /** From a choice's outer edge to its picture, the border included. */
 export const CHOICE_INSET = 10;
@@ -31,5 +35,8 @@ function fitBondLength(answers: readonly (readonly Picture[])[], choiceWidth: nu
 export function fitChoices(answers: readonly (readonly Picture[])[], gridWidth: number): ChoiceLayout {
   const bondLength = fitBondLength(answers, (gridWidth - CHOICE_GAP) / 2);
   if (bondLength >= MIN_TWO_COLUMN_BOND_LENGTH) return { columnCount: 2, bondLength };
-  return { columnCount: 1, bondLength: fitBondLength(answers, gridWidth) };
+  return {
+    columnCount: 1,
+    bondLength: Math.min(MAX_ONE_COLUMN_BOND_LENGTH, fitBondLength(answers, gridWidth - CHOICE_LETTER_SIZE)),
+  };
 }
