@@ -71,9 +71,9 @@ function isTouching(first: Shape, second: Shape): boolean {
   return sampleShape(first).some((point) => getClearance(point, second) <= first.radius + second.radius);
 }
 
-/** Bonds meet at their atoms, and an arrow into a crowded atom may have to cross a bond. */
+/** Bonds meet at their atoms, and cross in a bridged ring. */
 function mayTouch(first: Shape, second: Shape): boolean {
-  return first.kind === 'bond' && (second.kind === 'bond' || (second.kind === 'arrow' && !process.env.STRICT));
+  return first.kind === 'bond' && second.kind === 'bond';
 }
 
 function findOverlaps(shapes: readonly Shape[]): string[] {

@@ -15,12 +15,18 @@ const FISHHOOK_WIDTH = 0.17;
 /** The back of the head is notched to this fraction of its length. */
 const NOTCH_FRACTION = 0.75;
 
+/** How a curve leaves one of its ends. */
+export interface Handle {
+  /** The angle between the chord and the curve. Its sign is the side that the curve bows to. */
+  bowAngle: number;
+  length: number;
+}
+
 export interface Curve {
   from: Point;
   to: Point;
-  /** The angle between the chord and the curve at both ends. Its sign is the side that the curve bows to. */
-  bowAngle: number;
-  handleLength: number;
+  start: Handle;
+  end: Handle;
 }
 
 /** Returns the handle length with which a cubic Bézier curve follows a circular arc. */
@@ -28,17 +34,20 @@ export function getArcHandleLength(chordLength: number, bowAngle: number): numbe
   return chordLength / (3 * Math.cos(bowAngle / 2) ** 2);
 }
 
-export function sampleCurve({ from, to, bowAngle, handleLength }: Curve): Point[] {
+export function sampleCurve({ from, to, start, end }: Curve): Point[] {
   const chordAngle = getAngle(from, to);
-  const first = movePoint(from, chordAngle + bowAngle, handleLength);
-  const second = movePoint(to, chordAngle + Math.PI - bowAngle, handleLength);
+  const first = movePoint(from, chordAngle + start.bowAngle, start.length);
+  const second = movePoint(to, chordAngle + Math.PI - end.bowAngle, end.length);
   return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
     const done = index / SAMPLE_COUNT;
     const left = 1 - done;
-    const weights = [left * left * left, 3 * left * left * done, 3 * left * done * done, done * done * done];
+    const fromWeight = left * left * left;
+    const firstWeight = 3 * left * left * done;
+    const secondWeight = 3 * left * done * done;
+    const toWeight = done * done * done;
     return {
-      x: weights[0] * from.x + weights[1] * first.x + weights[2] * second.x + weights[3] * to.x,
-      y: weights[0] * from.y + weights[1] * first.y + weights[2] * second.y + weights[3] * to.y,
+      x: fromWeight * from.x + firstWeight * first.x + secondWeight * second.x + toWeight * to.x,
+      y: fromWeight * from.y + firstWeight * first.y + secondWeight * second.y + toWeight * to.y,
     };
   });
 }
@@ -50,14 +59,14 @@ export function getPolylineLength(points: readonly Point[]): number {
 /** Cuts off the start of a polyline, up to where `getMargin` first reaches 0. Empty if it never does. */
 export function trimStart(points: readonly Point[], getMargin: (point: Point) => number): Point[] {
   const index = points.findIndex((point) => getMargin(point) >= 0);
-  if (index <= 0) return index === 0 ? [...points] : [];
+  if (index <= 0) return index === 0 ? points.slice() : [];
   const [inside, outside] = [points[index - 1], points[index]];
   const fraction = getMargin(inside) / (getMargin(inside) - getMargin(outside));
-  return [interpolatePoints(inside, outside, fraction), ...points.slice(index)];
+  return [interpolatePoints(inside, outside, fraction)].concat(points.slice(index));
 }
 
 export function trimEnd(points: readonly Point[], getMargin: (point: Point) => number): Point[] {
-  return trimStart([...points].reverse(), getMargin).reverse();
+  return trimStart(points.slice().reverse(), getMargin).reverse();
 }
 
 function getShaft(points: readonly Point[]): Point[] {

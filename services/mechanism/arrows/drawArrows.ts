@@ -6,11 +6,19 @@ import { CHARGE_RADIUS, ELECTRON_RADIUS, type Scene, type Segment } from '../../
 import type { Arrow } from '../../prediction/mechanism/applyArrows';
 import { getPoint } from '../layout/conformation';
 import { type DrawnFragment, mergeFragments } from '../layout/drawFragment';
+import type { StepChanges } from '../layout/stepChanges';
 import type { ArrowShape, ElectronShape, Snapshot } from '../stepFrame';
 import { createArrowShape } from './curves';
 import { placeElectrons } from './electrons';
+import {
+  createBondObstacle,
+  createDotObstacle,
+  createLabelObstacle,
+  getObstacleCost,
+  type Obstacle,
+} from './obstacles';
 import { type Route, routeArrow } from './routeArrow';
-import { createBondTail, createElectronTerminal, createTip } from './terminals';
+import { createBondTail, createElectronTerminal, createTip, type Terminal } from './terminals';
 
 const MARGIN = 0.1;
 /** A charge further than this from its atom could be read as another atom's. */
@@ -26,6 +34,13 @@ export interface ArrowDrawing {
 
 function toSegments(points: readonly Point[]): Segment[] {
   return points.slice(1).map((to, index) => ({ from: points[index], to }));
+}
+
+function listRouteObstacles({ points, tail }: Route, isFishhook: boolean): Obstacle[] {
+  const { head } = createArrowShape(points, isFishhook);
+  return [...points.filter((_, index) => index % 2 === 0), ...head]
+    .map(createDotObstacle)
+    .concat(tail.ownObstacles ?? []);
 }
 
 /** Moves the charges and the resting radical dots out of the way of the arrows and the lone pairs. */
@@ -67,40 +82,45 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
   return { scene: { ...scene, charges, radicals, bounds: getBounds(extremePoints, MARGIN) }, cost };
 }
 
-/** Draws `arrows` between fragments that have their positions, with the unshared electrons that they start from. */
-export function drawArrows(fragments: readonly DrawnFragment[], arrows: readonly Arrow[]): ArrowDrawing {
+/** Draws the arrows between fragments that have their positions, with the unshared electrons that they start from. */
+export function drawArrows(fragments: readonly DrawnFragment[], { arrows, backsideAttack }: StepChanges): ArrowDrawing {
   const snapshot = mergeFragments(fragments);
   const { scene, coordinates } = snapshot;
   const slotsByAtomId = placeElectrons(fragments, arrows);
-  const restingElectrons = Array.from(slotsByAtomId.values()).flatMap(({ shapes, areAllDrawn }) =>
-    areAllDrawn ? shapes : [],
+  const tailsByAtomId = new Map(
+    Array.from(slotsByAtomId, ([atomId, { shapes }]) => [atomId, shapes.map(createElectronTerminal)]),
   );
-  const fixedObstacles = {
-    bonds: scene.bonds.flatMap(getBondOutline),
-    labels: scene.labels.map(({ bounds }) => bounds),
-  };
+  const restingTails = Array.from(tailsByAtomId).flatMap(([atomId, tails]) =>
+    slotsByAtomId.get(atomId)?.areAllDrawn ? tails : [],
+  );
+  const restingElectrons = restingTails.flatMap(({ electrons }) => electrons ?? []);
+  const fixedObstacles = [
+    ...scene.bonds.flatMap(getBondOutline).map(createBondObstacle),
+    ...scene.labels.map(({ bounds }) => createLabelObstacle(bounds)),
+    ...restingTails.flatMap(({ ownObstacles = [] }) => ownObstacles),
+  ];
 
   const route = (arrow: Arrow, others: readonly Route[]): Route => {
-    const slots = slotsByAtomId.get(arrow.from[0])?.shapes ?? [];
-    const freeSlots = slots.filter((shape) => !others.some(({ tail }) => tail.electrons === shape));
-    const tails =
-      arrow.from.length === 1
-        ? (freeSlots.length > 0 ? freeSlots : slots).map(createElectronTerminal)
-        : [createBondTail(snapshot, arrow)];
-    const points = [
-      ...restingElectrons.flatMap(({ dots }) => dots),
-      ...others.flatMap((other) => [
-        ...other.points.filter((_, index) => index % 2 === 0),
-        other.points[other.points.length - 1],
-        ...(other.tail.electrons?.dots ?? []),
-      ]),
-    ];
-    return routeArrow({ tails, tip: createTip(snapshot, arrow) }, { ...fixedObstacles, points }, coordinates);
+    const slots =
+      arrow.from.length === 1 ? (tailsByAtomId.get(arrow.from[0]) as Terminal[]) : [createBondTail(snapshot, arrow)];
+    const freeSlots = slots.filter((slot) => !others.some(({ tail }) => tail === slot));
+    const obstacles = fixedObstacles.concat(
+      others.flatMap((other) => listRouteObstacles(other, arrow.electronCount === 1)),
+    );
+    return routeArrow(
+      { tails: freeSlots.length > 0 ? freeSlots : slots, tip: createTip(snapshot, arrow, backsideAttack) },
+      obstacles,
+      coordinates,
+    );
   };
   const routes: Route[] = [];
   arrows.forEach((arrow) => routes.push(route(arrow, routes)));
-  // The second pass lets the earlier arrows make room for the later ones.
+  // An earlier arrow that a later one has come close to is routed again, to make room.
   arrows.slice(0, -1).forEach((arrow, index) => {
+    const laterObstacles = routes
+      .slice(index + 1)
+      .flatMap((other) => listRouteObstacles(other, arrow.electronCount === 1));
+    if (routes[index].points.every((point) => getObstacleCost(point, laterObstacles) === 0)) return;
     routes[index] = route(
       arrow,
       routes.filter((_, otherIndex) => otherIndex !== index),

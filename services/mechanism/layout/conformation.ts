@@ -1,10 +1,10 @@
-import { minBy, sortBy, sumBy } from '../../../utils/collections';
+import { minBy, sumBy, uniqueBy } from '../../../utils/collections';
 import {
   addPoints,
-  FULL_TURN,
   getAngle,
   getCrossProduct,
   getDistance,
+  getDistanceToSegment,
   movePoint,
   type Point,
   rotatePoint,
@@ -13,13 +13,14 @@ import {
 import {
   type AtomId,
   type AtomPair,
+  getAtom,
   getBondOrder,
   getConnectedAtomIds,
   getNeighborIds,
   type Molecule,
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
-import { findShortestPath, findSmallestRing } from '../../chemistry/rings';
+import { findSmallestRing } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { getCrowding } from './crowding';
 
@@ -27,7 +28,11 @@ import { getCrowding } from './crowding';
 export const CONTACT_DISTANCE = 1.7;
 const MAX_ROTATABLE_BOND_COUNT = 5;
 const OPENING_ANGLE = Math.PI / 36;
-const MAX_OPENING_COUNT = 4;
+const MAX_OPENING_COUNT = 6;
+const PASSAGE_HALF_WIDTH = 0.6;
+const CROWDING_WEIGHT = 0.06;
+/** Caps the cost of one collision, which a later bend can resolve. */
+const MAX_ATOM_CROWDING = 12;
 
 export function getPoint(coordinates: Coordinates, atomId: AtomId): Point {
   const point = coordinates.get(atomId);
@@ -65,13 +70,19 @@ export function swingBranch(placed: PlacedMolecule, bond: AtomPair, angle: numbe
   return moveBranch(placed, bond, (point) => addPoints(pivot, rotatePoint(subtractPoints(point, pivot), angle)));
 }
 
-function getSelfCrowding({ coordinates }: PlacedMolecule, [firstId, secondId]: AtomPair): number {
-  const getPoints = (excludedId: AtomId): Point[] =>
-    Array.from(coordinates).flatMap(([atomId, point]) => (atomId === excludedId ? [] : [point]));
-  // Each end is left out in turn, because the two ends are meant to be close.
-  return sumBy([getPoints(firstId), getPoints(secondId)], (points) =>
-    sumBy(points, (point) => getCrowding(point, points.slice(points.indexOf(point) + 1))),
-  );
+/** Measures how much the rest of the drawing crowds `atomIds`. */
+function getSelfCrowding({ coordinates }: PlacedMolecule, atomIds: readonly AtomId[]): number {
+  const points = Array.from(coordinates.values());
+  return sumBy(atomIds, (atomId) => {
+    const point = getPoint(coordinates, atomId);
+    return Math.min(
+      MAX_ATOM_CROWDING,
+      getCrowding(
+        point,
+        points.filter((other) => other !== point),
+      ),
+    );
+  });
 }
 
 /** Returns the acyclic bonds along `path`, in its direction. */
@@ -82,12 +93,22 @@ export function getPathBonds({ molecule }: PlacedMolecule, path: readonly AtomId
     .filter((bond) => !findSmallestRing(molecule, bond));
 }
 
+function getEndDistance({ coordinates }: PlacedMolecule, path: readonly AtomId[]): number {
+  return getDistance(getPoint(coordinates, path[0]), getPoint(coordinates, path[path.length - 1]));
+}
+
+/** Counts the atoms that stand in the way of an arrow between the ends of `path`. */
+function countObstructions({ coordinates }: PlacedMolecule, path: readonly AtomId[]): number {
+  const [from, to] = [path[0], path[path.length - 1]].map((atomId) => getPoint(coordinates, atomId));
+  return Array.from(coordinates.values()).filter(
+    (point) => point !== from && point !== to && getDistanceToSegment(point, from, to) < PASSAGE_HALF_WIDTH,
+  ).length;
+}
+
 /** Widens the angles along `path` until its ends are far enough apart for an arrow. */
 function openPath(placed: PlacedMolecule, path: readonly AtomId[]): PlacedMolecule {
   let opened = placed;
-  const getGap = (): number =>
-    getDistance(getPoint(opened.coordinates, path[0]), getPoint(opened.coordinates, path[path.length - 1]));
-  for (let count = 0; count < MAX_OPENING_COUNT && getGap() < 0.9 * CONTACT_DISTANCE; count++) {
+  for (let count = 0; count < MAX_OPENING_COUNT && getEndDistance(opened, path) < 0.9 * CONTACT_DISTANCE; count++) {
     opened = getPathBonds(placed, path.slice(1)).reduce((current, bond) => {
       const [previous, pivot, next] = [path[path.indexOf(bond[0]) - 1], ...bond].map((atomId) =>
         getPoint(current.coordinates, atomId),
@@ -98,23 +119,36 @@ function openPath(placed: PlacedMolecule, path: readonly AtomId[]): PlacedMolecu
   return opened;
 }
 
-/** Rotates about single bonds to bring two atoms together, as for a ring closure or an s-cis diene. */
-export function foldChain(placed: PlacedMolecule, ends: AtomPair): PlacedMolecule {
+/** The double bond of an oxonium or iminium ion counts too, because its geometry is not tracked. */
+function isRotatable(molecule: Molecule, bond: AtomPair): boolean {
+  const isCationic = bond.some(
+    (atomId) => getAtom(molecule, atomId).charge > 0 && getAtom(molecule, atomId).cisReferenceId === undefined,
+  );
+  return getBondOrder(molecule, ...bond) === 1 || isCationic;
+}
+
+/** Rotates about single bonds to bring the ends of each of `paths` together, as for a ring closure or an s-cis diene. */
+export function foldChain(placed: PlacedMolecule, paths: readonly (readonly AtomId[])[]): PlacedMolecule {
   const { molecule } = placed;
-  const path = findShortestPath(molecule, ends) as AtomId[];
-  const rotatableBonds = getPathBonds(placed, path.slice(1, -1))
-    .filter((bond) => getBondOrder(molecule, ...bond) === 1)
-    .slice(0, MAX_ROTATABLE_BOND_COUNT)
-    .map((bond) => orientBond(molecule, bond));
+  const rotatableBonds = uniqueBy(
+    paths.flatMap((path) => getPathBonds(placed, path.slice(1, -1))).map((bond) => orientBond(molecule, bond)),
+    String,
+  )
+    .filter((bond) => isRotatable(molecule, bond))
+    .slice(0, MAX_ROTATABLE_BOND_COUNT);
   const conformers = rotatableBonds.reduce(
     (current, bond) => current.flatMap((conformer) => [conformer, flipBranch(conformer, bond)]),
     [placed],
   );
+  const nearbyIds = uniqueBy(
+    paths.flat().flatMap((atomId) => getNeighborIds(molecule, atomId)),
+    Number,
+  ).filter((atomId) => placed.coordinates.has(atomId));
   return minBy(
-    conformers.map((conformer) => openPath(conformer, path)),
+    conformers.map((conformer) => paths.reduce(openPath, conformer)),
     (conformer) =>
-      getDistance(getPoint(conformer.coordinates, ends[0]), getPoint(conformer.coordinates, ends[1])) +
-      0.08 * getSelfCrowding(conformer, ends),
+      sumBy(paths, (path) => getEndDistance(conformer, path) + countObstructions(conformer, path)) +
+      CROWDING_WEIGHT * getSelfCrowding(conformer, nearbyIds),
   );
 }
 
@@ -141,32 +175,5 @@ export function orientBond(molecule: Molecule, [firstId, secondId]: AtomPair): A
       [secondId, firstId],
     ],
     (bond) => getBranchSize(molecule, bond),
-  );
-}
-
-/** Gives `bond` and its smaller neighbor equal shares of their side of a four-bonded atom, so that arrows fit between. */
-export function fanOutBranches(placed: PlacedMolecule, bond: AtomPair): PlacedMolecule {
-  const { molecule, coordinates } = placed;
-  const [centerId] = bond;
-  const getTurn = (startAngle: number, other: AtomPair): number =>
-    (getBondAngle(placed, other) - startAngle + 2 * FULL_TURN) % FULL_TURN;
-  const otherBonds = sortBy(
-    getNeighborIds(molecule, centerId)
-      .filter((atomId) => atomId !== bond[1] && coordinates.has(atomId))
-      .map((atomId): AtomPair => [centerId, atomId]),
-    (other) => getTurn(getBondAngle(placed, bond), other),
-  );
-  if (otherBonds.length !== 3) return placed;
-  const [next, opposite, previous] = otherBonds;
-  const getWeight = (other: AtomPair): number =>
-    findSmallestRing(molecule, other) ? Infinity : getBranchSize(molecule, other);
-  const [first, second, startBond, endBond] =
-    getWeight(next) <= getWeight(previous) ? [bond, next, previous, opposite] : [previous, bond, opposite, next];
-  const startAngle = getBondAngle(placed, startBond);
-  const width = getTurn(startAngle, endBond);
-  if (width < Math.PI || [first, second].some((moved) => getWeight(moved) > molecule.atoms.length / 2)) return placed;
-  return [first, second].reduce(
-    (current, moved, index) => swingBranch(current, moved, ((index + 1) * width) / 3 - getTurn(startAngle, moved)),
-    placed,
   );
 }

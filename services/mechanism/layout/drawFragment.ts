@@ -1,6 +1,13 @@
 import { getAngle, getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
 import { isRadical } from '../../chemistry/elements';
-import { type AtomId, getAtom, getHeavyNeighborIds, getNeighborIds, type Molecule } from '../../chemistry/molecule';
+import {
+  type AtomId,
+  getAtom,
+  getElement,
+  getHeavyNeighborIds,
+  getNeighborIds,
+  type Molecule,
+} from '../../chemistry/molecule';
 import { depictMolecule } from '../../depiction/depictMolecule';
 import type { DepictedAtom, Depiction, PlacedMolecule } from '../../depiction/depiction';
 import { createAtomLabels } from '../../depiction/scene/atomLabels';
@@ -27,7 +34,10 @@ function needsLabel(molecule: Molecule, atomId: AtomId, { activeAtomIds }: StepC
   const atom = getAtom(molecule, atomId);
   if (atom.element !== 'C' || !activeAtomIds.includes(atomId)) return false;
   const isChainEnd = getHeavyNeighborIds(molecule, atomId).length === 1;
-  return getNeighborIds(molecule, atomId, 'C').length === 0 || (isChainEnd && (atom.charge !== 0 || isRadical(atom)));
+  const hasCarbonNeighbor = getNeighborIds(molecule, atomId).some((id) =>
+    ['C', 'Ar'].includes(getElement(molecule, id)),
+  );
+  return !hasCarbonNeighbor || (isChainEnd && (atom.charge !== 0 || isRadical(atom)));
 }
 
 function labelAtom(molecule: Molecule, atom: DepictedAtom, changes: StepChanges): DepictedAtom {

@@ -1,5 +1,14 @@
 import { minBy } from '../../../utils/collections';
-import { FULL_TURN, getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../../utils/geometry';
+import {
+  FULL_TURN,
+  getAngle,
+  getAngleDifference,
+  getAngularGaps,
+  getCentroid,
+  getDistance,
+  movePoint,
+  type Point,
+} from '../../../utils/geometry';
 import {
   type AtomId,
   getElement,
@@ -10,6 +19,7 @@ import {
   isCarbonylCarbon,
   type Molecule,
 } from '../../chemistry/molecule';
+import { findSmallestRing } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { isLinearAtom } from '../../depiction/layout/bondAngles';
 import { getPoint } from './conformation';
@@ -17,7 +27,8 @@ import { getCrowding } from './crowding';
 import { getLabelledBondLength } from './spreadLabels';
 
 /** Longer than in a structure, because an arrow must fit beside the bond. */
-export const HYDROGEN_BOND_LENGTH = 1;
+export const HYDROGEN_BOND_LENGTH = 1.1;
+const ALDEHYDE_BOND_LENGTH = 0.9;
 const TRIGONAL_ANGLE = FULL_TURN / 3;
 const FREE_DIRECTION_COUNT = 12;
 const MIN_GAP_ANGLE = Math.PI / 2 - 0.01;
@@ -44,9 +55,14 @@ function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId:
     const isLinear = isLinearAtom(molecule, parentId);
     return (isLinear ? [Math.PI] : [TRIGONAL_ANGLE, -TRIGONAL_ANGLE]).map((angle) => bondAngles[0] + angle);
   }
-  return getAngularGaps(bondAngles)
+  const ring = findSmallestRing(molecule, [parentId]);
+  const ringCenter = ring && getCentroid(ring.map((atomId) => getPoint(coordinates, atomId)));
+  const isOutsideRing = (angle: number): boolean =>
+    !ringCenter || getAngleDifference(angle, getAngle(getPoint(coordinates, parentId), ringCenter)) > Math.PI / 6;
+  const angles = getAngularGaps(bondAngles)
     .filter(({ width }, index) => index === 0 || (bondAngles.length > 2 && width > MIN_GAP_ANGLE))
     .map(({ startAngle, width }) => startAngle + width / 2);
+  return angles.some(isOutsideRing) ? angles.filter(isOutsideRing) : angles;
 }
 
 export interface HydrogenGoals {
@@ -65,7 +81,8 @@ export function placeHydrogen(
   const { molecule, coordinates } = placed;
   if (coordinates.has(hydrogenId)) return placed;
   const [parentId] = getNeighborIds(molecule, hydrogenId);
-  const length = getLabelledBondLength(molecule, [parentId, hydrogenId]) ?? HYDROGEN_BOND_LENGTH;
+  const carbonBondLength = isCarbonylCarbon(molecule, parentId) ? ALDEHYDE_BOND_LENGTH : HYDROGEN_BOND_LENGTH;
+  const length = getLabelledBondLength(molecule, [parentId, hydrogenId]) ?? carbonBondLength;
   const points = Array.from(coordinates.values());
   const getTotalDistance = (point: Point, others: readonly Point[]): number =>
     others.reduce((total, other) => total + getDistance(point, other), 0);

@@ -1,4 +1,4 @@
-import { maxBy, uniqueBy } from '../../../utils/collections';
+import { uniqueBy } from '../../../utils/collections';
 import type { Point } from '../../../utils/geometry';
 import {
   type AtomId,
@@ -15,8 +15,8 @@ import type { PlacedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
 
 import { placeUmbrellaHydrogen } from './backsideAttack';
-import { fanOutBranches, foldChain, getPoint } from './conformation';
-import { turnLeavingGroupAnti, turnMigrantToDestination } from './exchangeBranches';
+import { foldChain, getPoint } from './conformation';
+import { fanOutBranches, findArrowCorners, makeBondsAdjacent, turnLeavingGroupAnti, widenGap } from './bondDirections';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
@@ -42,14 +42,34 @@ export function placeSkeleton(molecule: Molecule, reference: Coordinates): Place
   return spreadLabels({ molecule, coordinates });
 }
 
-/** Returns the two atoms of `molecule` that must meet: those of a bond that closes a ring, or the ends of a diene. */
-function findEndsToFold(molecule: Molecule, { formedBonds }: StepChanges): AtomPair | undefined {
+/** Returns the paths between atoms that must meet: those of a bond that closes a ring, or the ends of a diene. */
+function findPathsToFold(molecule: Molecule, { formedBonds }: StepChanges): AtomId[][] {
   const ringBonds = formedBonds.filter((bond) => bond.every((atomId) => hasAtom(molecule, atomId)));
   const contactIds = uniqueBy(formedBonds.flat(), Number).filter((atomId) => hasAtom(molecule, atomId));
-  const candidates: AtomPair[] = contactIds.length === 2 ? [[contactIds[0], contactIds[1]]] : ringBonds;
-  const getPathLength = (ends: AtomPair): number => (findShortestPath(molecule, ends) as AtomId[]).length;
-  const foldable = candidates.filter((ends) => getPathLength(ends) >= MIN_FOLDED_PATH_LENGTH);
-  return foldable.length > 0 ? maxBy(foldable, getPathLength) : undefined;
+  const ends: AtomPair[] = contactIds.length === 2 ? [[contactIds[0], contactIds[1]]] : ringBonds;
+  return ends
+    .map((pair) => findShortestPath(molecule, pair) as AtomId[])
+    .filter(({ length }) => length >= MIN_FOLDED_PATH_LENGTH);
+}
+
+/** Orders and spreads the bonds at the reacting atoms, so that no arrow has to cross one. */
+function makeRoomForArrows(placed: PlacedMolecule, paths: readonly AtomId[][], changes: StepChanges): PlacedMolecule {
+  const { molecule } = placed;
+  const corners = [
+    ...findArrowCorners(molecule, changes.arrows),
+    ...paths.flatMap((path) => path.slice(2).map((_, index) => path.slice(index, index + 3))),
+  ];
+  const breakingBonds = changes.brokenBonds
+    .flatMap(([firstId, secondId]): AtomPair[] => [
+      [firstId, secondId],
+      [secondId, firstId],
+    ])
+    .filter(([atomId]) => hasAtom(molecule, atomId) && atomId !== changes.backsideAttack?.centerId);
+  const hookedBonds = breakingBonds.filter((bond) =>
+    changes.arrows.some(({ from, to }) => to.length === 1 && to[0] === bond[0] && from.includes(bond[1])),
+  );
+  const ordered = turnLeavingGroupAnti(corners.reduce(makeBondsAdjacent, placed), changes);
+  return hookedBonds.reduce(widenGap, breakingBonds.reduce(fanOutBranches, ordered));
 }
 
 function placeReactingHydrogen(placed: PlacedMolecule, hydrogenId: AtomId, changes: StepChanges): PlacedMolecule {
@@ -70,15 +90,6 @@ export function layOutReactant(molecule: Molecule, changes: StepChanges, referen
     (current, hydrogenId) => placeReactingHydrogen(current, hydrogenId, changes),
     placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
   );
-  const fanned = changes.brokenBonds
-    .flatMap(([firstId, secondId]): AtomPair[] => [
-      [firstId, secondId],
-      [secondId, firstId],
-    ])
-    .filter(([atomId]) => hasAtom(molecule, atomId) && atomId !== changes.backsideAttack?.centerId)
-    .reduce(fanOutBranches, turnMigrantToDestination(turnLeavingGroupAnti(placed, changes), changes));
-  const ends = findEndsToFold(molecule, changes);
-  return ends
-    ? untangle(foldChain(fanned, ends), { rigidAtomIds: findShortestPath(molecule, ends) })
-    : untangle(fanned);
+  const paths = findPathsToFold(molecule, changes);
+  return untangle(foldChain(makeRoomForArrows(placed, paths, changes), paths), { rigidAtomIds: paths.flat() });
 }

@@ -15,7 +15,7 @@ import { findContacts, listReagentPlacements, type PlacementContext } from './pl
 import { findStepChanges } from './stepChanges';
 
 /** Arrows that cost less than this on average are clean, so no further position is tried. */
-const CLEAN_ARROW_COST = 2.1;
+const CLEAN_ARROW_COST = 2.6;
 const MAX_TRIED_PLACEMENT_COUNT = 6;
 
 interface Arrangement {
@@ -28,7 +28,7 @@ interface Arrangement {
 function arrangeReactants(reagents: readonly PlacedMolecule[], context: PlacementContext): Arrangement {
   const { fixed, changes } = context;
   if (reagents.length === 0) {
-    const drawing = drawArrows(fixed, changes.arrows);
+    const drawing = drawArrows(fixed, changes);
     return { fragments: fixed, drawing, cost: drawing.cost };
   }
   const reagent = maxBy(reagents, ({ molecule }) => findContacts(molecule, context).length);

@@ -13,6 +13,8 @@ import { removeRedundantStereo } from '../../chemistry/stereogenicity';
 import type { Arrow } from '../../prediction/mechanism/applyArrows';
 import type { MechanismStep } from '../../prediction/mechanism/Mechanism';
 
+const LEAVING_ELEMENTS = ['N', 'O', 'S', 'F', 'Cl', 'Br', 'I'];
+
 export interface BacksideAttack {
   nucleophileId: AtomId;
   centerId: AtomId;
@@ -54,7 +56,7 @@ function findBacksideAttack(
   const centerId = formedBonds.flat().find((atomId) => {
     const [leavingId] = getPartnerIds(brokenBonds, atomId);
     const isSubstituted = isSp3Carbon(before, atomId) && isSp3Carbon(after, atomId);
-    return isSubstituted && getAtom(after, leavingId).charge < getAtom(before, leavingId).charge;
+    return isSubstituted && LEAVING_ELEMENTS.includes(getAtom(before, leavingId).element);
   });
   if (centerId === undefined) return undefined;
   return {

@@ -1,0 +1,147 @@
+import { minBy, sortBy, sumBy } from '../../../utils/collections';
+import { FULL_TURN, getAngleDifference } from '../../../utils/geometry';
+import {
+  type AtomId,
+  type AtomPair,
+  getBondOrder,
+  getElement,
+  getNeighborIds,
+  hasAtom,
+  isSp3Carbon,
+  type Molecule,
+} from '../../chemistry/molecule';
+import { findSmallestRing } from '../../chemistry/rings';
+import type { PlacedMolecule } from '../../depiction/depiction';
+import type { Arrow } from '../../prediction/mechanism/applyArrows';
+import { getBondAngle, getBranchSize, swingBranch } from './conformation';
+import { getPartnerIds, type StepChanges } from './stepChanges';
+
+// These functions rearrange the bonds around one atom. Wedges are assigned afterward, so the configuration is kept.
+
+/** A branch with more atoms than an ethyl group is not moved out of a leaving group's way. */
+const MAX_EXCHANGED_BRANCH_SIZE = 7;
+const HOOK_GAP_ANGLE = (105 * Math.PI) / 180;
+const MIN_GAP_ANGLE = Math.PI / 3;
+
+/** Returns the clockwise angle from one bond of an atom to another. */
+function getTurn(placed: PlacedMolecule, from: AtomPair, to: AtomPair): number {
+  return (getBondAngle(placed, to) - getBondAngle(placed, from) + FULL_TURN) % FULL_TURN;
+}
+
+/** Returns the other drawn bonds of the first atom of `bond`, clockwise from `bond`. */
+function listOtherBonds(placed: PlacedMolecule, bond: AtomPair): AtomPair[] {
+  const bonds = getNeighborIds(placed.molecule, bond[0])
+    .filter((atomId) => atomId !== bond[1] && placed.coordinates.has(atomId))
+    .map((atomId): AtomPair => [bond[0], atomId]);
+  return sortBy(bonds, (other) => getTurn(placed, bond, other));
+}
+
+/** Measures how much of the drawing moves with `bond`. A ring bond cannot move. */
+function getBranchWeight(molecule: Molecule, bond: AtomPair): number {
+  return findSmallestRing(molecule, bond) ? Infinity : getBranchSize(molecule, bond);
+}
+
+/** Returns the hydrogen, β carbon, α carbon and leaving atom of a concerted elimination. */
+function findElimination({ molecule }: PlacedMolecule, { brokenBonds }: StepChanges): AtomId[] | undefined {
+  const losses = brokenBonds
+    .flat()
+    .filter((atomId) => hasAtom(molecule, atomId) && isSp3Carbon(molecule, atomId))
+    .map((carbonId) => [getPartnerIds(brokenBonds, carbonId)[0], carbonId]);
+  const beta = losses.find(([lostId]) => getElement(molecule, lostId) === 'H');
+  const alpha =
+    beta &&
+    losses.find(
+      ([lostId, carbonId]) =>
+        getElement(molecule, lostId) !== 'H' && getNeighborIds(molecule, beta[1]).includes(carbonId),
+    );
+  return beta && alpha && [beta[0], beta[1], alpha[1], alpha[0]];
+}
+
+function exchangeBranches(placed: PlacedMolecule, [first, second]: readonly AtomPair[]): PlacedMolecule {
+  const turn = getBondAngle(placed, second) - getBondAngle(placed, first);
+  return swingBranch(swingBranch(placed, first, turn), second, -turn);
+}
+
+/** Draws the leaving group of an open-chain E2 opposite its hydrogen. */
+export function turnLeavingGroupAnti(placed: PlacedMolecule, changes: StepChanges): PlacedMolecule {
+  const { molecule } = placed;
+  const elimination = findElimination(placed, changes);
+  if (!elimination || findSmallestRing(molecule, [elimination[2]])) return placed;
+  const [hydrogenId, betaId, alphaId, leavingId] = elimination;
+  const leavingBond: AtomPair = [alphaId, leavingId];
+  const otherBonds = listOtherBonds(placed, leavingBond).filter(
+    (bond) => bond[1] !== betaId && getBranchSize(molecule, bond) <= MAX_EXCHANGED_BRANCH_SIZE,
+  );
+  const antiAngle = getBondAngle(placed, [hydrogenId, betaId]);
+  const antiBond = minBy([leavingBond, ...otherBonds], (bond) =>
+    getAngleDifference(getBondAngle(placed, bond), antiAngle),
+  );
+  return exchangeBranches(placed, [leavingBond, antiBond]);
+}
+
+/** Exchanges two branches of a four-bonded atom, if that is needed to bring its bonds to the outer two atoms side by side. */
+export function makeBondsAdjacent(
+  placed: PlacedMolecule,
+  [firstId, centerId, secondId]: readonly AtomId[],
+): PlacedMolecule {
+  const firstBond: AtomPair = [centerId, firstId];
+  const otherBonds = listOtherBonds(placed, firstBond);
+  if (otherBonds.length !== 3 || otherBonds[1][1] !== secondId) return placed;
+  const [next, secondBond, previous] = otherBonds;
+  const getWeight = (bonds: readonly AtomPair[]): number =>
+    sumBy(bonds, (bond) => getBranchWeight(placed.molecule, bond));
+  const exchange = minBy(
+    [firstBond, secondBond].flatMap((bond) => [
+      [bond, next],
+      [bond, previous],
+    ]),
+    getWeight,
+  );
+  return getWeight(exchange) < Infinity ? exchangeBranches(placed, exchange) : placed;
+}
+
+/** Returns three bonded atoms for each arrow that leads from one bond of an atom to another, or to that bond's far end. */
+export function findArrowCorners(molecule: Molecule, arrows: readonly Arrow[]): AtomId[][] {
+  return arrows.flatMap(({ from, to }) => {
+    const targetId = to.find((atomId) => !from.includes(atomId));
+    if (from.length < 2 || targetId === undefined || ![...from, targetId].every((atomId) => hasAtom(molecule, atomId)))
+      return [];
+    return [from, [from[1], from[0]]]
+      .filter(([firstId, centerId]) =>
+        [firstId, targetId].every((atomId) => getBondOrder(molecule, centerId, atomId) > 0),
+      )
+      .map((bond) => [...bond, targetId]);
+  });
+}
+
+/** Gives `bond` and its smaller neighbor equal shares of their side of a four-bonded atom, so that arrows fit between. */
+export function fanOutBranches(placed: PlacedMolecule, bond: AtomPair): PlacedMolecule {
+  const otherBonds = listOtherBonds(placed, bond);
+  if (otherBonds.length !== 3) return placed;
+  const [next, opposite, previous] = otherBonds;
+  const getWeight = (other: AtomPair): number => getBranchWeight(placed.molecule, other);
+  const [first, second, startBond, endBond] =
+    getWeight(next) <= getWeight(previous) ? [bond, next, previous, opposite] : [previous, bond, opposite, next];
+  const width = getTurn(placed, startBond, endBond);
+  if (width < Math.PI || [first, second].some((moved) => getWeight(moved) > placed.molecule.atoms.length / 2))
+    return placed;
+  return [first, second].reduce(
+    (current, moved, index) =>
+      swingBranch(current, moved, ((index + 1) * width) / 3 - getTurn(placed, startBond, moved)),
+    placed,
+  );
+}
+
+/** Opens one gap beside `bond` for the hook that carries its electrons onto its own four-bonded atom. */
+export function widenGap(placed: PlacedMolecule, bond: AtomPair): PlacedMolecule {
+  const otherBonds = listOtherBonds(placed, bond);
+  if (otherBonds.length !== 3) return placed;
+  const [next, opposite, previous] = otherBonds;
+  const getWeight = (other: AtomPair): number => getBranchWeight(placed.molecule, other);
+  const [neighbor, direction] =
+    getWeight(next) <= getWeight(previous) ? ([next, 1] as const) : ([previous, -1] as const);
+  const getGap = (first: AtomPair, second: AtomPair): number =>
+    getAngleDifference(getBondAngle(placed, first), getBondAngle(placed, second));
+  const turn = Math.min(HOOK_GAP_ANGLE - getGap(bond, neighbor), getGap(neighbor, opposite) - MIN_GAP_ANGLE);
+  return turn > 0 && getWeight(neighbor) < Infinity ? swingBranch(placed, neighbor, direction * turn) : placed;
+}
