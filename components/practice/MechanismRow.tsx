@@ -24,7 +24,7 @@ export function MechanismRow({ reaction, lastAttempt }: { reaction: Reaction; la
   const isLocked = !canOpen(request);
   const resultBadge = lastAttempt && (lastAttempt.orderCorrect ? RIGHT_BADGE : MISSED_BADGE);
   const reagents = reaction.examples[0].reagentIds.map((id) => formatInlineLabel(getReagent(id))).join(', then ');
-  const label = [reaction.name, resultBadge && `last result: ${resultBadge.label}`, isLocked && 'Pro'];
+  const label = [reaction.name, resultBadge && `last result: ${resultBadge.label}`, isLocked && 'locked, Pro'];
   return (
     <ListRow
       title={reaction.name}

@@ -1,11 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChoiceOption } from '../../services/practice/exercise';
-import { SPACE } from '../theme/tokens';
-import { Icon } from '../ui/Icon';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { StepTile } from './StepTile';
@@ -13,6 +11,9 @@ import { useCardContentWidth } from './useCardContentWidth';
 import { useAnswerCardStyles, type Verdict, VerdictBadge } from './verdict';
 
 const OPTION_LETTERS = 'ABC';
+const LETTER_SIZE = 32;
+/** Higher than a step card's, because the options differ only in their arrows. */
+const MAX_TILE_HEIGHT = 164;
 
 interface OptionCardProps {
   letter: string;
@@ -25,7 +26,8 @@ interface OptionCardProps {
 
 function OptionCard({ letter, content, isSelected, verdict, onSelect }: OptionCardProps): ReactElement {
   const cardStyles = useAnswerCardStyles();
-  const contentWidth = useCardContentWidth();
+  const styles = useStyles();
+  const tileWidth = useCardContentWidth() - LETTER_SIZE - SPACE.xs - SPACE.md;
   const description = 'frame' in content ? content.frame.description : content.lines.join('. ');
   return (
     <Touchable
@@ -35,21 +37,23 @@ function OptionCard({ letter, content, isSelected, verdict, onSelect }: OptionCa
       onPress={onSelect}
       style={[cardStyles.card, isSelected && cardStyles.selected, verdict && cardStyles[verdict]]}
     >
-      <View style={styles.header}>
-        <VerdictBadge label={letter} verdict={verdict} />
-        <Icon source={isSelected ? CircleDot : Circle} size={22} color={isSelected ? 'text' : 'textSecondary'} />
-      </View>
-      {'frame' in content ? (
-        <StepTile frame={content.frame} width={contentWidth} />
-      ) : (
-        <View style={styles.lines}>
-          {content.lines.map((line) => (
-            <Text key={line} variant="lead">
-              {line}
-            </Text>
-          ))}
+      {verdict && <VerdictBadge label={letter} verdict={verdict} />}
+      <View style={styles.row}>
+        <View style={[styles.letter, isSelected && styles.selectedLetter]}>
+          <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3}>
+            {letter}
+          </Text>
         </View>
-      )}
+        {'frame' in content ? (
+          <StepTile frame={content.frame} width={tileWidth} maxHeight={MAX_TILE_HEIGHT} />
+        ) : (
+          <View style={styles.lines}>
+            {content.lines.map((line) => (
+              <Text key={line}>{line}</Text>
+            ))}
+          </View>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -63,6 +67,7 @@ interface OptionListProps {
 
 /** Marks only the chosen option, so that another try is still a question. */
 export function OptionList({ options, selectedIndex, isChecked, onSelect }: OptionListProps): ReactElement {
+  const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.list}>
       {options.map(({ content, isCorrect }, index) => {
@@ -83,14 +88,18 @@ export function OptionList({ options, selectedIndex, isChecked, onSelect }: Opti
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACE.md },
-  header: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingLeft: SPACE.xs },
+  letter: {
+    width: LETTER_SIZE,
+    height: LETTER_SIZE,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACE.xs,
-    paddingTop: SPACE.xs,
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 1.5,
+    borderColor: colors.textSecondary,
   },
-  lines: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
-});
+  selectedLetter: { backgroundColor: colors.primary, borderColor: colors.primary },
+  lines: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.sm },
+}));

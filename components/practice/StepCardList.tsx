@@ -14,8 +14,10 @@ import { getTileBondLength } from './StepTile';
 import { useCardContentWidth } from './useCardContentWidth';
 
 const SIDE_TILE_FRACTION = 0.48;
+/** In points: the handle, and a text column that holds a verdict badge on one line. */
+const MIN_WIDTH_BESIDE_TILE = 148;
 /** In points. Below it, atom labels are too small to read. */
-const MIN_BOND_LENGTH = 19;
+const MIN_BOND_LENGTH = 18;
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface StepCardListProps {
@@ -36,7 +38,7 @@ function useBlurCount(): number {
 export function StepCardList({ cards, grade, scrollRef, onOrder }: StepCardListProps): ReactElement {
   const blurCount = useBlurCount();
   const contentWidth = useCardContentWidth();
-  const sideTileWidth = SIDE_TILE_FRACTION * contentWidth;
+  const sideTileWidth = Math.min(SIDE_TILE_FRACTION * contentWidth, contentWidth - MIN_WIDTH_BESIDE_TILE);
   const isStacked =
     useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ||
     cards.some(({ frame }) => getTileBondLength(frame, sideTileWidth) < MIN_BOND_LENGTH);

@@ -10,11 +10,15 @@ import { areLookAlikes, shuffleCards } from './ordering';
 /** The length of the longest library mechanism. */
 export const MAX_CARD_COUNT = 10;
 
-/** Returns the steps before the mechanism starts over on another group, or all steps if it does not. */
+/**
+ * Returns the steps before the mechanism starts over on another group, or all steps if it does not. A repeat that other
+ * steps follow, such as two deprotonations before the real reaction, is no round.
+ */
 function selectFirstRound(steps: readonly MechanismStep[]): readonly MechanismStep[] {
-  const repeatIndex = steps.findIndex(
-    (_, length) =>
-      length > 0 && steps.slice(0, length).every(({ title }, index) => steps[length + index]?.title === title),
+  const titles = steps.map(({ title }) => title);
+  const repeatIndex = titles.findIndex(
+    (title, index) =>
+      index > 0 && title === titles[0] && titles.slice(index).every((later) => titles.indexOf(later) < index),
   );
   return repeatIndex === -1 ? steps : steps.slice(0, repeatIndex);
 }
