@@ -16,8 +16,9 @@ const FAN_SPACING = 60 * DEGREE;
 export const GRID_ANGLE = 30 * DEGREE;
 
 export function isLinearAtom(molecule: Molecule, atomId: AtomId): boolean {
-  const { bonds } = getAtom(molecule, atomId);
-  return bonds.length === 2 && bonds[0].order + bonds[1].order === 4;
+  const { element, bonds } = getAtom(molecule, atomId);
+  // The sulfur of SO₂ has a lone pair, so it is bent.
+  return element !== 'S' && bonds.length === 2 && bonds[0].order + bonds[1].order === 4;
 }
 
 /** Returns the sets of directions in which a textbook would add `addedCount` bonds beside the existing ones. */

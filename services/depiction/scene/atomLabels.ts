@@ -60,3 +60,11 @@ export function getSuperscriptPoints(atom: DepictedAtom, labels: readonly AtomLa
   if (label.text === atom.el) return [right, left];
   return label.text.endsWith(atom.el) ? [right, above] : [left, above];
 }
+
+/** Returns where a textbook prints the unpaired electron of a labelled atom, best first: beside its own symbol. */
+export function getSidePoints(atom: DepictedAtom, labels: readonly AtomLabel[]): Point[] {
+  const label = labels.find(({ atomId }) => atomId === atom.id);
+  const right = label?.text.endsWith(atom.el) ? [{ x: label.bounds.maxX + SUPERSCRIPT_OFFSET, y: atom.y }] : [];
+  const left = label?.text.startsWith(atom.el) ? [{ x: label.bounds.minX - SUPERSCRIPT_OFFSET, y: atom.y }] : [];
+  return [...right, ...left];
+}

@@ -4,7 +4,7 @@ import { getAngle, getBounds, getCentroid, getCorners, type Point } from '../../
 import { type AtomId, buildMolecule, findPiPartnerId, getNeighborIds, type Molecule } from '../../chemistry/molecule';
 import { getRings } from '../../chemistry/rings';
 import type { DepictedAtom, Depiction } from '../depiction';
-import { createAtomLabels, getSuperscriptPoints } from './atomLabels';
+import { createAtomLabels, getSidePoints, getSuperscriptPoints } from './atomLabels';
 import { type BondEnd, createBondShape, getBondOutline } from './bondShapes';
 import { findFreePosition, isFreePosition } from './freePosition';
 import { CHARGE_RADIUS, ELECTRON_RADIUS, HIGHLIGHT_RADIUS, type Mark, type Scene, type Segment } from './scene';
@@ -104,7 +104,7 @@ export function buildScene(
     }));
   const radicals = atoms
     .filter((atom) => atom.isRadical)
-    .map((atom) => ({ atomId: atom.id, center: reserveDisc(atom, ELECTRON_RADIUS) }));
+    .map((atom) => ({ atomId: atom.id, center: reserveDisc(atom, ELECTRON_RADIUS, getSidePoints(atom, labels)) }));
   const marks = [
     ...stereoLabels.map(({ atomIds, text }) => createMark('stereo', text, getCentroid(atomIds.map(getPoint)))),
     ...annotations
