@@ -5,6 +5,9 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
+// Must load before AppRoot, because expo-router reads the address when it is imported and later restores it.
+import { URL_SCENARIO_NAME } from './urlScenario';
+
 import { AppRoot } from '../AppRoot';
 import type { AppServices } from '../components/app/AppServices';
 import { deviceStorage } from '../database/deviceStorage';
@@ -24,16 +27,6 @@ async function selectScenario(name: string): Promise<void> {
   await deviceStorage.setItem(SCENARIO_NAME_KEY, name);
 }
 
-/** Removes `?scenario=` from the address, so that a reload keeps the data instead of seeding it again. */
-async function selectScenarioFromUrl(): Promise<void> {
-  const url = new URL(window.location.href);
-  const name = url.searchParams.get('scenario');
-  if (name === null) return;
-  await selectScenario(name);
-  url.searchParams.delete('scenario');
-  window.history.replaceState(null, '', url);
-}
-
 function addScenarioMenuItems(): void {
   Object.keys(SCENARIOS).forEach((name) => {
     DevSettings.addMenuItem(`Scenario: ${name}`, () => void selectScenario(name).then(() => DevSettings.reload()));
@@ -41,11 +34,11 @@ function addScenarioMenuItems(): void {
 }
 
 async function loadServices(): Promise<AppServices> {
-  if (Platform.OS === 'web') await selectScenarioFromUrl();
-  else addScenarioMenuItems();
+  if (URL_SCENARIO_NAME !== null) await selectScenario(URL_SCENARIO_NAME);
   const name = (await deviceStorage.getItem(SCENARIO_NAME_KEY)) ?? 'first_launch';
   const services = await createDevServices(getScenario(name), OPTIONS);
   if (Platform.OS === 'web') return services;
+  addScenarioMenuItems();
   const { createPhoneServices } = await import('./phoneServices');
   return { ...services, ...createPhoneServices() };
 }

@@ -38,6 +38,7 @@ function ReminderNotice({ message, onOpenSettings }: { message: string; onOpenSe
 }
 
 export function ReminderSettings(): ReactElement {
+  const styles = useStyles();
   const colors = useColors();
   const { reminders, DateTimePicker } = useServices();
   const reminder = useReminder();
@@ -57,7 +58,13 @@ export function ReminderSettings(): ReactElement {
         title="Daily reminder"
         leading={<Icon source={Bell} color="textSecondary" />}
         trailing={
-          <Switch aria-label="Daily reminder" value={reminder.isOn} onValueChange={reminder.setOn} {...switchColors} />
+          <Switch
+            accessibilityLabel="Daily reminder"
+            style={styles.switch}
+            value={reminder.isOn}
+            onValueChange={reminder.setOn}
+            {...switchColors}
+          />
         }
       />
       {reminder.isOn && (
@@ -89,6 +96,7 @@ export function ReminderSettings(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  switch: { alignSelf: 'center' },
   notice: {
     gap: SPACE.md,
     margin: SPACE.sm,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '../support/renderApp';
-import { confirmPicker, getReminderSwitch, pressButton, setReminderSwitch } from '../support/settingsScreen';
+import { confirmPicker, isReminderSwitchOn, pressButton, setReminderSwitch } from '../support/settingsScreen';
 
 const REMINDER_PAGE = '/onboarding?page=reminder';
 
@@ -72,6 +72,6 @@ test('permission is not requested while the reminder stays off', async () => {
 test('a denied permission leaves the reminder off and shows the hint', async () => {
   await renderApp({ route: REMINDER_PAGE, scenario: 'first_launch_reminder_denied' });
   await setReminderSwitch(true);
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
 });

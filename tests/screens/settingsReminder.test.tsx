@@ -3,7 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { renderApp } from '../support/renderApp';
 import {
   confirmPicker,
-  getReminderSwitch,
+  isReminderSwitchOn,
   pressButton,
   returnToForeground,
   setReminderSwitch,
@@ -16,7 +16,7 @@ const renderSettings = (scenario: string) => renderApp({ route: '/settings', sce
 test('acceptance 12: denying notifications leaves the toggle off and shows the hint', async () => {
   const { database } = await renderSettings('reminder_denied');
   await setReminderSwitch(true);
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByText(HINT)).toBeOnTheScreen();
   expect(database.settings.get().reminderOn).toBe(false);
 });
@@ -36,7 +36,7 @@ test('the hint opens the system settings', async () => {
 test('turning the reminder on schedules it', async () => {
   const { reminders } = await renderSettings('free');
   await setReminderSwitch(true);
-  expect(getReminderSwitch()).toBeChecked();
+  expect(isReminderSwitchOn()).toBe(true);
   expect(reminders.state.scheduledTime).toBe('18:00');
 });
 
@@ -60,7 +60,7 @@ test('a permission that is revoked later turns the toggle off and shows the hint
   await setReminderSwitch(true);
   reminders.state.permission = 'denied';
   await returnToForeground();
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByText(HINT)).toBeOnTheScreen();
 });
 
@@ -69,14 +69,14 @@ test('granting a revoked permission again resumes the reminder', async () => {
   await screen.findByText(HINT);
   reminders.state.permission = 'granted';
   await returnToForeground();
-  expect(getReminderSwitch()).toBeChecked();
+  expect(isReminderSwitchOn()).toBe(true);
   expect(reminders.state.scheduledTime).toBe('18:00');
 });
 
 test('a scheduling failure leaves the toggle off and is reported', async () => {
   await renderSettings('reminder_failing');
   await setReminderSwitch(true);
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByText('Couldn’t update the reminder. Try again.')).toBeOnTheScreen();
 });
 

@@ -11,12 +11,14 @@ export async function confirmPicker(label: 'Date' | 'Time', value: string) {
   await pressButton('Done');
 }
 
-export function getReminderSwitch() {
-  return screen.getByRole('switch', { name: 'Daily reminder' });
+/** Testing Library's switch role and `toBeChecked` know only the iOS host component. Android's has an `on` prop. */
+export function isReminderSwitchOn(): boolean {
+  const { value, on } = screen.getByLabelText('Daily reminder').props;
+  return value ?? on;
 }
 
 export async function setReminderSwitch(isOn: boolean) {
-  const reminderSwitch = await screen.findByRole('switch', { name: 'Daily reminder' });
+  const reminderSwitch = await screen.findByLabelText('Daily reminder');
   await act(async () => fireEvent(reminderSwitch, 'valueChange', isOn));
 }
 
