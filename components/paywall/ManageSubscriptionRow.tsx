@@ -1,3 +1,4 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -14,6 +15,7 @@ export function ManageSubscriptionRow(): ReactElement {
   return (
     <ListRow
       title="Manage subscription"
+      leading={<Icon source={CreditCard} color="textSecondary" />}
       onPress={() => void Linking.openURL(MANAGEMENT_URL)}
       trailing={<Icon source={ExternalLink} color="textSecondary" />}
     />

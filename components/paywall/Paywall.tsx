@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { type AccessRequest, FREE_PREDICTIONS_PER_DAY } from '../../services/billing/access';
 import type { ProductId } from '../../services/billing/BillingService';
+import { describePlan, GENERAL_RENEWAL_TERMS } from '../../services/billing/planText';
 import { Button } from '../ui/Button';
-import { PaywallAction } from './PaywallAction';
+import { Text } from '../ui/Text';
 import { PaywallFrame } from './PaywallFrame';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanOptions, PlanSkeletons } from './PlanOptions';
@@ -13,10 +14,12 @@ import { useProducts } from './useProducts';
 import { useStoreActions } from './useStoreActions';
 
 const CAPTIONS_BY_REASON: Partial<Record<string, string>> = {
-  prediction: `You’ve used today’s ${FREE_PREDICTIONS_PER_DAY} free predictions`,
+  prediction: `${FREE_PREDICTIONS_PER_DAY} of ${FREE_PREDICTIONS_PER_DAY} free predictions used`,
   reaction: 'This reaction is part of Pro',
   drill: 'The Daily Drill is part of Pro',
 } satisfies Record<AccessRequest['kind'], string>;
+
+const BUSY_LABELS = { purchase: 'Waiting for the store', restore: 'Restoring purchases' };
 
 /** `reason` is the kind of the blocked request. The caller reacts to the entitlement that a purchase caches. */
 export function Paywall({ reason = '' }: { reason?: string }): ReactElement {
@@ -40,7 +43,11 @@ export function Paywall({ reason = '' }: { reason?: string }): ReactElement {
         <>
           {notice && <StoreNotice kind={notice} />}
           {product ? (
-            <PaywallAction product={product} actions={actions} />
+            <Button
+              label={actions.runningAction ? BUSY_LABELS[actions.runningAction] : describePlan(product).actionLabel}
+              isBusy={isRunning}
+              onPress={() => actions.purchase(product.id)}
+            />
           ) : (
             <Button
               label={query.status === 'loading' ? 'Loading prices' : 'Try again'}
@@ -48,6 +55,9 @@ export function Paywall({ reason = '' }: { reason?: string }): ReactElement {
               onPress={retry}
             />
           )}
+          <Text variant="caption" color="textSecondary" isCentered>
+            {product ? describePlan(product).renewalTerms : GENERAL_RENEWAL_TERMS}
+          </Text>
           <PaywallLinks onRestore={actions.restore} />
         </>
       }

@@ -38,7 +38,7 @@ const NOTICES: Record<StoreNoticeKind, Notice> = {
   },
   nothingToRestore: {
     title: 'Nothing to restore',
-    detail: 'This store account has no active subscription.',
+    detail: 'No active subscription was found.',
     icon: Info,
     color: 'text',
     background: 'surfaceMuted',

@@ -23,13 +23,8 @@ export function SubscriptionSettings(): ReactElement {
       <ListRow
         title="Restore purchases"
         onPress={restore}
-        trailing={
-          runningAction ? (
-            <ActivityIndicator aria-label="Restoring" color={colors.textSecondary} />
-          ) : (
-            <Icon source={RefreshCw} color="textSecondary" />
-          )
-        }
+        leading={<Icon source={RefreshCw} color="textSecondary" />}
+        trailing={runningAction && <ActivityIndicator aria-label="Restoring" color={colors.textSecondary} />}
       />
       {notice && (
         <View style={styles.notice}>

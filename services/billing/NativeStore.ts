@@ -21,7 +21,7 @@ export interface StorePurchase {
   state: 'purchased' | 'pending' | 'unverified';
   isAcknowledged: boolean;
   /** Google Play reports neither this nor `isTrial` to the client. */
-  expiresAtMs?: number | null;
+  expiresAtMs?: number;
   isTrial?: boolean;
 }
 

@@ -6,6 +6,10 @@ const PLANS: Record<ProductId, { name: string; period: string }> = {
   pro_weekly: { name: 'Weekly', period: 'week' },
 };
 
+const CANCELLATION_TERMS = 'Cancel any time in your store account.';
+
+export const GENERAL_RENEWAL_TERMS = `Subscriptions renew automatically.\n${CANCELLATION_TERMS}`;
+
 export interface PlanText {
   name: string;
   note: string;
@@ -22,7 +26,7 @@ export function describePlan({ id, displayPrice, trialDayCount }: Product): Plan
     note: trialDayCount ? `${trialDayCount}-day free trial` : `Billed every ${period}`,
     price: `${displayPrice} / ${period}`,
     actionLabel: trialDayCount ? 'Start free trial' : 'Subscribe',
-    renewalTerms: `${trialTerms}${displayPrice} a ${period}. Renews automatically. Cancel any time in your store account.`,
+    renewalTerms: `${trialTerms}${displayPrice} a ${period}. Renews automatically. ${CANCELLATION_TERMS}`,
   };
 }
 
