@@ -1,12 +1,22 @@
 import { REACTIONS } from '../../data/reactions';
-import { getElement } from '../../services/chemistry/molecule';
+import { getElement, type Molecule, splitFragments } from '../../services/chemistry/molecule';
+import { removeRedundantStereo } from '../../services/chemistry/stereogenicity';
+import { showsStoredGeometry } from '../../services/depiction/layout/layoutDefects';
 import { getBondOutline } from '../../services/depiction/scene/bondShapes';
 import { getClearance, type Obstacles } from '../../services/depiction/scene/freePosition';
 import { CHARGE_RADIUS, ELECTRON_RADIUS, STROKE_WIDTH } from '../../services/depiction/scene/scene';
 import { layOutMechanism } from '../../services/mechanism/layOutMechanism';
 import type { ArrowShape, ElectronShape, Snapshot } from '../../services/mechanism/stepFrame';
 import { presentExample } from '../../services/result/presentPrediction';
-import { type Bounds, getDistance, getDistanceToBounds, interpolatePoints, type Point } from '../../utils/geometry';
+import { sumBy } from '../../utils/collections';
+import {
+  type Bounds,
+  getAngle,
+  getDistance,
+  getDistanceToBounds,
+  interpolatePoints,
+  type Point,
+} from '../../utils/geometry';
 
 const MIN_ATOM_DISTANCE = 0.4;
 
@@ -111,6 +121,34 @@ function findCloseAtoms({ scene, coordinates }: Snapshot): string[] {
   );
 }
 
+/** Lifts wedges and dashes out of the page, and compares the handedness of the result with the configuration. */
+function findWrongWedges({ scene, coordinates }: Snapshot, molecule: Molecule): string[] {
+  const stereoBonds = scene.bonds.filter(({ polygon, segments }) => polygon || segments.length > 3);
+  return molecule.atoms.flatMap(({ id, configuration }) => {
+    if (!configuration || !stereoBonds.some(({ a }) => a === id)) return [];
+    const drawnVectors = configuration.map((neighborId) => {
+      const bond = scene.bonds.find(({ a, b }) => [a, b].includes(id) && [a, b].includes(neighborId));
+      if (!bond) return undefined;
+      const angle = getAngle(coordinates.get(id)!, coordinates.get(neighborId)!);
+      const height = bond.a === id && stereoBonds.includes(bond) ? (bond.polygon ? 1 : -1) : 0;
+      return [Math.cos(angle), -Math.sin(angle), height];
+    });
+    const hiddenVector = [0, 1, 2].map((axis) => -sumBy(drawnVectors, (vector) => vector?.[axis] ?? 0));
+    const [apex, ...base] = drawnVectors.map((vector) => vector ?? hiddenVector);
+    const [u, v, w] = base.map((vector) => vector.map((value, axis) => value - apex[axis]));
+    const volume =
+      u[0] * (v[1] * w[2] - v[2] * w[1]) - u[1] * (v[0] * w[2] - v[2] * w[0]) + u[2] * (v[0] * w[1] - v[1] * w[0]);
+    return volume > 0 ? [] : [`atom ${id} has the wrong wedges`];
+  });
+}
+
+function findWrongDoubleBonds({ coordinates }: Snapshot, molecule: Molecule): string[] {
+  return splitFragments(molecule)
+    .filter(({ atoms }) => atoms.some(({ id }) => coordinates.has(id)))
+    .filter((fragment) => !showsStoredGeometry({ molecule: removeRedundantStereo(fragment), coordinates }))
+    .map(() => 'a double bond has the wrong geometry');
+}
+
 describe.each(REACTIONS)('$id', ({ examples }) => {
   describe.each(examples)('$reactant', (example) => {
     const listSteps = () =>
@@ -139,6 +177,16 @@ describe.each(REACTIONS)('$id', ({ examples }) => {
         ...findClippedShapes(listShapes(frame.before, frame.electrons, frame.arrows), frame.stillBounds),
         ...findClippedShapes(listShapes(frame.after), frame.bounds),
       ]);
+      expect(defects).toEqual([]);
+    });
+
+    test('wedges and double bonds show the stereochemistry of the step', () => {
+      const defects = findDefects(({ step, frame }) =>
+        [findWrongWedges, findWrongDoubleBonds].flatMap((find) => [
+          ...find(frame.before, step.before),
+          ...find(frame.after, step.after),
+        ]),
+      );
       expect(defects).toEqual([]);
     });
 

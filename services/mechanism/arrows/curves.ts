@@ -11,7 +11,7 @@ import type { ArrowShape } from '../stepFrame';
 const SAMPLE_COUNT = 28;
 const HEAD_LENGTH = 0.21;
 const HEAD_HALF_WIDTH = 0.085;
-const FISHHOOK_WIDTH = 0.17;
+const FISHHOOK_WIDTH = 0.14;
 /** The back of the head is notched to this fraction of its length. */
 const NOTCH_FRACTION = 0.75;
 

@@ -1,9 +1,11 @@
-import { sumBy } from '../../../utils/collections';
+import { minBy, sumBy } from '../../../utils/collections';
 import { getBounds, getCorners, getDistance, type Point } from '../../../utils/geometry';
+import type { AtomId } from '../../chemistry/molecule';
 import { getBondOutline } from '../../depiction/scene/bondShapes';
 import { findFreePosition, getClearance, isFreePosition, type Obstacles } from '../../depiction/scene/freePosition';
 import { CHARGE_RADIUS, ELECTRON_RADIUS, type Scene, type Segment } from '../../depiction/scene/scene';
 import type { Arrow } from '../../prediction/mechanism/applyArrows';
+import { findOpenChainAttack } from '../layout/backsideAttack';
 import { getPoint } from '../layout/conformation';
 import { type DrawnFragment, mergeFragments } from '../layout/drawFragment';
 import type { StepChanges } from '../layout/stepChanges';
@@ -21,6 +23,7 @@ import { type Route, routeArrow } from './routeArrow';
 import { createBondTail, createElectronTerminal, createTip, type Terminal } from './terminals';
 
 const MARGIN = 0.1;
+const BLOCKED_ROUTE_COST = 5;
 /** A charge further than this from its atom could be read as another atom's. */
 const MAX_CHARGE_DISTANCE = 0.6;
 
@@ -43,6 +46,33 @@ function listRouteObstacles({ points, tail }: Route, isFishhook: boolean): Obsta
     .concat(tail.ownObstacles ?? []);
 }
 
+type RouteArrow = (arrow: Arrow, others: readonly Route[]) => Route;
+
+function routeInTurn(arrows: readonly Arrow[], route: RouteArrow): Route[] {
+  const routes: Route[] = [];
+  arrows.forEach((arrow) => routes.push(route(arrow, routes)));
+  // An earlier arrow that a later one has come close to is routed again, to make room.
+  arrows.slice(0, -1).forEach((arrow, index) => {
+    const laterObstacles = routes
+      .slice(index + 1)
+      .flatMap((other) => listRouteObstacles(other, arrow.electronCount === 1));
+    if (routes[index].points.every((point) => getObstacleCost(point, laterObstacles) === 0)) return;
+    routes[index] = route(
+      arrow,
+      routes.filter((_, otherIndex) => otherIndex !== index),
+    );
+  });
+  return routes;
+}
+
+/** When a later arrow is left with no clear route, the arrows also choose in the opposite order. */
+function routeInBestOrder(arrows: readonly Arrow[], route: RouteArrow): Route[] {
+  const routes = routeInTurn(arrows, route);
+  if (routes.slice(1).every(({ cost }) => cost < BLOCKED_ROUTE_COST)) return routes;
+  const reversedRoutes = routeInTurn([...arrows].reverse(), route).reverse();
+  return minBy([routes, reversedRoutes], (candidate) => sumBy(candidate, ({ cost }) => cost));
+}
+
 /** Moves the charges and the resting radical dots out of the way of the arrows and the lone pairs. */
 function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omit<ArrowDrawing, 'cost'>): {
   scene: Scene;
@@ -63,7 +93,7 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
     boxes,
   };
   let cost = 0;
-  const placeMark = <Mark extends { atomId: number; center: Point }>(mark: Mark, radius: number): Mark => {
+  const placeMark = <Mark extends { atomId: AtomId; center: Point }>(mark: Mark, radius: number): Mark => {
     const atom = getPoint(coordinates, mark.atomId);
     // The scene has put the mark where a textbook does, which is kept unless something has come in the way.
     const isInPlace =
@@ -83,7 +113,8 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
 }
 
 /** Draws the arrows between fragments that have their positions, with the unshared electrons that they start from. */
-export function drawArrows(fragments: readonly DrawnFragment[], { arrows, backsideAttack }: StepChanges): ArrowDrawing {
+export function drawArrows(fragments: readonly DrawnFragment[], changes: StepChanges): ArrowDrawing {
+  const { arrows } = changes;
   const snapshot = mergeFragments(fragments);
   const { scene, coordinates } = snapshot;
   const slotsByAtomId = placeElectrons(fragments, arrows);
@@ -108,24 +139,15 @@ export function drawArrows(fragments: readonly DrawnFragment[], { arrows, backsi
       others.flatMap((other) => listRouteObstacles(other, arrow.electronCount === 1)),
     );
     return routeArrow(
-      { tails: freeSlots.length > 0 ? freeSlots : slots, tip: createTip(snapshot, arrow, backsideAttack) },
+      {
+        tails: freeSlots.length > 0 ? freeSlots : slots,
+        tip: createTip(snapshot, arrow, findOpenChainAttack(changes)),
+      },
       obstacles,
       coordinates,
     );
   };
-  const routes: Route[] = [];
-  arrows.forEach((arrow) => routes.push(route(arrow, routes)));
-  // An earlier arrow that a later one has come close to is routed again, to make room.
-  arrows.slice(0, -1).forEach((arrow, index) => {
-    const laterObstacles = routes
-      .slice(index + 1)
-      .flatMap((other) => listRouteObstacles(other, arrow.electronCount === 1));
-    if (routes[index].points.every((point) => getObstacleCost(point, laterObstacles) === 0)) return;
-    routes[index] = route(
-      arrow,
-      routes.filter((_, otherIndex) => otherIndex !== index),
-    );
-  });
+  const routes = routeInBestOrder(arrows, route);
 
   const movingElectrons = routes.flatMap(({ tail }) => tail.electrons ?? []);
   const drawing = {

@@ -38,6 +38,7 @@ const NARROW_HOOKS = [
 ]);
 const MAX_TIP_DISTANCE = 0.4;
 const MIN_LENGTH = 0.45;
+const MIN_HOOK_WIDTH = 0.33;
 const PREFERRED_LENGTH = 0.85;
 const SAMPLE_SPACING = 0.09;
 
@@ -105,15 +106,16 @@ function resample(points: readonly Point[]): Point[] {
   return samples;
 }
 
-/** Returns how far a trimmed curve is from being long enough, and from pointing at `tip` from close by. */
+/** Returns how far a trimmed curve is from being long and open enough, and from pointing at `tip` from close by. */
 function getFitCost(points: readonly Point[], tip: Terminal): number {
   const end = points[points.length - 1];
   const length = getPolylineLength(points);
-  if (length < MIN_LENGTH || getDistance(points[0], end) < MIN_LENGTH / 2) return Infinity;
+  if (length < MIN_LENGTH) return Infinity;
+  const pinch = Math.max(0, MIN_HOOK_WIDTH - getDistance(points[0], end));
   // A tip that stops far from its atom points at the wrong letter of the label.
   const shortfall = Math.max(0, getDistance(end, tip.point) - MAX_TIP_DISTANCE);
   const aimError = getAngleDifference(getHeadAngle(points), getAngle(end, tip.point));
-  return 4 * Math.max(0, PREFERRED_LENGTH - length) + 6 * shortfall + 2 * aimError ** 2;
+  return 4 * Math.max(0, PREFERRED_LENGTH - length) + 6 * shortfall + 10 * pinch + 2 * aimError ** 2;
 }
 
 /** Returns the curve from one of `tails` to `tip` that is best shaped and keeps clearest of `obstacles`. */

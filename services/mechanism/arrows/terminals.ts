@@ -16,7 +16,7 @@ const ELECTRON_GAP = 0.125;
 const FISHHOOK_GAP = 0.1;
 /** The fraction of a forming bond that each of its fishhooks crosses. */
 const FISHHOOK_REACH = 0.43;
-const FISHHOOK_SHIFT = 0.2;
+const FISHHOOK_SHIFT = 0.22;
 
 /** One end of an arrow. The curve runs to `point`, and is cut off where `getMargin` is negative. */
 export interface Terminal {
@@ -81,7 +81,9 @@ export function createBondTail(snapshot: Snapshot, arrow: Arrow): Terminal {
   const { from, to } = arrow;
   const bondTerminal = findBondTerminal(snapshot, from);
   if (!bondTerminal) return createAtomTerminal(snapshot, getFarAtomId(from, to));
-  return shiftToOwnHalf(bondTerminal, getSitePoints(snapshot, from, to)[0], arrow);
+  // A hook back onto a bare carbon needs the whole half of its bond.
+  const isOntoVertex = to.length === 1 && !snapshot.scene.labels.some(({ atomId }) => atomId === to[0]);
+  return isOntoVertex ? bondTerminal : shiftToOwnHalf(bondTerminal, getSitePoints(snapshot, from, to)[0], arrow);
 }
 
 /** A full arrow that forms a bond ends at the attacked atom. Fishhooks that form one meet between its atoms. */

@@ -11,6 +11,7 @@ import {
   type Point,
 } from '../../../utils/geometry';
 import {
+  type AtomId,
   getElement,
   getHeavyAtoms,
   getHeavyNeighborIds,
@@ -47,7 +48,7 @@ export function placeProduct(product: Molecule, source: PlacedMolecule, changes:
   const reference = isInverted ? invertUmbrella(source.coordinates, changes) : source.coordinates;
   const skeleton = turnNucleophileToBack(placeSkeleton(product, reference), source.coordinates, changes);
   const coordinates = new Map(skeleton.coordinates);
-  const isUnmoved = (atomId: number): boolean =>
+  const isUnmoved = (atomId: AtomId): boolean =>
     reference.has(atomId) && getDistance(getPoint(reference, atomId), getPoint(coordinates, atomId)) < 0.05;
   reference.forEach((point, atomId) => {
     if (!hasAtom(product, atomId) || getElement(product, atomId) !== 'H' || coordinates.has(atomId)) return;

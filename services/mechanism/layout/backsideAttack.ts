@@ -24,7 +24,7 @@ import type { BacksideAttack, StepChanges } from './stepChanges';
 // leaving group lie in the page on one line, and the other three bonds fold over.
 
 /** The angle between the hydrogen and the substituent that shares its side of the umbrella. */
-const HYDROGEN_OFFSET_ANGLE = Math.PI / 4;
+const HYDROGEN_OFFSET_ANGLE = (52 * Math.PI) / 180;
 
 interface Umbrella extends BacksideAttack {
   hydrogenId: AtomId;
@@ -42,7 +42,7 @@ function getHeavySubstituentIds(molecule: Molecule, { centerId, leavingId }: Bac
 }
 
 /** Returns the attack if it joins two molecules at an open-chain carbon. */
-function findOpenChainAttack(changes: StepChanges): BacksideAttack | undefined {
+export function findOpenChainAttack(changes: StepChanges): BacksideAttack | undefined {
   const attack = changes.backsideAttack;
   if (!attack) return undefined;
   const molecule = getReactant(changes, attack.centerId);

@@ -4,22 +4,17 @@ import {
   type AtomId,
   type AtomPair,
   getBondOrder,
-  getElement,
   getNeighborIds,
   hasAtom,
-  isSp3Carbon,
   type Molecule,
 } from '../../chemistry/molecule';
 import { findSmallestRing } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import type { Arrow } from '../../prediction/mechanism/applyArrows';
 import { getBondAngle, getBranchSize, swingBranch } from './conformation';
-import { getPartnerIds, type StepChanges } from './stepChanges';
 
 // These functions rearrange the bonds around one atom. Wedges are assigned afterward, so the configuration is kept.
 
-/** A branch with more atoms than an ethyl group is not moved out of a leaving group's way. */
-const MAX_EXCHANGED_BRANCH_SIZE = 7;
 const HOOK_GAP_ANGLE = (105 * Math.PI) / 180;
 const MIN_GAP_ANGLE = Math.PI / 3;
 
@@ -29,7 +24,7 @@ function getTurn(placed: PlacedMolecule, from: AtomPair, to: AtomPair): number {
 }
 
 /** Returns the other drawn bonds of the first atom of `bond`, clockwise from `bond`. */
-function listOtherBonds(placed: PlacedMolecule, bond: AtomPair): AtomPair[] {
+export function listOtherBonds(placed: PlacedMolecule, bond: AtomPair): AtomPair[] {
   const bonds = getNeighborIds(placed.molecule, bond[0])
     .filter((atomId) => atomId !== bond[1] && placed.coordinates.has(atomId))
     .map((atomId): AtomPair => [bond[0], atomId]);
@@ -41,42 +36,9 @@ function getBranchWeight(molecule: Molecule, bond: AtomPair): number {
   return findSmallestRing(molecule, bond) ? Infinity : getBranchSize(molecule, bond);
 }
 
-/** Returns the hydrogen, β carbon, α carbon and leaving atom of a concerted elimination. */
-function findElimination({ molecule }: PlacedMolecule, { brokenBonds }: StepChanges): AtomId[] | undefined {
-  const losses = brokenBonds
-    .flat()
-    .filter((atomId) => hasAtom(molecule, atomId) && isSp3Carbon(molecule, atomId))
-    .map((carbonId) => [getPartnerIds(brokenBonds, carbonId)[0], carbonId]);
-  const beta = losses.find(([lostId]) => getElement(molecule, lostId) === 'H');
-  const alpha =
-    beta &&
-    losses.find(
-      ([lostId, carbonId]) =>
-        getElement(molecule, lostId) !== 'H' && getNeighborIds(molecule, beta[1]).includes(carbonId),
-    );
-  return beta && alpha && [beta[0], beta[1], alpha[1], alpha[0]];
-}
-
-function exchangeBranches(placed: PlacedMolecule, [first, second]: readonly AtomPair[]): PlacedMolecule {
+export function exchangeBranches(placed: PlacedMolecule, [first, second]: readonly AtomPair[]): PlacedMolecule {
   const turn = getBondAngle(placed, second) - getBondAngle(placed, first);
   return swingBranch(swingBranch(placed, first, turn), second, -turn);
-}
-
-/** Draws the leaving group of an open-chain E2 opposite its hydrogen. */
-export function turnLeavingGroupAnti(placed: PlacedMolecule, changes: StepChanges): PlacedMolecule {
-  const { molecule } = placed;
-  const elimination = findElimination(placed, changes);
-  if (!elimination || findSmallestRing(molecule, [elimination[2]])) return placed;
-  const [hydrogenId, betaId, alphaId, leavingId] = elimination;
-  const leavingBond: AtomPair = [alphaId, leavingId];
-  const otherBonds = listOtherBonds(placed, leavingBond).filter(
-    (bond) => bond[1] !== betaId && getBranchSize(molecule, bond) <= MAX_EXCHANGED_BRANCH_SIZE,
-  );
-  const antiAngle = getBondAngle(placed, [hydrogenId, betaId]);
-  const antiBond = minBy([leavingBond, ...otherBonds], (bond) =>
-    getAngleDifference(getBondAngle(placed, bond), antiAngle),
-  );
-  return exchangeBranches(placed, [leavingBond, antiBond]);
 }
 
 /** Exchanges two branches of a four-bonded atom, if that is needed to bring its bonds to the outer two atoms side by side. */

@@ -15,6 +15,7 @@ import { buildScene } from '../../depiction/scene/buildScene';
 import type { Scene } from '../../depiction/scene/scene';
 
 import type { Snapshot } from '../stepFrame';
+import { redrawAntiHydrogen } from './antiElimination';
 import { redrawBacksideWedges } from './backsideAttack';
 import { getLetterCenters } from './crowding';
 import type { StepChanges } from './stepChanges';
@@ -76,10 +77,9 @@ export function drawFragment(
   { target, expandedAtomIds = [] }: DrawingOptions = {},
 ): DrawnFragment {
   const { molecule } = placed;
-  const plain = redrawBacksideWedges(
+  const plain = [redrawBacksideWedges, redrawAntiHydrogen].reduce(
+    (current, redraw) => redraw(current, placed, changes),
     depictMolecule(placed, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
-    placed,
-    changes,
   );
   const depiction = { ...plain, atoms: plain.atoms.map((atom) => labelAtom(molecule, atom, changes)) };
   const atom = depiction.atoms.find(

@@ -1,8 +1,8 @@
+import { memoizeByIdentity } from '../../../utils/memoize';
 import { type AtomId, type Molecule, replaceAtoms, splitFragments } from '../../chemistry/molecule';
 import { getConfiguredCenterIds } from '../../chemistry/stereo';
 import { removeRedundantStereo } from '../../chemistry/stereogenicity';
 import type { MechanismStep } from '../../prediction/mechanism/Mechanism';
-import { memoizeByIdentity } from '../../../utils/memoize';
 
 /** Returns the stereocenters that share their fragment with another, so that their wedges show a relative geometry. */
 const getRelativeCenterIds = memoizeByIdentity((molecule: Molecule): AtomId[] =>

@@ -14,9 +14,10 @@ import { findShortestPath } from '../../chemistry/rings';
 import type { PlacedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
 
+import { turnLeavingGroupAnti } from './antiElimination';
 import { placeUmbrellaHydrogen } from './backsideAttack';
 import { foldChain, getPoint } from './conformation';
-import { fanOutBranches, findArrowCorners, makeBondsAdjacent, turnLeavingGroupAnti, widenGap } from './bondDirections';
+import { fanOutBranches, findArrowCorners, makeBondsAdjacent, widenGap } from './bondDirections';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
