@@ -25,7 +25,7 @@ export function ChoiceGrid({ choices, selectedChoice, onSelect }: ChoiceGridProp
     gridWidth,
   );
   return (
-    <View role="radiogroup" aria-label="Products" style={styles.grid}>
+    <View role="radiogroup" aria-label="Products" style={[styles.grid, columnCount === 2 && styles.twoColumns]}>
       {choices.map((choice, index) => {
         const isSelected = choice === selectedChoice;
         return (
@@ -54,6 +54,8 @@ export function ChoiceGrid({ choices, selectedChoice, onSelect }: ChoiceGridProp
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexGrow: 1, alignContent: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
+  /** Two rows of the tallest pictures. */
+  twoColumns: { maxHeight: 440 },
   choice: {
     flexGrow: 1,
     padding: CHOICE_INSET - 1,

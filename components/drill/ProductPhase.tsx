@@ -1,5 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ProductChoice, ProductQuestion } from '../../services/drill/productQuestion';
 import { ReactionScheme } from '../molecule/ReactionScheme';
@@ -13,6 +14,9 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ChoiceGrid } from './ChoiceGrid';
 
+/** In points. On a narrower screen the full-size title takes two lines from the choices. */
+const MIN_TITLE_SCREEN_WIDTH = 360;
+
 interface ProductPhaseProps {
   header: ReactNode;
   question: ProductQuestion;
@@ -22,6 +26,7 @@ interface ProductPhaseProps {
 
 export function ProductPhase({ header, question, isRepeat, onCheck }: ProductPhaseProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_TITLE_SCREEN_WIDTH;
   const [selectedChoice, setSelectedChoice] = useState<ProductChoice>();
   const selectChoice = (choice: ProductChoice): void => {
     playSelectionHaptic();
@@ -34,8 +39,8 @@ export function ProductPhase({ header, question, isRepeat, onCheck }: ProductPha
         <Button label="Check" isDisabled={!selectedChoice} onPress={() => selectedChoice && onCheck(selectedChoice)} />
       }
     >
-      {isRepeat && <Badge label="Second try: same reaction, new molecule" tone="accent" icon={Repeat} />}
-      <Text role="heading" variant="title">
+      {isRepeat && <Badge label="Second try, on a new molecule" tone="accent" icon={Repeat} />}
+      <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
         Pick the major product
       </Text>
       <ZoomableFigure panels={[{ picture: question.reactant }]} style={styles.scheme}>

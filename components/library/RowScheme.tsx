@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 // Lengths are in points.
 const BOND_LENGTH = 23;
-const MIN_BOND_LENGTH = 14;
+const MIN_BOND_LENGTH = 15;
 const MAX_HEIGHT = 110;
 /** The margins of the screen and the card, and a typical arrow with its gaps. */
 const RESERVED_WIDTH = 186;

@@ -5,7 +5,7 @@ import type { Picture } from '../depiction/picture';
 const MAX_BOND_LENGTH = 34;
 /** Keeps four rows on one screen. */
 const MAX_ONE_COLUMN_BOND_LENGTH = 27;
-const MIN_TWO_COLUMN_BOND_LENGTH = 19;
+const MIN_TWO_COLUMN_BOND_LENGTH = 23;
 const MAX_PICTURE_HEIGHT = 150;
 const PLUS_SIGN_WIDTH = 28;
 /** In one column, the letter stands beside the picture. */

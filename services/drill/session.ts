@@ -50,7 +50,7 @@ export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
 /** Says what an answer means for the schedule. `item` is the reaction's item after the answer was recorded. */
 export function describeOutcome(outcome: SessionOutcome, item: DrillItem | undefined, today: LocalDate): string {
   const verdict = RESULT_LABELS[outcome.result];
-  if (needsRepeat(outcome, outcome.result)) return `${verdict}. It comes back at the end.`;
+  if (needsRepeat(outcome, outcome.result)) return `${verdict}. Back at the end.`;
   if (!item || outcome.kind === 'extra') return `${verdict}.`;
   return `${verdict}. Next review ${formatDueDate(item.dueDate, today)}.`;
 }

@@ -27,7 +27,7 @@ test('acceptance 7: a wrong order brings the item back at the end, and the next 
   // The cards never start in the right order.
   await tapButton(page, 'Check');
   await tapButton(page, 'Continue');
-  await expect(page.getByText('Second try: same reaction, new molecule')).toBeVisible();
+  await expect(page.getByText('Second try, on a new molecule')).toBeVisible();
 
   await page.clock.setFixedTime('2027-03-02T10:00:00-05:00');
   await page.goto('/');

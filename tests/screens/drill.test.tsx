@@ -54,7 +54,7 @@ test('acceptance 7: a wrong order brings the item back at the end, and the next 
   const app = await renderDrill();
   await missMechanism(app);
   await pressButton(app, 'Continue');
-  expect(screen.getByText('Second try: same reaction, new molecule')).toBeOnTheScreen();
+  expect(screen.getByText('Second try, on a new molecule')).toBeOnTheScreen();
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 
   const { database } = await relaunchDrill(app, NEXT_DAY);
@@ -97,7 +97,7 @@ test('a wrong pick survives closing the app before the mechanism', async () => {
   await checkProduct(app, SN1.wrongChoices[0]);
   const { database } = await relaunchDrill(app);
   expect(database.drillItems.find('sn1')).toMatchObject({ box: 0, lastResult: 'product_wrong' });
-  expect(await screen.findByText('Second try: same reaction, new molecule')).toBeOnTheScreen();
+  expect(await screen.findByText('Second try, on a new molecule')).toBeOnTheScreen();
 });
 
 test('only the first check of a mechanism is stored', async () => {
@@ -129,7 +129,7 @@ test('a Pro user without history gets ten new reactions', async () => {
   expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
 });
 
-test('a link to the drill is gated for a free user', async () => {
+test('a link to the drill shows the Paywall to a free user', async () => {
   await renderApp({ route: '/drill', scenario: 'free' });
-  expect(await screen.findByText('This is part of Arrowise Pro.')).toBeOnTheScreen();
+  expect(await screen.findByText('The Daily Drill is part of Pro')).toBeOnTheScreen();
 });

@@ -52,9 +52,9 @@ test('a free row opens its detail with the tested point', async () => {
   expect(await screen.findByText(getReaction('sn1').testedPoint)).toBeOnTheScreen();
 });
 
-test('a link to a locked reaction is gated', async () => {
+test('a link to a locked reaction shows the Paywall', async () => {
   await renderApp({ route: '/library/wittig_reaction', scenario: 'free' });
-  expect(await screen.findByText('This is part of Arrowise Pro.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Know why every/)).toBeOnTheScreen();
 });
 
 test('a link to an unknown reaction shows a way back', async () => {
