@@ -40,6 +40,7 @@ export function getPoint(coordinates: Coordinates, atomId: AtomId): Point {
   return point;
 }
 
+/** Reflects `point` in the line through `from` and `to`. */
 export function reflectPoint(point: Point, from: Point, to: Point): Point {
   return addPoints(from, rotatePoint(subtractPoints(point, from), 2 * (getAngle(from, to) - getAngle(from, point))));
 }

@@ -13,12 +13,11 @@ import type { DepictedAtom, Depiction, PlacedMolecule } from '../../depiction/de
 import { createAtomLabels } from '../../depiction/scene/atomLabels';
 import { buildScene } from '../../depiction/scene/buildScene';
 import type { Scene } from '../../depiction/scene/scene';
-
 import type { Snapshot } from '../stepFrame';
 import { redrawAntiHydrogen } from './antiElimination';
 import { redrawBacksideWedges } from './backsideAttack';
 import { getLetterCenters } from './crowding';
-import type { StepChanges } from './stepChanges';
+import { getPartnerIds, type StepChanges } from './stepChanges';
 
 /** A letter this close to its atom is the atom's own symbol. */
 const SYMBOL_RADIUS = 0.2;
@@ -47,21 +46,26 @@ function labelAtom(molecule: Molecule, atom: DepictedAtom, changes: StepChanges)
   return needsLabel(molecule, atom.id, changes) ? { ...atom, isLabelled: true } : atom;
 }
 
-/** Writes the hydrogens of `atom` away from `target`, as in H₂O and OH₂, so that its lone pairs face `target`. */
-function turnLabelToward(
-  scene: Scene,
-  { atom, neighbors }: { atom: DepictedAtom; neighbors: readonly Point[] },
+/** Writes the hydrogens of an electron donor away from `target`, as in H₂O and OH₂, so that its lone pairs face it. */
+function turnDonorLabel(
+  { scene, depiction }: Pick<DrawnFragment, 'scene' | 'depiction'>,
   target: Point,
+  { arrows }: StepChanges,
 ): Scene {
-  const bondAngles = neighbors.map((neighbor) => getAngle(atom, neighbor));
-  const isStacked = scene.labels.filter(({ atomId }) => atomId === atom.id).length > 1;
-  if (neighbors.length > 0 && !isStacked) return scene;
-  const targetAngle = isStacked ? getAngle(atom, target) : target.x < atom.x - 0.1 ? Math.PI : 0;
-  const labels = [
-    ...scene.labels.filter(({ atomId }) => atomId !== atom.id),
-    ...createAtomLabels(atom, [...bondAngles, targetAngle]),
-  ];
-  return { ...scene, labels };
+  const donor = depiction.atoms.find(
+    ({ id, hCount }) => hCount > 0 && arrows.some(({ from }) => from.length === 1 && from[0] === id),
+  );
+  if (!donor) return scene;
+  const neighborIds = getPartnerIds(
+    depiction.bonds.map(({ a, b }) => [a, b]),
+    donor.id,
+  );
+  const bondAngles = depiction.atoms.filter(({ id }) => neighborIds.includes(id)).map((atom) => getAngle(donor, atom));
+  const otherLabels = scene.labels.filter(({ atomId }) => atomId !== donor.id);
+  const isStacked = scene.labels.length - otherLabels.length > 1;
+  if (bondAngles.length > 0 && !isStacked) return scene;
+  const targetAngle = isStacked ? getAngle(donor, target) : target.x < donor.x - SYMBOL_RADIUS / 2 ? Math.PI : 0;
+  return { ...scene, labels: [...otherLabels, ...createAtomLabels(donor, [...bondAngles, targetAngle])] };
 }
 
 export interface DrawingOptions {
@@ -82,12 +86,8 @@ export function drawFragment(
     depictMolecule(placed, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
   );
   const depiction = { ...plain, atoms: plain.atoms.map((atom) => labelAtom(molecule, atom, changes)) };
-  const atom = depiction.atoms.find(
-    ({ id, hCount }) => hCount > 0 && changes.arrows.some(({ from }) => from.length === 1 && from[0] === id),
-  );
-  const neighbors = depiction.atoms.filter(({ id }) => atom && getNeighborIds(molecule, atom.id).includes(id));
-  const scene =
-    target && atom ? turnLabelToward(buildScene(depiction), { atom, neighbors }, target) : buildScene(depiction);
+  const plainScene = buildScene(depiction);
+  const scene = target ? turnDonorLabel({ scene: plainScene, depiction }, target, changes) : plainScene;
   const atomPoints = new Map(depiction.atoms.map(({ id, x, y }) => [id, { x, y }]));
   const letterCenters = scene.labels.flatMap(({ atomId, bounds }) =>
     getLetterCenters(bounds).filter((center) => getDistance(center, atomPoints.get(atomId) as Point) > SYMBOL_RADIUS),

@@ -18,6 +18,9 @@ import { findStepChanges } from './stepChanges';
 const CLEAN_ARROW_COST = 2.6;
 const MAX_TRIED_PLACEMENT_COUNT = 6;
 
+/** One atom of the substrate outweighs a whole reagent. */
+const SUBSTRATE_ATOM_WEIGHT = 100;
+
 interface Arrangement {
   fragments: readonly DrawnFragment[];
   drawing: ArrowDrawing;
@@ -55,12 +58,13 @@ export function layOutStep(step: MechanismStep, substrate: Molecule, reference: 
   const reactants = changes.reactants.map((molecule) => layOutReactant(molecule, changes, reference));
   const anchor = maxBy(
     reactants,
-    ({ molecule }) => 100 * countSharedAtoms(molecule, substrate) + getHeavyAtoms(molecule).length,
+    ({ molecule }) => SUBSTRATE_ATOM_WEIGHT * countSharedAtoms(molecule, substrate) + getHeavyAtoms(molecule).length,
   );
   const mainProduct = placeProduct(
     maxBy(
       changes.products,
-      (product) => 100 * countSharedAtoms(product, substrate) + countSharedAtoms(product, anchor.molecule),
+      (product) =>
+        SUBSTRATE_ATOM_WEIGHT * countSharedAtoms(product, substrate) + countSharedAtoms(product, anchor.molecule),
     ),
     anchor,
     changes,

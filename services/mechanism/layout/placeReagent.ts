@@ -26,9 +26,25 @@ import type { StepChanges } from './stepChanges';
 const DIRECTION_COUNT = 24;
 const ROTATION_COUNT = 12;
 const DISTANCES = [CONTACT_DISTANCE + 0.15, CONTACT_DISTANCE + 0.6, CONTACT_DISTANCE + 1.2];
-const MAX_CANDIDATE_COUNT = 8;
+const MAX_SITE_COUNT = 8;
+const REACTION_CENTER_RADIUS = 0.55;
 /** Atoms further than this from the reaction center are out of a reagent's reach. */
 const NEIGHBORHOOD_RADIUS = 6;
+
+/** The relative costs of a placement's faults. */
+const WEIGHTS = {
+  crowding: 2,
+  /** Atoms in the way of the arrow between the two reaction centers. */
+  blockedByFixed: 0.12,
+  blockedByReagent: 0.5,
+  extraDistance: 0.9,
+  verticalApproach: 0.2,
+  unevenContacts: 3,
+  figureWidth: 0.2,
+  offBackside: 2.2,
+  /** The reagent comes from another side than the one on which it ends up. */
+  offDestination: 0.6,
+};
 
 export interface ReagentPlacement {
   cost: number;
@@ -83,6 +99,7 @@ interface Orientation {
   /** Maps a point of the reagent to its offset from the reagent's reaction center. */
   mapPoint: (point: Point) => Point;
   offsets: readonly Point[];
+  contactOffsets: readonly Point[];
   cost: number;
 }
 
@@ -93,7 +110,8 @@ function getTiltCost(bondAngles: readonly number[]): number {
   return (0.4 * slopes.filter((slope) => slope > 0.7 && slope < 0.95).length) / Math.max(1, slopes.length);
 }
 
-function listOrientations(reagent: DrawnFragment, center: Point): Orientation[] {
+function listOrientations(reagent: DrawnFragment, contactIds: readonly AtomId[], changes: StepChanges): Orientation[] {
+  const center = getReactionCenter(reagent, contactIds, changes);
   const { atoms: points, bonds } = reagent.depiction;
   const rotationCount = points.length === 1 ? 1 : ROTATION_COUNT;
   return (points.length > 2 ? [1, -1] : [1]).flatMap((mirror) =>
@@ -102,11 +120,9 @@ function listOrientations(reagent: DrawnFragment, center: Point): Orientation[] 
         const { x, y } = subtractPoints(point, center);
         return rotatePoint({ x: mirror * x, y }, (index * FULL_TURN) / ROTATION_COUNT);
       };
-      const offsets = points.map(mapPoint);
-      const angles = bonds.map(({ a, b }) =>
-        getAngle(mapPoint(getPoint(reagent.coordinates, a)), mapPoint(getPoint(reagent.coordinates, b))),
-      );
-      return { mapPoint, offsets, cost: getTiltCost(angles) };
+      const getOffset = (atomId: AtomId): Point => mapPoint(getPoint(reagent.coordinates, atomId));
+      const cost = getTiltCost(bonds.map(({ a, b }) => getAngle(getOffset(a), getOffset(b))));
+      return { mapPoint, offsets: points.map(mapPoint), contactOffsets: contactIds.map(getOffset), cost };
     }),
   );
 }
@@ -119,80 +135,97 @@ function findApproach(
 ): { angle: number; weight: number } {
   const origin = getPoint(coordinates, fixedId);
   if (backsideAttack?.centerId === fixedId)
-    return { angle: getAngle(getPoint(coordinates, backsideAttack.leavingId), origin), weight: 2.2 };
+    return { angle: getAngle(getPoint(coordinates, backsideAttack.leavingId), origin), weight: WEIGHTS.offBackside };
   const destination = productCoordinates.get(reagentId);
   return destination && productCoordinates.has(fixedId)
     ? {
         angle: getAngle(getPoint(productCoordinates, fixedId), destination),
-        weight: otherContacts.length > 0 ? 0.3 : 0.6,
+        weight: WEIGHTS.offDestination / (1 + otherContacts.length),
       }
     : { angle: 0, weight: 0 };
 }
 
-/** Returns the most promising positions for `reagent` beside the atoms that it reacts with, best first. */
-export function listReagentPlacements(reagent: PlacedMolecule, context: PlacementContext): ReagentPlacement[] {
+/** The surroundings of the atoms with which a reagent reacts. */
+interface Encounter {
+  contacts: readonly AtomPair[];
+  /** Those of the fixed fragments. */
+  coordinates: Coordinates;
+  /** The reaction center of the fixed fragments. */
+  origin: Point;
+  /** The part of their outline that is near `origin`. */
+  outline: readonly Point[];
+  corners: readonly Point[];
+}
+
+function describeEncounter(reagent: PlacedMolecule, context: PlacementContext): Encounter {
   const { changes, fixed } = context;
   const coordinates = new Map(fixed.flatMap((fragment) => Array.from(fragment.coordinates)));
   const fullOutline = fixed.flatMap((fragment) => fragment.outline);
-  const corners = getCorners(getBounds(fullOutline));
   const getSiteId = (placed: PlacedMolecule): AtomId =>
     [...changes.activeAtomIds, ...placed.coordinates.keys()].find((atomId) => placed.coordinates.has(atomId)) as AtomId;
   const foundContacts = findContacts(reagent.molecule, context);
   const contacts: AtomPair[] = foundContacts.length > 0 ? foundContacts : [[getSiteId(fixed[0]), getSiteId(reagent)]];
-  const partner = fixed.find(({ molecule }) => hasAtom(molecule, contacts[0][0])) as DrawnFragment;
-  const origin = getReactionCenter(
-    { ...partner, coordinates },
-    contacts.map(([atomId]) => atomId),
-    changes,
-  );
-  const reagentCenter = getReactionCenter(
-    reagent,
-    contacts.map(([, atomId]) => atomId),
-    changes,
-  );
-  const orientations = listOrientations(drawFragment(reagent, changes), reagentCenter);
-  const approach = findApproach(contacts, coordinates, context);
+  const fixedIds = contacts.map(([atomId]) => atomId);
+  const { molecule } = fixed.find((fragment) => hasAtom(fragment.molecule, fixedIds[0])) as DrawnFragment;
+  const origin = getReactionCenter({ molecule, coordinates }, fixedIds, changes);
   const outline = fullOutline.filter((point) => getDistance(point, origin) < NEIGHBORHOOD_RADIUS);
-  const bystanders = outline.filter((point) => getDistance(point, origin) > 0.55);
+  return { contacts, coordinates, origin, outline, corners: getCorners(getBounds(fullOutline)) };
+}
 
+/** Returns the best points for the reagent's reaction center, judged without the rest of the reagent. */
+function listSites(
+  { contacts, coordinates, origin, outline }: Encounter,
+  context: PlacementContext,
+): { point: Point; cost: number }[] {
+  const approach = findApproach(contacts, coordinates, context);
+  const bystanders = outline.filter((point) => getDistance(point, origin) > REACTION_CENTER_RADIUS);
   const sites = DISTANCES.flatMap((distance) =>
     Array.from({ length: DIRECTION_COUNT }, (_, index) => {
       const angle = (index * FULL_TURN) / DIRECTION_COUNT;
       const point = movePoint(origin, angle, distance);
       const cost =
-        2 * getCrowding(point, bystanders) +
-        0.12 * getCrowding(movePoint(origin, angle, 1), bystanders) +
+        WEIGHTS.crowding * getCrowding(point, bystanders) +
+        WEIGHTS.blockedByFixed * getCrowding(movePoint(origin, angle, 1), bystanders) +
         approach.weight * getAngleDifference(angle, approach.angle) +
-        0.9 * (distance - DISTANCES[0]) +
-        0.2 * Math.abs(Math.sin(angle));
+        WEIGHTS.extraDistance * (distance - DISTANCES[0]) +
+        WEIGHTS.verticalApproach * Math.abs(Math.sin(angle));
       return { point, cost };
     }),
   );
-  const placements = sortBy(sites, ({ cost }) => cost)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((site): ReagentPlacement => {
-      const passage = [interpolatePoints(origin, site.point, 0.5)];
-      const getCost = ({ mapPoint, offsets, cost }: Orientation): number => {
-        const points = offsets.map((offset) => addPoints(site.point, offset));
-        const contactLengths = contacts.map(([fixedId, reagentId]) =>
-          getDistance(
-            getPoint(coordinates, fixedId),
-            addPoints(site.point, mapPoint(getPoint(reagent.coordinates, reagentId))),
-          ),
-        );
-        return (
-          cost +
-          sumBy(points, (point) => 2 * getCrowding(point, outline) + 0.5 * getCrowding(point, passage)) +
-          (contacts.length > 1 ? 3 * sumBy(contactLengths, (length) => (length - DISTANCES[0]) ** 2) : 0) +
-          0.2 * getFigureWidth([...points, ...corners])
-        );
-      };
-      const orientation = minBy(orientations, getCost);
-      const moved = mapCoordinates(reagent.coordinates, (point) => addPoints(site.point, orientation.mapPoint(point)));
-      return {
-        cost: site.cost + getCost(orientation),
-        draw: () => drawFragment({ molecule: reagent.molecule, coordinates: moved }, changes, { target: origin }),
-      };
-    });
+  return sortBy(sites, ({ cost }) => cost).slice(0, MAX_SITE_COUNT);
+}
+
+/** Returns the cost of a reagent in `orientation` with its reaction center at `site`. */
+function getOrientationCost({ offsets, contactOffsets, cost }: Orientation, site: Point, encounter: Encounter): number {
+  const { contacts, coordinates, origin, outline, corners } = encounter;
+  const points = offsets.map((offset) => addPoints(site, offset));
+  const passage = [interpolatePoints(origin, site, 0.5)];
+  const contactErrors = contacts.map(
+    ([fixedId], index) =>
+      getDistance(getPoint(coordinates, fixedId), addPoints(site, contactOffsets[index])) - DISTANCES[0],
+  );
+  return (
+    cost +
+    WEIGHTS.crowding * sumBy(points, (point) => getCrowding(point, outline)) +
+    WEIGHTS.blockedByReagent * sumBy(points, (point) => getCrowding(point, passage)) +
+    (contacts.length > 1 ? WEIGHTS.unevenContacts * sumBy(contactErrors, (error) => error ** 2) : 0) +
+    WEIGHTS.figureWidth * getFigureWidth([...points, ...corners])
+  );
+}
+
+/** Returns the most promising positions for `reagent` beside the atoms that it reacts with, best first. */
+export function listReagentPlacements(reagent: PlacedMolecule, context: PlacementContext): ReagentPlacement[] {
+  const { changes } = context;
+  const encounter = describeEncounter(reagent, context);
+  const contactIds = encounter.contacts.map(([, atomId]) => atomId);
+  const orientations = listOrientations(drawFragment(reagent, changes), contactIds, changes);
+  const placements = listSites(encounter, context).map(({ point: site, cost }): ReagentPlacement => {
+    const orientation = minBy(orientations, (candidate) => getOrientationCost(candidate, site, encounter));
+    const coordinates = mapCoordinates(reagent.coordinates, (point) => addPoints(site, orientation.mapPoint(point)));
+    return {
+      cost: cost + getOrientationCost(orientation, site, encounter),
+      draw: () => drawFragment({ molecule: reagent.molecule, coordinates }, changes, { target: encounter.origin }),
+    };
+  });
   return sortBy(placements, ({ cost }) => cost);
 }
