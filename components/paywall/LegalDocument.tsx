@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import legalDocuments from '../../data/legal.json';
 import { SPACE } from '../theme/tokens';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { goBack } from '../ui/navigation';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
@@ -23,6 +25,7 @@ export function LegalDocument({ name }: { name: keyof typeof legalDocuments }): 
           <Text color="textSecondary">{body}</Text>
         </View>
       ))}
+      <Button label="Done" variant="secondary" onPress={goBack} />
     </Screen>
   );
 }

@@ -28,5 +28,6 @@ captureScreen('paywall-nothing-to-restore', {
 });
 captureScreen('paywall-already-pro', { url: '/paywall?scenario=pro' });
 captureScreen('subscription-restored', { url: '/settings?scenario=pro', prepare: pressButton('Restore purchases') });
+captureScreen('subscription-free', { url: '/settings?scenario=free', prepare: pressButton('Restore purchases') });
 captureScreen('legal-terms', { url: '/terms?scenario=free' });
 captureScreen('legal-privacy', { url: '/privacy?scenario=free' });
