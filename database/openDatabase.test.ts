@@ -136,6 +136,13 @@ test('only the latest of 20,000 attempts are kept', async () => {
   );
 });
 
+test('the latest attempt of a reaction outlives the bounded history', async () => {
+  const database = await openDatabase(createMemoryStorage());
+  database.attempts.put({ ...createAttempt(0), reactionId: 'e1' });
+  for (let index = 1; index <= 2 * MAX_ATTEMPT_COUNT; index++) database.attempts.put(createAttempt(index));
+  expect(database.attempts.find('attempt-0')).toBeDefined();
+});
+
 test('a record written after the clock moved backward is kept', async () => {
   const database = await openDatabase(createMemoryStorage());
   for (let index = 0; index < MAX_ATTEMPT_COUNT; index++) database.attempts.put(createAttempt(index));

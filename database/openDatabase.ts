@@ -1,4 +1,4 @@
-import { sortBy } from '../utils/collections';
+import { sortBy, uniqueBy } from '../utils/collections';
 import { type KeyValueStorage, RecordStorage } from './RecordStorage';
 import { type Collection, createCollection, createSingleton, type Singleton } from './repositories';
 import * as schemas from './schemas';
@@ -26,13 +26,19 @@ export interface Database {
   draft: Singleton<schemas.Draft>;
 }
 
-/** Returns the oldest records beyond those that fit in `maxCount` beside one new record. */
-function selectOldest<StoredRecord>(
-  records: readonly StoredRecord[],
-  maxCount: number,
-  getInstant: (record: StoredRecord) => string,
-): StoredRecord[] {
-  return sortBy(records, (record) => -Date.parse(getInstant(record))).slice(maxCount - 1);
+function selectExpiredPredictions(predictions: readonly schemas.Prediction[]): schemas.Prediction[] {
+  const unsavedPredictions = predictions.filter(({ saved }) => !saved);
+  return sortBy(unsavedPredictions, ({ createdAt }) => -Date.parse(createdAt)).slice(MAX_UNSAVED_PREDICTION_COUNT - 1);
+}
+
+/** Each reaction's latest attempt is spared, because the practice list shows it. */
+function selectExpiredAttempts(attempts: readonly schemas.Attempt[]): schemas.Attempt[] {
+  if (attempts.length < MAX_ATTEMPT_COUNT) return [];
+  const newestFirst = sortBy(attempts, ({ at }) => -Date.parse(at));
+  const latestAttempts = new Set(uniqueBy(newestFirst, ({ reactionId }) => reactionId));
+  return newestFirst
+    .filter((attempt) => !latestAttempts.has(attempt))
+    .slice(MAX_ATTEMPT_COUNT - latestAttempts.size - 1);
 }
 
 /** Reads every record into memory. */
@@ -49,12 +55,7 @@ export async function openDatabase(keyValueStorage: KeyValueStorage): Promise<Da
       name: 'prediction',
       schema: schemas.predictionSchema,
       getId: ({ id }) => id,
-      selectExpired: (records) =>
-        selectOldest(
-          records.filter(({ saved }) => !saved),
-          MAX_UNSAVED_PREDICTION_COUNT,
-          ({ createdAt }) => createdAt,
-        ),
+      selectExpired: selectExpiredPredictions,
     }),
     drillItems: createCollection(storage, {
       name: 'drillItem',
@@ -70,7 +71,7 @@ export async function openDatabase(keyValueStorage: KeyValueStorage): Promise<Da
       name: 'attempt',
       schema: schemas.attemptSchema,
       getId: ({ id }) => id,
-      selectExpired: (records) => selectOldest(records, MAX_ATTEMPT_COUNT, ({ at }) => at),
+      selectExpired: selectExpiredAttempts,
     }),
     exam: createSingleton(storage, { name: 'exam', schema: schemas.examSchema, defaultRecord: { type: 'final' } }),
     settings: createSingleton(storage, {

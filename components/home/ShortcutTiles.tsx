@@ -21,9 +21,7 @@ interface Shortcut {
 
 export function ShortcutTiles(): ReactElement {
   const hasColumns = !useIsNarrow();
-  const structures = useStored('structures');
-  const savedPredictions = useStored('predictions').filter(({ saved }) => saved);
-  const savedCount = structures.length + savedPredictions.length;
+  const savedCount = countSavedItems(useStored('structures'), useStored('predictions'));
   const shortcuts: Shortcut[] = [
     { icon: BookOpen, title: 'Library', caption: 'By type', href: '/library' },
     { icon: ListOrdered, title: 'Practice', caption: 'Mechanisms', href: '/practice' },

@@ -6,6 +6,7 @@ import { getFormula } from '../chemistry/formula';
 import { readDrawing } from '../depiction/readDrawing';
 import { getDraftEditor } from '../editor/draftEditor';
 import { normalizeName, truncateName } from './names';
+import { countSavedItems } from './countSavedItems';
 
 export interface SavedItem {
   kind: 'structure' | 'prediction';
@@ -54,7 +55,7 @@ export function listSavedItems(structures: readonly Structure[], predictions: re
 }
 
 export function isSavedListFull(structures: readonly Structure[], predictions: readonly Prediction[]): boolean {
-  return structures.length + predictions.filter(({ saved }) => saved).length >= MAX_SAVED_ITEM_COUNT;
+  return countSavedItems(structures, predictions) >= MAX_SAVED_ITEM_COUNT;
 }
 
 export function saveStructure(

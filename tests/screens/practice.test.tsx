@@ -1,5 +1,4 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
 
 import { MAX_ATTEMPT_COUNT } from '../../database/openDatabase';
 import type { Scenario } from '../../dev/scenarios/scenario';
@@ -10,11 +9,6 @@ const [DEPARTURE, ATTACK, DEPROTONATION] = [/Bromide leaves/, /Water bonds to th
 const RIGHT_SN2_ARROWS = /from C to a new C–C bond\. .* to Br\.$/;
 
 type User = Awaited<ReturnType<typeof renderApp>>['user'];
-
-// React Native's Jest mock of ScrollView has no view tag, which Reanimated needs to follow the scroll offset.
-beforeAll(() => {
-  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
-});
 
 function getCard(name: RegExp) {
   return screen.getByRole('listitem', { name });

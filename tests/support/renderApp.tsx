@@ -1,5 +1,6 @@
 import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { AppServicesContext } from '../../components/app/AppServices';
 import { createDevServices, storeScenario } from '../../dev/createDevServices';
@@ -22,6 +23,8 @@ let idCount = 0;
 
 /** Renders the real routes with the fakes from `dev/`. Time stands still until a test assigns `clock.now`. */
 export async function renderApp({ route = '/', scenario = 'pro', now = TEST_NOW, storage }: RenderAppOptions = {}) {
+  // React Native's Jest mock of ScrollView has no view tag, which Reanimated needs to follow the scroll offset.
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
   const clock = { now };
   const options = {
     storage: storage ?? createMemoryStorage(),

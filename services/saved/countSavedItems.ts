@@ -1,0 +1,5 @@
+import type { Prediction, Structure } from '../../database/schemas';
+
+export function countSavedItems(structures: readonly Structure[], predictions: readonly Prediction[]): number {
+  return structures.length + predictions.filter(({ saved }) => saved).length;
+}
