@@ -87,6 +87,8 @@ export const GROUP_NAMES = {
   acidHalide: 'acid halide',
   /** [C, doubly bonded O, bridging O, C, doubly bonded O] */
   anhydride: 'anhydride',
+  /** [C, O, N, C, O] of a cyclic imide. */
+  imide: 'imide',
   /** [C, O⁻] */
   alkoxide: 'alkoxide',
   /** [C, O⁻] */
@@ -95,6 +97,8 @@ export const GROUP_NAMES = {
   thiolate: 'thiolate',
   /** [C, doubly bonded O, O⁻] */
   carboxylate: 'carboxylate',
+  /** [C, O, N⁻, C, O] of a cyclic imide. */
+  imideAnion: 'imide anion',
   /** [inner C, C⁻] */
   acetylide: 'acetylide',
   /** [α C, carbonyl or nitrile C, O or N], with the charge on either the α carbon or the oxygen. */

@@ -20,7 +20,14 @@ describe('hydride reduction', () => {
     ],
     ['an enol ester never gives a free enol', 'C=COC(C)=O', 'lialh4', 'unsupported'],
     ['NaBH₄ does not reduce an amide', 'CCC(N)=O', 'nabh4', 'no reaction'],
-    ['a bridged ketone has no predictable face', 'O=C1CC2CCC1C2', 'nabh4', 'unsupported'],
+    ['hydride attacks norcamphor from the exo face', 'O=C1C[C@H]2CC[C@@H]1C2', 'nabh4', 'O[C@H]1C[C@H]2CC[C@@H]1C2'],
+    [
+      'a dimethyl bridge sends hydride to the endo face',
+      'C[C@]12CC[C@H](CC1=O)C2(C)C',
+      'nabh4',
+      'CC1(C)[C@@H]2CC[C@@]1(C)[C@H](O)C2',
+    ],
+    ['two equally bulky bridges leave the face unsettled', 'O=C1CC2CCC1C=C2', 'nabh4', 'unsupported'],
     ['LiAlH₄ reduces an aldehyde and an ester together', 'COC(=O)c1ccc(C=O)cc1', 'lialh4', 'OCc1ccc(CO)cc1'],
     ['LiAlH₄ opens a cyclic anhydride to the diol', 'O=C1OC(=O)c2ccccc12', 'lialh4', 'OCc1ccccc1CO'],
     ['LiAlH₄ keeps the ring of a lactam', 'CC1(C)CCC(=O)N1', 'lialh4', 'CC1(C)CCCN1'],
@@ -153,4 +160,13 @@ describe('misconceptions', () => {
   ])('misconception %i: %s with %s says why nothing forms', (_number, ...[reactant, reagents, reason]) => {
     expect(predict(reactant, reagents).noReactionReason).toContain(reason);
   });
+});
+
+describe('exceptions', () => {
+  test.each([
+    ['formic acid gives no stable chloride', 'O=CO', 'socl2', 'unsupported'],
+    ['a ketone can form the enamine that an aryl aldehyde cannot', 'O=Cc1ccc(C(C)=O)cc1', 'me2nh', 'unsupported'],
+    ['an N–H imide is deprotonated as well as hydrolyzed', 'O=C1CCC(=O)N1', 'naoh_heat', 'unsupported'],
+    ['a sulfide survives the amination of an α-bromo acid', 'CSCCC(Br)C(=O)O', 'nh3', 'CSCCC(N)C(=O)O'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });

@@ -129,3 +129,24 @@ describe('halogenation and decarboxylation', () => {
     ['saponification, workup and heat decarboxylate', 'CCOC(=O)C(C)(C)C(C)=O', 'naoh_heat h3o heat', 'CC(=O)C(C)C'],
   ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
+
+describe('a base that is still present', () => {
+  test.each([
+    [
+      'a Claisen product is alkylated as its enolate',
+      'CCOC(C)=O',
+      'naoet_etoh mei',
+      'CCOC(=O)[C@H](C)C(C)=O CCOC(=O)[C@@H](C)C(C)=O',
+    ],
+    ['a saponified ester is alkylated as its carboxylate', 'COC(=O)c1ccccc1', 'naoh_h2o etbr', 'CCOC(=O)c1ccccc1'],
+    ['an aldol that meets a halide in base is outside the rules', 'O=C1CCCCC1', 'naoet_etoh mei', 'unsupported'],
+    ['a second halide needs a second base', 'CCOC(=O)CC(=O)OCC', 'naoet_etoh mei etbr', 'no reaction'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});
+
+describe('exceptions', () => {
+  test.each([
+    ['an α OH rules out the dehydration of an aldol', 'O=CC(O)CO', 'naoh_heat', 'unsupported'],
+    ['an enamide is no Stork nucleophile', 'CC(=O)N(C)C1=CCCCC1', 'mvk_naoet', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

@@ -96,3 +96,19 @@ describe('cleavage', () => {
     ['a 1,2,3-triol is outside the rules', 'OCC(O)CO', 'naio4', 'unsupported'],
   ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
+
+describe('aldoses and quinones', () => {
+  test.each([
+    [
+      'bromine water oxidizes only the aldehyde of a deoxy sugar',
+      'O=CC[C@H](O)[C@H](O)CO',
+      'br2_h2o',
+      'O=C(O)C[C@H](O)[C@H](O)CO',
+    ],
+    ['the hemiacetal of a ketose is not oxidized as an aldose', 'OCC1(O)OCC(O)C(O)C1O', 'br2_h2o', 'unsupported'],
+    ['a phenol with a blocked para position gives no quinone', 'Cc1ccc(O)cc1', 'jones', 'unsupported'],
+    ['a quinone is reduced to the aromatic diol', 'O=C1C=CC(=O)C=C1', 'lialh4', 'Oc1ccc(O)cc1'],
+    ['a fused quinone is outside the rules', 'O=C1C=CC(=O)c2ccccc12', 'nabh4', 'unsupported'],
+    ['PCC spares a tertiary amine', 'CN1CCC(O)CC1', 'pcc', 'CN1CCC(=O)CC1'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

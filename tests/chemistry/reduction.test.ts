@@ -56,3 +56,12 @@ describe('nitro and carbonyl reductions', () => {
     ['oxidation and deoxygenation remove an OH', 'OC1CCCC1', 'pcc clemmensen', 'C1CCCC1'],
   ])('%s', (_rule, ...problem) => expectOutcome(...problem));
 });
+
+describe('side reactions of a deoxygenation', () => {
+  test.each([
+    ['zinc also removes an α halogen', 'BrCC(=O)c1ccccc1', 'clemmensen', 'unsupported'],
+    ['an α OH is eliminated from the hydrazone', 'CC(=O)CO', 'wolff_kishner', 'unsupported'],
+    ['hydrazine closes a ring with a 1,3-diketone', 'CC(=O)CC(C)=O', 'wolff_kishner', 'unsupported'],
+    ['a quinone is not deoxygenated', 'O=C1C=CC(=O)C=C1', 'clemmensen', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

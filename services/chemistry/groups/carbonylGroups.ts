@@ -11,6 +11,7 @@ import {
   isCarbonylCarbon,
   type Molecule,
 } from '../molecule';
+import { findSmallestRing } from '../rings';
 import type { GroupMatch, GroupMatcher } from './functionalGroup';
 
 function isCarbonOrHydrogen(molecule: Molecule, atomId: AtomId): boolean {
@@ -31,6 +32,25 @@ function matchAcylOxygen(
   return { kind: 'anhydride', atomIds: [...atomIds, attachedId, findPiPartnerId(molecule, attachedId) as AtomId] };
 }
 
+/** Matches a ring nitrogen, neutral or anionic, between exactly two acyl groups. */
+function matchImide(molecule: Molecule, [carbonId, oxygenId, nitrogenId]: readonly AtomId[]): GroupMatch | undefined {
+  const { charge } = getAtom(molecule, nitrogenId);
+  const substituentIds = getSubstituentIds(molecule, nitrogenId, carbonId);
+  const acylIds = substituentIds.filter((id) => isCarbonylCarbon(molecule, id));
+  const [otherCarbonId] = acylIds;
+  const isCyclicImide =
+    acylIds.length === 1 &&
+    substituentIds.length === 2 + charge &&
+    substituentIds.every((id) => isCarbonOrHydrogen(molecule, id)) &&
+    getNeighborIds(molecule, otherCarbonId, 'C').length === 1 &&
+    findSmallestRing(molecule, [carbonId, nitrogenId, otherCarbonId]) !== undefined;
+  if (!isCyclicImide || charge > 0) return undefined;
+  return {
+    kind: charge === 0 ? 'imide' : 'imideAnion',
+    atomIds: [carbonId, oxygenId, nitrogenId, otherCarbonId, findPiPartnerId(molecule, otherCarbonId) as AtomId],
+  };
+}
+
 export const matchCarbonyl: GroupMatcher = (molecule, carbonId) => {
   if (!isCarbonylCarbon(molecule, carbonId) || getAtom(molecule, carbonId).bonds.length !== 3) return undefined;
   const oxygenId = findPiPartnerId(molecule, carbonId) as AtomId;
@@ -48,14 +68,14 @@ export const matchCarbonyl: GroupMatcher = (molecule, carbonId) => {
   const atomIds = [carbonId, oxygenId, heteroatom.id];
   if (heteroatom.element === 'O') return matchAcylOxygen(molecule, atomIds);
   if (isHalogen(heteroatom.element)) return { kind: 'acidHalide', atomIds };
+  if (heteroatom.element !== 'N') return undefined;
   const isAmideNitrogen =
-    heteroatom.element === 'N' &&
     heteroatom.bonds.length === 3 &&
     heteroatom.charge === 0 &&
     getSubstituentIds(molecule, heteroatom.id, carbonId).every(
       (id) => isCarbonOrHydrogen(molecule, id) && !isCarbonylCarbon(molecule, id),
     );
-  return isAmideNitrogen ? { kind: 'amide', atomIds } : undefined;
+  return isAmideNitrogen ? { kind: 'amide', atomIds } : matchImide(molecule, atomIds);
 };
 
 export const matchNitrileOrImine: GroupMatcher = (molecule, carbonId) => {

@@ -16,6 +16,7 @@ export const WATER_PKA = 16;
 /** The rounded pKa of a group's own proton, and the index in `atomIds` of the atom that carries it. */
 const GROUP_ACIDITIES: Partial<Record<GroupKind, { pKa: number; atomIndex: number }>> = {
   carboxylicAcid: { pKa: 5, atomIndex: 2 },
+  imide: { pKa: 9, atomIndex: 2 },
   phenol: { pKa: 10, atomIndex: 1 },
   thiol: { pKa: 10, atomIndex: 1 },
   alcohol: { pKa: 16, atomIndex: 1 },
@@ -49,10 +50,13 @@ export function isAldehydeOrKetone({ kind }: FunctionalGroup): boolean {
   return kind === 'aldehyde' || kind === 'ketone';
 }
 
-/** Returns the α carbons that can lose a proton. The anion at a bridgehead cannot overlap with the π bond. */
 export function findEnolizableCarbonIds(molecule: Molecule, { kind, atomIds }: FunctionalGroup): AtomId[] {
-  const carbonIds = kind === 'nitro' ? [atomIds[0]] : getNeighborIds(molecule, atomIds[0], 'C');
-  return carbonIds.filter(
+  return getEnolizableIds(molecule, atomIds[kind === 'nitro' ? 1 : 0]);
+}
+
+/** Returns the carbons next to `centerId` that can lose a proton. A bridgehead anion cannot overlap with a π bond. */
+export function getEnolizableIds(molecule: Molecule, centerId: AtomId): AtomId[] {
+  return getNeighborIds(molecule, centerId, 'C').filter(
     (id) => isSp3Carbon(molecule, id) && getHydrogenIds(molecule, id).length > 0 && !isBridgehead(molecule, id),
   );
 }

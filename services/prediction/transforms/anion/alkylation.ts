@@ -23,7 +23,7 @@ import { getElementName, getHalideName } from '../../naming';
 import { removeReagentFragments } from '../../products';
 import { DECISIVE_PKA_GAP, findAcidicSites } from '../../selectivity/acidity';
 import type { Explanation, Factor, TransformContext, TransformResult, TrapCandidate } from '../../types';
-import { applyDonorStep, getDonorIds } from './anions';
+import { applyDonorStep, getDonorIds, getResonanceForms } from './anions';
 import { getAnionPka, getConjugateAcid } from './protonation';
 
 type NucleophileKind = keyof typeof TEXT.alkylation.products;
@@ -33,6 +33,7 @@ const REACTION_IDS: Record<NucleophileKind, string> = {
   phenoxide: 'williamson_ether_synthesis',
   thiolate: 'thiolate_alkylation',
   carboxylate: 'carboxylate_alkylation',
+  imideAnion: 'imide_alkylation',
   acetylide: 'acetylide_alkylation',
   amine: 'amine_alkylation',
   tertiaryAmine: 'amine_alkylation',
@@ -156,6 +157,14 @@ function findAlkylationTraps(
     ];
   }
   const neutral = getConjugateAcid(molecule, site);
+  if (site.kind === 'imideAnion') {
+    const [oxyanion] = getResonanceForms(molecule, donorId);
+    const donor = { donorIds: [oxyanion.anionId], name: GROUP_NAMES.imideAnion };
+    return [
+      buildWrongProduct(TEXT.traps.imideOxygen, alkylate(oxyanion.molecule, donor, halide).mechanism),
+      buildWrongProduct(TEXT.traps.protonationOnly, [neutral]),
+    ];
+  }
   const nearbyIds = [carbonId, ...getNeighborIds(neutral, carbonId, 'C')].filter(
     (id) => id !== donorId && getHydrogenIds(neutral, id).length > 0,
   );

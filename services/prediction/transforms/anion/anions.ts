@@ -26,6 +26,7 @@ const DONOR_ATOM_INDEXES: Partial<Record<GroupKind, number>> = {
   thiolate: 1,
   acetylide: 1,
   carboxylate: 2,
+  imideAnion: 2,
 };
 
 /** Returns the nucleophilic atom. For an enolate or an enamine, the other two atoms of its π system follow. */

@@ -27,6 +27,7 @@ const REACTION_IDS: Record<AcidKind, string> = {
   phenol: 'acid_deprotonation',
   thiol: 'acid_deprotonation',
   carboxylicAcid: 'acid_deprotonation',
+  imide: 'acid_deprotonation',
   terminalAlkyne: 'acetylide_formation',
 };
 
@@ -106,6 +107,7 @@ function findNucleophileTraps(context: TransformContext, site: AcidicSite): Trap
     const alkene = rewriteMolecule(molecule, { bonds: [[carbonId, site.atomId, 2]] });
     return [buildTrap(TEXT.traps.alkyneReduction, values, { source: alkene, occurrence: 'not_formed' })];
   }
+  if (kind === 'imide') return [buildAdditionTrap(context, site.groups[0])];
   if (kind === 'carboxylicAcid') {
     if (base.smiles === '[H-]') return [buildAlternative(TEXT.traps.reduction, 'lialh4')];
     if (base.smiles === '[O-]C') return [buildAlternative(TEXT.traps.esterification, 'meoh_acid')];

@@ -25,7 +25,8 @@ export function getMedium(reagent: Reagent): Medium {
 }
 
 export function activateElectrophile(mechanism: Mechanism, { atomIds, name }: Electrophile, { acid }: Medium): void {
-  const site = `${name} ${getAtomName(mechanism.molecule, atomIds[1])}`;
+  const atomName = getAtomName(mechanism.molecule, atomIds[1]);
+  const site = atomName === 'oxygen' ? `C=O oxygen of the ${name}` : `${name} ${atomName}`;
   protonate(mechanism, atomIds[1], { acid, site, purpose: PURPOSES.activation });
 }
 

@@ -45,16 +45,15 @@ export function substituteWithNeutralNucleophile(
   neutralizeAnions(mechanism, reactant);
 }
 
-/** Hydroxide ends at the carboxylate, which the workup protonates. */
-export function substituteWithAnion({ context, mechanism }: SiteReaction, site: FunctionalGroup): void {
+/** Replaces the leaving group of `site`, without workup. Hydroxide ends at the carboxylate. */
+export function cleaveWithAnion({ context, mechanism }: SiteReaction, site: FunctionalGroup): void {
   const nucleophile = getSpecies(context.reagent, 'nucleophile');
   const addedId = replaceLeavingGroup(mechanism, nucleophile, site).nucleophile;
   if (getHydrogenIds(mechanism.molecule, addedId).length > 0) {
-    const isLeavingGroupBasic = site.kind === 'ester' || site.kind === 'amide';
+    const isLeavingGroupBasic = ['ester', 'amide', 'imide'].includes(site.kind);
     const base = isLeavingGroupBasic ? { atomId: site.atomIds[2], name: 'the leaving group' } : nucleophile;
     deprotonate(mechanism, addedId, { base, site: 'the acid’s oxygen', purpose: PURPOSES.carboxylate });
   }
-  neutralizeAnions(mechanism, context.molecule);
 }
 
 /** Returns the amide that hydroxide makes from a nitrile. */

@@ -1,24 +1,32 @@
+import { GROUP_NAMES } from '../../../../data/groupKinds';
 import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/carbonylAcyl.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
-import { getAtom, getBondOrder, getFragment } from '../../../chemistry/molecule';
+import {
+  getAtom,
+  getBondOrder,
+  getFragment,
+  getNeighborIds,
+  isSp3Carbon,
+  type Molecule,
+} from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { areEquivalentAtoms } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import { getCarbonylReactivity } from '../../selectivity/carbonylReactivity';
 import type { Factor, Transform, TransformContext, TransformResult } from '../../types';
 import {
+  cleaveWithAnion,
   hydrateNitrileInBase,
   substituteUnderAcid,
-  substituteWithAnion,
   substituteWithNeutralNucleophile,
 } from './acylSteps';
 import { findAcylTraps, getAlkoxyCarbonId, getNeutralNucleophile, isHydrolyzing } from './acylTraps';
-import { getLeavingGroupName } from './additionSteps';
-import { getEnolizableIds } from './amineCondensation';
+import { getLeavingGroupName, neutralizeAnions } from './additionSteps';
 import { getHydrolysisExtent } from './carbonylRelease';
 import {
   buildExplanation,
@@ -43,7 +51,7 @@ const TETRAHEDRAL_STEP_INDEX = 2;
 const AMIDE_STEP_INDEX = 3;
 
 /** True for an ester whose alkoxy group is the one that the reagent would install. */
-function isAlreadyEsterOfReagent({ molecule, reagent }: TransformContext, site: FunctionalGroup): boolean {
+export function isAlreadyEsterOfReagent({ molecule, reagent }: TransformContext, site: FunctionalGroup): boolean {
   if (site.kind !== 'ester') return false;
   const [carbonId, , oxygenId] = site.atomIds;
   const [cleaved] = rewriteMolecule(molecule, { bonds: [[carbonId, oxygenId, 0]] });
@@ -59,6 +67,16 @@ function explainRetention(reaction: SiteReaction): Factor[] {
     : [];
 }
 
+function explainSparedHydroxyl({ context, values }: SiteReaction): Factor[] {
+  const [hydroxyl] = filterGroups(context.groups, 'phenol', 'alcohol');
+  if (!hydroxyl) return [];
+  const figure = buildMoleculeFigure(
+    context.molecule,
+    filterGroups(context.groups, hydroxyl.kind).flatMap(({ atomIds }) => atomIds),
+  );
+  return [buildFactor(TEXT.sparedHydroxyl, { ...values, other: GROUP_NAMES[hydroxyl.kind] }, figure)];
+}
+
 function runSubstitution(context: TransformContext, site: FunctionalGroup): SiteReaction {
   const nucleophile = getSpecies(context.reagent, 'nucleophile');
   const leavingGroup = getLeavingGroupName(context.molecule, site);
@@ -69,7 +87,8 @@ function runSubstitution(context: TransformContext, site: FunctionalGroup): Site
   if (parseBundledSmiles(nucleophile.smiles).atoms.every(({ charge }) => charge === 0)) {
     substituteWithNeutralNucleophile(reaction.mechanism, nucleophile, site);
   } else {
-    substituteWithAnion(reaction, site.kind === 'nitrile' ? hydrateNitrileInBase(reaction.mechanism, site) : site);
+    cleaveWithAnion(reaction, site.kind === 'nitrile' ? hydrateNitrileInBase(reaction.mechanism, site) : site);
+    neutralizeAnions(reaction.mechanism, context.molecule);
   }
   return reaction;
 }
@@ -151,7 +170,14 @@ function hydrolyzeInBase(context: TransformContext, site: FunctionalGroup): Tran
   };
 }
 
-/** An alkoxide exchanges with an ester only where nothing can enolize; otherwise the enolate rules decide. */
+/** True for an ester of a 1,2-diol or of glycerol, as in a fat. */
+function isPolyolEster(molecule: Molecule, site: FunctionalGroup): boolean {
+  return getNeighborIds(molecule, getAlkoxyCarbonId(molecule, site), 'C').some(
+    (id) => isSp3Carbon(molecule, id) && getNeighborIds(molecule, id, 'O').length === 1,
+  );
+}
+
+/** An alkoxide exchanges with the ester of a fat, or where nothing can enolize; otherwise the enolate rules decide. */
 function substituteEster(context: TransformContext): TransformResult {
   const { molecule, groups, reagent } = context;
   const isAlkoxide = hasTrait(reagent, 'strongBase');
@@ -159,9 +185,10 @@ function substituteEster(context: TransformContext): TransformResult {
     (group) => getCarbonylReactivity(group) >= 0 && getEnolizableIds(molecule, group.atomIds[0]).length > 0,
   );
   const site = sortSites(context).find((ester) => !isAlreadyEsterOfReagent(context, ester));
-  if (!site || (isAlkoxide && canEnolize)) return NOT_APPLICABLE;
+  if (!site || (isAlkoxide && canEnolize && !isPolyolEster(molecule, site))) return NOT_APPLICABLE;
   const reaction = runSubstitution(context, site);
   const text = isAlkoxide ? TEXT.alkoxideExchange : TEXT.aminolysis;
+  const factor = isAlkoxide && canEnolize ? TEXT.alkoxideExchange.polyolFactor : text.factor;
   return {
     status: 'reacted',
     reactionId: isAlkoxide ? 'transesterification' : 'ester_aminolysis',
@@ -171,7 +198,7 @@ function substituteEster(context: TransformContext): TransformResult {
       buildExplanation(reaction, {
         summary: text.summary,
         labelIds: ['acylSubstitution'],
-        factors: [buildIntermediateFactor(text.factor, reaction, isAlkoxide ? 0 : 1), ...explainRetention(reaction)],
+        factors: [buildIntermediateFactor(factor, reaction, isAlkoxide ? 0 : 1), ...explainRetention(reaction)],
       }),
     findTraps: () => findAcylTraps(reaction),
   };
@@ -210,6 +237,7 @@ function substituteWithAcidCatalyst(context: TransformContext): TransformResult 
         ],
         sparedFactors: [
           ...(ketones.length > 0 ? [buildSiteFactor(TEXT.sparedKetone, reaction)] : []),
+          ...(isFischer ? explainSparedHydroxyl(reaction) : []),
           ...explainSparedAlkene(reaction),
         ],
         factors: [

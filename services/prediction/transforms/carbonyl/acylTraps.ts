@@ -120,9 +120,15 @@ function findPairingTraps(reaction: SiteReaction): TrapCandidate[] {
   if (site.kind !== 'ester' && site.kind !== 'amide') return [];
   const aldehydes = rewriteMolecule(molecule, { bonds: [[carbonId, leavingId, 0]] });
   const decarboxylated = getNeighborIds(molecule, carbonId, 'C').flatMap((alphaId) =>
-    findSmallestRing(molecule, [carbonId])
+    findSmallestRing(molecule, [carbonId]) || getCarbonDegree(molecule, alphaId) === 1
       ? []
-      : rewriteMolecule(molecule, { bonds: [[alphaId, carbonId, 0]], discardedAtomIds: [carbonId] }),
+      : rewriteMolecule(molecule, {
+          bonds: [
+            [alphaId, carbonId, 0],
+            [carbonId, leavingId, 0],
+          ],
+          discardedAtomIds: [carbonId],
+        }),
   );
   return [
     hasTrait(reagent, 'acidic')
@@ -140,6 +146,29 @@ function findClaisenProducts({ molecule, predictWith }: TransformContext): reado
       .map((reagentId) => predictWith(reagentId))
       .find((products) => products.some(isDimer)) ?? []
   );
+}
+
+/** Offers the product in which the nucleophile has also replaced an OH that the rules leave alone. */
+function findSecondGroupTraps(reaction: SiteReaction): TrapCandidate[] {
+  const { context, site } = reaction;
+  const smiles = getNeutralNucleophile(context.reagent);
+  const replaceHydroxyl = ([carbonId, oxygenId]: readonly AtomId[]): Rewrite => ({
+    bonds: [[carbonId, oxygenId, 0]],
+    substituents: [[carbonId, smiles]],
+    discardedAtomIds: [oxygenId],
+  });
+  if (site.kind === 'anhydride' && !isHydrolyzing(context.reagent)) {
+    const [, , bridgeId, otherCarbonId] = site.atomIds;
+    const products = rewriteProducts(reaction, replaceHydroxyl([otherCarbonId, bridgeId]));
+    return [buildSiteTrap(TEXT.traps.bothAcylGroups, reaction, products)];
+  }
+  const hydroxyls = filterGroups(context.groups, 'phenol', 'alcohol');
+  if (site.kind !== 'carboxylicAcid' || hydroxyls.length !== 1) return [];
+  const rewrite = replaceHydroxyl(hydroxyls[0].atomIds);
+  return [
+    buildSiteTrap(TEXT.traps.etherified, reaction, rewriteMolecule(context.molecule, rewrite)),
+    buildSiteTrap(TEXT.traps.etherifiedToo, reaction, rewriteProducts(reaction, rewrite)),
+  ];
 }
 
 export function findAcylTraps(reaction: SiteReaction): TrapCandidate[] {
@@ -163,6 +192,7 @@ export function findAcylTraps(reaction: SiteReaction): TrapCandidate[] {
   return [
     ...findEpimerTraps(reaction),
     ...findAlkeneTraps(reaction),
+    ...findSecondGroupTraps(reaction),
     ...findPairingTraps(reaction),
     buildSiteTrap(TEXT.traps.tetrahedral, reaction, adducts),
     ...deoxygenatedTraps,

@@ -12,19 +12,17 @@ import {
   getElement,
   getHeavyNeighborIds,
   getHydrogenIds,
-  getNeighborIds,
   getSubstituentIds,
-  isSp3Carbon,
   type Molecule,
 } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
-import { isBridgehead } from '../../../chemistry/rings';
 import { areCis } from '../../../chemistry/stereo';
 import { areEquivalentAtoms } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM, protonate, WATER } from '../../mechanism/protonTransfers';
 import { getCarbonDegree } from '../../naming';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import { rankCandidates } from '../../selectivity/rankCandidates';
 import type { ReactedResult, Transform, TransformResult, TrapCandidate } from '../../types';
 import { attackElectrophile, collapseIntermediate, toElectrophile } from './additionSteps';
@@ -46,13 +44,6 @@ import {
 const CYANOBOROHYDRIDE: Species = { smiles: '[BH3-]C#N', name: 'NaBH₃CN' };
 /** The step of `formIminium` in which water leaves. */
 const IMINIUM_STEP_INDEX = 4;
-
-/** Returns the α carbons that can lose a hydrogen and form a C=C to `carbonId`. */
-export function getEnolizableIds(molecule: Molecule, carbonId: AtomId): AtomId[] {
-  return getNeighborIds(molecule, carbonId, 'C').filter(
-    (id) => isSp3Carbon(molecule, id) && getHydrogenIds(molecule, id).length > 0 && !isBridgehead(molecule, id),
-  );
-}
 
 /** Returns the nitrogen of the iminium ion. */
 function formIminium({ context, mechanism, site }: SiteReaction): AtomId {
@@ -127,6 +118,7 @@ function completeEnamine(iminiumReaction: SiteReaction, nitrogenId: AtomId): Tra
     },
     { feature: 'crowding', getScore: (alphaId) => Number(getHydrogenIds(molecule, alphaId).length > 1) },
   ]);
+  if (favored.length === 0 && context.sites.length > 1) return UNSUPPORTED;
   if (favored.length === 0)
     return { status: 'inert', reason: fillText(TEXT.enamine.noAlphaHydrogen, iminiumReaction.values) };
   const hasHeteroatom = (alphaId: AtomId): boolean =>

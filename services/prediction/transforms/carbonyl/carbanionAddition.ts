@@ -6,6 +6,7 @@ import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/fu
 import { type AtomId, getHydrogenIds } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import type { Explanation, Transform, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { hydrolyzeImine } from './acidCatalysis';
 import {
@@ -15,7 +16,6 @@ import {
   replaceLeavingGroup,
   toElectrophile,
 } from './additionSteps';
-import { getEnolizableIds } from './amineCondensation';
 import { addConjugately } from './conjugateAddition';
 import { applyCarbanionCapture } from './grignardReagent';
 import { findProticGroup, findQuenchingGroup } from './proticGroups';

@@ -14,12 +14,14 @@ import {
   getNeighborIds,
   getSubstituentIds,
 } from '../../../chemistry/molecule';
+import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { applyArrows } from '../../mechanism/applyArrows';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM } from '../../mechanism/protonTransfers';
 import { getCarbonDegree } from '../../naming';
+import { isAldehydeOrKetone } from '../../selectivity/acidity';
 import type { Figure, Transform, TrapCandidate } from '../../types';
 import { substituteWithNeutralNucleophile } from './acylSteps';
 import {
@@ -81,7 +83,18 @@ function findConjugateAdditionTraps(
       [alphaId, addedId, 1],
     ],
   });
+  const [carbonId, oxygenId] = acceptor.atomIds;
+  const canFormImine =
+    isAmine && isAldehydeOrKetone(acceptor) && getNeighborIds(reaction.mechanism.molecule, addedId, 'C').length < 3;
+  const imines = canFormImine
+    ? rewriteMolecule(context.molecule, {
+        bonds: [[carbonId, oxygenId, 0]],
+        substituents: [[carbonId, nucleophile.smiles, 2]],
+        discardedAtomIds: [oxygenId],
+      })
+    : [];
   return [
+    buildSiteTrap(TEXT.traps.conjugatedImine, reaction, imines),
     {
       ...buildSiteTrap(isAmine ? TEXT.traps.directAmine : TEXT.traps.directCuprate, reaction, direct),
       alternativeReagentId: isAmine ? undefined : 'memgbr',

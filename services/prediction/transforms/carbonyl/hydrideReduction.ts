@@ -2,9 +2,11 @@ import type { GroupKind } from '../../../../data/groupKinds';
 import { hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/carbonylReduction.json';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
-import { getNeighborIds, type Molecule } from '../../../chemistry/molecule';
+import { getHydrogenIds, getNeighborIds, type Molecule } from '../../../chemistry/molecule';
 import { type Rewrite, rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findSmallestRing } from '../../../chemistry/rings';
+import { invertCenters } from '../../../chemistry/stereo';
+import { assessAlkeneFace, isOnOpenFace } from '../../selectivity/alkeneFace';
 import { getCarbonylReactivity } from '../../selectivity/carbonylReactivity';
 import type { Explanation, Transform, TransformContext, TrapCandidate } from '../../types';
 import { getLeavingGroupName } from './additionSteps';
@@ -19,6 +21,7 @@ import {
   explainSparedCarbonyl,
   findConjugatedAlkene,
   findSingleEnantiomerTraps,
+  getProducts,
   hasBridgedFaces,
   releasesUnstableGroup,
   rewriteProducts,
@@ -61,6 +64,13 @@ function findAlkeneTraps(reaction: SiteReaction): TrapCandidate[] {
   if (!findConjugatedAlkene(reaction) || !['aldehyde', 'ketone'].includes(site.kind)) return [bothReduced];
   const conjugate = buildSiteTrap(TEXT.traps.conjugate, reaction, rewriteMolecule(context.molecule, { bonds }));
   return [bothReduced, { ...conjugate, alternativeReagentId: 'h2_pdc' }];
+}
+
+function findNitroTraps(reaction: SiteReaction): TrapCandidate[] {
+  const { groups, predictWith } = reaction.context;
+  if (filterGroups(groups, 'nitro').length === 0) return [];
+  const amines = getProducts(reaction).flatMap((product) => predictWith('fe_hcl', product));
+  return [buildSiteTrap(TEXT.traps.nitroToo, reaction, amines)];
 }
 
 /** Returns the reactant with the leaving atom of its site replaced by hydrogen. */
@@ -119,6 +129,7 @@ function findSubstrateTraps(reaction: SiteReaction, substrate: Substrate): TrapC
       return [
         buildSiteTrap(traps.lostCarbon, reaction, shortened),
         buildSiteTrap(traps.nitrileToAldehyde, reaction, 'dibal'),
+        buildSiteTrap(traps.nitrileToAlcohol, reaction, rewrite({ ...removal, substituents: [[carbonId, 'O']] })),
         buildSiteTrap(traps.imine, reaction, rewrite({ bonds: [[carbonId, heteroatomId, 2]] })),
       ];
     }
@@ -148,10 +159,11 @@ function getSparedGroups({ groups, reagent }: TransformContext): FunctionalGroup
   return filterGroups(groups, ...reagent.inertGroups);
 }
 
-function explainReduction(reaction: SiteReaction, substrate: Substrate): Explanation {
+function explainReduction(reaction: SiteReaction, substrate: Substrate, isFaceSelective = false): Explanation {
   const { summary, factor } = TEXT.substrates[substrate];
   const isEnone = substrate === 'carbonyl' && findConjugatedAlkene(reaction) !== undefined;
   const isStepwise = ['acyl', 'amide'].includes(substrate);
+  const faceFactors = isFaceSelective ? [buildSiteFactor(TEXT.openFace, reaction)] : explainFaces(reaction);
   return buildExplanation(reaction, {
     summary,
     labelIds: ['hydrideReduction'],
@@ -161,7 +173,7 @@ function explainReduction(reaction: SiteReaction, substrate: Substrate): Explana
     ],
     factors: [
       isStepwise ? buildIntermediateFactor(factor, reaction, 1) : buildSiteFactor(factor, reaction),
-      ...(substrate === 'azide' ? [] : explainFaces(reaction)),
+      ...(substrate === 'azide' ? [] : faceFactors),
     ],
   });
 }
@@ -170,10 +182,25 @@ function findReductionTraps(reaction: SiteReaction, substrate: Substrate): TrapC
   const hasSparedCarbonyl = getSparedGroups(reaction.context).some((group) => getCarbonylReactivity(group) >= 0);
   return [
     ...(hasSparedCarbonyl ? [buildSiteTrap(TEXT.traps.tooStrong, reaction, 'lialh4')] : []),
+    ...findNitroTraps(reaction),
     ...findAlkeneTraps(reaction),
     ...findSubstrateTraps(reaction, substrate),
     ...(substrate === 'azide' ? [] : findSingleEnantiomerTraps(reaction)),
   ];
+}
+
+/**
+ * Keeps the isomers in which hydride has added to the open face of a bridged ketone, and returns their epimers.
+ * Undefined means that neither bridge shields a face.
+ */
+function retainOpenFace(reaction: SiteReaction): Molecule[] | undefined {
+  const [carbonId, oxygenId] = reaction.site.atomIds;
+  const face = assessAlkeneFace(reaction.context.molecule, [carbonId, oxygenId]);
+  if (face.kind !== 'shielded') return undefined;
+  reaction.mechanism.retainIsomers((after) =>
+    isOnOpenFace(after, face, [[carbonId, getHydrogenIds(after, carbonId)[0]]]),
+  );
+  return getProducts(reaction).map((product) => invertCenters(product, [carbonId]));
 }
 
 /** NaBH₄ and LiAlH₄. The reaction records decide which groups each of them reaches. */
@@ -184,7 +211,9 @@ export const applyHydrideReduction: Transform = (context) => {
   const leavingGroup = substrate === 'acyl' ? getLeavingGroupName(context.molecule, site) : '';
   const reaction = startReaction(context, site, { leavingGroup });
   reduceFully(reaction);
-  if (substrate === 'carbonyl' && hasBridgedFaces(reaction)) return UNSUPPORTED;
+  const hinderedProducts = substrate === 'carbonyl' && hasBridgedFaces(reaction) ? retainOpenFace(reaction) : [];
+  if (!hinderedProducts) return UNSUPPORTED;
+  const isFaceSelective = hinderedProducts.length > 0;
   return {
     status: 'reacted',
     reactionId: hasTrait(context.reagent, 'mild')
@@ -192,8 +221,11 @@ export const applyHydrideReduction: Transform = (context) => {
       : (LIALH4_REACTION_IDS[substrate] ?? 'lialh4_carbonyl_reduction'),
     mechanisms: [reaction.mechanism],
     extent: 'everyGroup',
-    explain: () => explainReduction(reaction, substrate),
-    findTraps: () => findReductionTraps(reaction, substrate),
+    explain: () => explainReduction(reaction, substrate, isFaceSelective),
+    findTraps: () => [
+      { ...buildSiteTrap(TEXT.traps.hinderedFace, reaction, hinderedProducts), occurrence: 'minor' },
+      ...findReductionTraps(reaction, substrate),
+    ],
   };
 };
 

@@ -9,6 +9,7 @@ import { applyConjugateAddition } from './conjugateAddition';
 import { applyCuprateAcylation, applyCuprateCoupling } from './cuprateCoupling';
 import { applyCarbanionCapture, applyGrignardFormation } from './grignardReagent';
 import { applyHydrideReduction, applyPartialReduction } from './hydrideReduction';
+import { applyImideHydrolysis } from './imideHydrolysis';
 import { applyLactonization } from './lactonization';
 import { applyThionylChloride } from './thionylChloride';
 import { applyWittigReaction } from './wittig';
@@ -31,6 +32,7 @@ export const CARBONYL_TRANSFORMS: Record<string, Transform> = {
   acetalHydrolysis: applyAcetalHydrolysis,
   imineHydrolysis: applyImineHydrolysis,
   acylSubstitution: applyAcylSubstitution,
+  imideHydrolysis: applyImideHydrolysis,
   acetylation: applyAcetylation,
   lactonization: applyLactonization,
   thionylChloride: applyThionylChloride,

@@ -8,12 +8,12 @@ import { findShortestPath, findSmallestRing } from '../../../chemistry/rings';
 import { invertCenters } from '../../../chemistry/stereo';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { getCarbonDegree } from '../../naming';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import type { Transform, TrapCandidate } from '../../types';
 import { findRingClosingAlcohols } from './acetalFormation';
 import { addUnderAcid, getMedium } from './acidCatalysis';
 import { eliminateUnderAcid } from './acylSteps';
 import { toElectrophile } from './additionSteps';
-import { getEnolizableIds } from './amineCondensation';
 import {
   buildExplanation,
   buildSiteTrap,

@@ -4,9 +4,9 @@ import TEXT from '../../../../data/text/carbonylAcyl.json';
 import { getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
 import { type Rewrite, rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { deprotonate } from '../../mechanism/protonTransfers';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import type { Transform, TrapCandidate } from '../../types';
 import { attackElectrophile, getAtomName } from './additionSteps';
-import { getEnolizableIds } from './amineCondensation';
 import {
   buildExplanation,
   buildIntermediateFactor,
@@ -80,6 +80,8 @@ export const applyThionylChloride: Transform = (context) => {
   const [site] = sortSites(context);
   const isAmide = site.kind === 'amide';
   if (isAmide && getHydrogenIds(context.molecule, site.atomIds[2]).length < 2) return UNSUPPORTED;
+  // Formyl chloride decomposes to CO and HCl.
+  if (!isAmide && getHydrogenIds(context.molecule, site.atomIds[0]).length > 0) return UNSUPPORTED;
   const reaction = startReaction(context, site);
   replaceCarbonylOxygen(reaction);
   const text = isAmide ? TEXT.dehydration : TEXT.acidChloride;

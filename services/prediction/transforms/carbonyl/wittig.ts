@@ -4,8 +4,8 @@ import TEXT from '../../../../data/text/carbonylCondensation.json';
 import type { AtomId } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
+import { getEnolizableIds } from '../../selectivity/acidity';
 import type { Transform, TrapCandidate } from '../../types';
-import { getEnolizableIds } from './amineCondensation';
 import {
   buildExplanation,
   buildSiteTrap,

@@ -2,7 +2,7 @@ import { getSpecies, hasTrait } from '../../../../data/reagents';
 import STEPS from '../../../../data/steps/enolate.json';
 import TEXT from '../../../../data/text/enolate.json';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
-import { getBondOrder } from '../../../chemistry/molecule';
+import { getBondOrder, getElement, getHeavyNeighborIds } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, protonate, WATER } from '../../mechanism/protonTransfers';
@@ -52,7 +52,11 @@ export function applyAldolDehydration(context: TransformContext): TransformResul
   const aldols = findDrawnAldols(context).filter(({ donor }) => sites.includes(donor.groups[0]));
   if (aldols.length === 0) return { status: 'not_applicable' };
   const [aldol] = aldols;
-  if (aldols.length > 1 || !canDehydrate(molecule, aldol)) return { status: 'unsupported' };
+  // A heteroatom on the α carbon would give an enol or an enamine, which reacts further.
+  const hasAlphaHeteroatom = getHeavyNeighborIds(molecule, aldol.donor.atomId).some(
+    (id) => getElement(molecule, id) !== 'C',
+  );
+  if (aldols.length > 1 || hasAlphaHeteroatom || !canDehydrate(molecule, aldol)) return { status: 'unsupported' };
   const isAcidic = hasTrait(reagent, 'acidic');
   const mechanism = isAcidic
     ? dehydrateInAcid(context, aldol)

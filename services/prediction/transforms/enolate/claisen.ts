@@ -3,10 +3,8 @@ import type { Reagent } from '../../../../data/schemas';
 import TEXT from '../../../../data/text/enolate.json';
 import { uniqueBy } from '../../../../utils/collections';
 import { fillText, spellCount } from '../../../../utils/text';
-import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
-import { hasSameConstitution } from '../../../chemistry/isomorphism';
+import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import { appendMolecule, type AtomId, getFragment, hasAtom, type Molecule } from '../../../chemistry/molecule';
-import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
@@ -16,6 +14,7 @@ import { type AcidicSite, findAcidicSites } from '../../selectivity/acidity';
 import { findRingClosure, isUnstrained } from '../../selectivity/ringClosure';
 import type { Factor, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { buildAnionFigure } from '../anion/anions';
+import { isAlreadyEsterOfReagent } from '../carbonyl/acylSubstitution';
 import { isOutpaced } from './aldol';
 import { filterCarbonylGroups, findAlphaSites, findBetaCarbonIds, getHydrogenCount } from './alphaSites';
 import { stopsAtEnolate } from './enolateFormation';
@@ -39,16 +38,6 @@ interface Acylation {
 
 interface Cyclization extends Acylation {
   ringIds: readonly AtomId[];
-}
-
-/** An alkoxide other than the ester's own would transesterify it. */
-function matchesAlkoxide(
-  molecule: Molecule,
-  { atomIds: [carbonId, , oxygenId] }: FunctionalGroup,
-  reagent: Reagent,
-): boolean {
-  const [cleaved] = rewriteMolecule(molecule, { bonds: [[carbonId, oxygenId, 0]] });
-  return hasSameConstitution(getFragment(cleaved, oxygenId), parseBundledSmiles(getSpecies(reagent, 'solvent').smiles));
 }
 
 function acylateEnolate({ molecule, donor, esterIds }: Acylation, reagent: Reagent): Mechanism {
@@ -190,7 +179,7 @@ export function applyClaisen(context: TransformContext): TransformResult {
   const isLeftToOthers =
     stopsAtEnolate(context) ||
     hasUnstrainedClosure(findAldolClosures(molecule)) ||
-    !sites.every((ester) => matchesAlkoxide(molecule, ester, reagent)) ||
+    !sites.every((ester) => isAlreadyEsterOfReagent(context, ester)) ||
     filterGroups(groups, 'michaelAcceptor', 'alcohol', 'amine').length > 0;
   if (isLeftToOthers) return { status: 'not_applicable' };
   if (isOutpaced(context)) return { status: 'inert', reason: TEXT.inert.outpaced };

@@ -95,7 +95,7 @@ function judgePlainAcids({ reagent, sites, groups }: TransformContext): Transfor
   if (hasTrait(reagent, 'acidic')) return { status: 'not_applicable' };
   const hasPartner =
     sites.length > 1 || filterGroups(groups, 'alcohol', 'amine', 'amide', 'nitrile', 'nitro').length > 0;
-  return hasPartner ? { status: 'unsupported' } : { status: 'inert', reason: reagent.noReactionReasons.default };
+  return hasPartner ? { status: 'unsupported' } : { status: 'inert', reason: TEXT.inert.noBetaCarbonyl };
 }
 
 /** An acid with a carbonyl group at its β carbon loses CO₂ through a cyclic transition state. */

@@ -12,6 +12,7 @@ import {
   getFragment,
   getHydrogenIds,
   getNeighborIds,
+  isCarbonylCarbon,
   type Molecule,
 } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
@@ -19,13 +20,14 @@ import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { areEquivalentAtoms, getSymmetryClasses } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
-import { deprotonate, HYDRONIUM, protonate, WATER } from '../../mechanism/protonTransfers';
-import type { TransformContext, TransformResult, TrapCandidate } from '../../types';
+import { HYDRONIUM, protonate } from '../../mechanism/protonTransfers';
+import type { Factor, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { alkylate, attachAlkyl, buildSubstitutionFactor, isSelfQuenching } from '../anion/alkylation';
 import { buildAnionFigure, getResonanceForms } from '../anion/anions';
 import { getConjugateAcid } from '../anion/protonation';
+import { hydrolyzeIminium } from '../carbonyl/acidCatalysis';
 import { filterCarbonylGroups, findAlphaSites, findBetaCarbonIds, isStabilized } from './alphaSites';
-import { addToCarbonyl, attackCarbonyl, createTrapBuilder, expelLeavingGroup } from './enolateSteps';
+import { addToCarbonyl, attackCarbonyl, createTrapBuilder } from './enolateSteps';
 
 function findOtherAlphaIds(neutral: Molecule, alphaId: AtomId): AtomId[] {
   return findAlphaSites(neutral)
@@ -116,26 +118,27 @@ export function applyEnolateAlkylation(context: TransformContext): TransformResu
   };
 }
 
-function hydrolyzeIminium(mechanism: Mechanism, [carbonId, nitrogenId]: readonly AtomId[]): void {
-  const { stepSites } = TEXT;
-  const [oxygenId] = mechanism.addSpecies(WATER.smiles);
-  attackCarbonyl(mechanism, [carbonId, nitrogenId], {
-    donorIds: [oxygenId],
-    nucleophile: WATER.name,
-    site: stepSites.iminiumCarbon,
-  });
-  deprotonate(mechanism, oxygenId, { base: WATER });
-  protonate(mechanism, nitrogenId, { acid: HYDRONIUM });
-  mechanism.allowSwappingLastSteps();
-  expelLeavingGroup(mechanism, [carbonId, oxygenId, nitrogenId], stepSites.amine);
-  deprotonate(mechanism, oxygenId, { base: WATER, site: `the ${stepSites.carbonylOxygen}` });
+/** True for a single enamine of a secondary amine. An N-acyl enamine is too weak a nucleophile. */
+export function isStorkEnamine({ molecule, sites }: TransformContext): boolean {
+  const [, , nitrogenId] = sites[0].atomIds;
+  return (
+    sites.length === 1 &&
+    getHydrogenIds(molecule, nitrogenId).length === 0 &&
+    !getNeighborIds(molecule, nitrogenId).some((id) => isCarbonylCarbon(molecule, id))
+  );
+}
+
+export function explainEnamineAttack(molecule: Molecule, atomIds: readonly AtomId[]): Factor {
+  const figure = buildMoleculeFigure(molecule, atomIds, [{ atomId: atomIds[0], text: 'δ−' }]);
+  return buildFactor(TEXT.enamine.carbonAttack, {}, figure);
 }
 
 /** The Stork reaction, with the aqueous workup that hydrolyzes the iminium salt. */
-export function applyEnamineAlkylation({ molecule, reagent, sites, predictWith }: TransformContext): TransformResult {
+export function applyEnamineAlkylation(context: TransformContext): TransformResult {
+  const { molecule, reagent, sites, predictWith } = context;
   const [{ atomIds }] = sites;
-  const [alphaId, carbonId, nitrogenId] = atomIds;
-  if (sites.length > 1 || getHydrogenIds(molecule, nitrogenId).length > 0) return { status: 'unsupported' };
+  const [, carbonId, nitrogenId] = atomIds;
+  if (!isStorkEnamine(context)) return { status: 'unsupported' };
   const halide = getSpecies(reagent, 'electrophile');
   const alkylation = alkylate(molecule, { donorIds: atomIds, name: GROUP_NAMES.enamine }, halide);
   const { mechanism } = alkylation;
@@ -149,14 +152,7 @@ export function applyEnamineAlkylation({ molecule, reagent, sites, predictWith }
     mechanisms: [mechanism],
     explain: () => ({
       summary: fillText(enamine.summary, values),
-      factors: [
-        buildFactor(
-          enamine.carbonAttack,
-          values,
-          buildMoleculeFigure(molecule, atomIds, [{ atomId: alphaId, text: 'δ−' }]),
-        ),
-        buildSubstitutionFactor(alkylation, values),
-      ],
+      factors: [explainEnamineAttack(molecule, atomIds), buildSubstitutionFactor(alkylation, values)],
       labelIds: ['alkylation'],
     }),
     findTraps: () => [

@@ -203,7 +203,7 @@ function isInertToBase({ molecule, reagent, groups }: TransformContext): boolean
 export function applyEnolateFormation(context: TransformContext): TransformResult {
   const { molecule, reagent, groups } = context;
   const strongestSites = findMostAcidicSites(molecule);
-  if (isInertToBase(context)) return { status: 'inert', reason: reagent.noReactionReasons.default };
+  if (isInertToBase(context)) return { status: 'inert', reason: TEXT.inert.noAcidicHydrogen };
   if (!stopsAtEnolate(context) || !strongestSites.some(({ isAlpha }) => isAlpha)) return { status: 'not_applicable' };
   const choice = selectAlphaSite(
     molecule,

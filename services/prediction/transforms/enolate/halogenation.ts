@@ -188,7 +188,7 @@ function cleaveMethylKetone(
 export function applyHaloform({ molecule, reagent, sites }: TransformContext): TransformResult {
   const alphaSites = findAlphaSites(molecule);
   if (alphaSites.length === 0 && sites.every(({ kind }) => kind === 'ketone'))
-    return { status: 'inert', reason: reagent.noReactionReasons.default };
+    return { status: 'inert', reason: TEXT.inert.noMethylKetone };
   const methyls = sites.flatMap((site) =>
     findEnolizableCarbonIds(molecule, site)
       .filter((id) => getHydrogenIds(molecule, id).length === 3)

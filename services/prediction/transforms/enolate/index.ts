@@ -6,12 +6,13 @@ import { applyDecarboxylation } from './decarboxylation';
 import { applyDirectedAldol, applyEnamineAlkylation, applyEnolateAlkylation } from './enolateAlkylation';
 import { applyEnolateFormation } from './enolateFormation';
 import { applyAcidBromination, applyAlphaBromination, applyHaloform } from './halogenation';
-import { applyMichaelAddition } from './michael';
+import { applyEnamineMichaelAddition, applyMichaelAddition } from './michael';
 
 export const ENOLATE_TRANSFORMS: Record<string, Transform> = {
   enolateFormation: applyEnolateFormation,
   enolateAlkylation: applyEnolateAlkylation,
   enamineAlkylation: applyEnamineAlkylation,
+  enamineMichaelAddition: applyEnamineMichaelAddition,
   directedAldol: applyDirectedAldol,
   aldol: applyAldol,
   crossedAldol: applyCrossedAldol,

@@ -11,6 +11,7 @@ import {
   type Molecule,
 } from '../../../chemistry/molecule';
 import { findSmallestRing, isAromatic } from '../../../chemistry/rings';
+import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { getCarbonDegree, getDegreeMark } from '../../naming';
@@ -79,7 +80,10 @@ function findBrokenBond(
   { atomIds: [carbonId] }: FunctionalGroup,
 ): { bond: readonly [AtomId, AtomId, number]; discardedAtomIds: AtomId[] } {
   const neighborId = minBy(
-    getNeighborIds(molecule, carbonId, 'C'),
+    sortBy(
+      sortBy(getNeighborIds(molecule, carbonId, 'C'), (id) => getSymmetryClasses(molecule)[id]),
+      (id) => getCarbonDegree(molecule, id),
+    ),
     (id) => getConnectedAtomIds(molecule, id, carbonId).length + Number(isAromatic(molecule, id)),
   );
   return {
@@ -112,8 +116,13 @@ function findOxidationTraps(context: TransformContext, { site, product, mechanis
     });
   if (product === 'ketone') {
     const { bond, discardedAtomIds } = findBrokenBond(molecule, site);
-    const substituents = [[carbonId, 'O'] as const];
-    traps.push(buildRewriteTrap(TEXT.traps.cleavage, products, { bonds: [bond], substituents, discardedAtomIds }));
+    const [, neighborId] = bond;
+    const isRingOpened = discardedAtomIds.length === 0;
+    // An opened ring keeps its other cut carbon, which a student oxidizes to COOH as well.
+    const secondAcid = isRingOpened ? [[neighborId, 'O', 2] as const, [neighborId, 'O'] as const] : [];
+    const substituents = [[carbonId, 'O'] as const, ...secondAcid];
+    if (!isRingOpened || getHydrogenIds(molecule, neighborId).length === 2)
+      traps.push(buildRewriteTrap(TEXT.traps.cleavage, products, { bonds: [bond], substituents, discardedAtomIds }));
   }
   if (filterGroups(groups, 'alkene', 'michaelAcceptor').length > 0)
     traps.push(buildReagentTrap(context, TEXT.traps.alkene, 'kmno4_heat'));

@@ -11,7 +11,7 @@ import { deprotonate, HYDRONIUM, HYDROXIDE, protonate } from '../../mechanism/pr
 import { addSparedGroups, selectNextSite } from '../../selectivity/chemoselectivity';
 import type { Explanation, Transform, TransformContext, TrapCandidate } from '../../types';
 import { buildReagentTrap, buildRewriteTrap } from './outcomes';
-import { hydrateAldehyde, oxidizeCarbinol } from './oxidationSteps';
+import { hydrateAldehyde, openHemiacetal, oxidizeCarbinol } from './oxidationSteps';
 
 function oxidizeWithSilver(mechanism: Mechanism, [carbon, oxygen]: readonly AtomId[], reagent: Reagent): void {
   const addIon = (smiles: string): AtomId => mechanism.addSpecies(smiles)[0];
@@ -80,15 +80,11 @@ export const applyAldehydeOxidation: Transform = (context) => {
   const aldehydes = filterGroups(sites, 'aldehyde', 'hemiacetal');
   if (aldehydes.length === 0) return { status: 'not_applicable' };
   const site = selectNextSite(molecule, aldehydes);
-  const [carbon, oxygen, ringOxygen] = site.atomIds;
-  const hydrogenCount = getHydrogenIds(molecule, carbon).length;
+  const hydrogenCount = getHydrogenIds(molecule, site.atomIds[0]).length;
   if (hydrogenCount === 0 || (hydrogenCount === 2 && !isMild)) return { status: 'unsupported' };
 
   const mechanism = new Mechanism(molecule);
-  if (site.kind === 'hemiacetal') {
-    const [hydrogen] = getHydrogenIds(molecule, oxygen);
-    mechanism.applyStep(STEPS.hemiacetalOpening, { carbon, oxygen, ringOxygen, hydrogen });
-  }
+  if (site.kind === 'hemiacetal') openHemiacetal(mechanism, site.atomIds);
   if (isMild) oxidizeWithSilver(mechanism, site.atomIds, reagent);
   else {
     hydrateAldehyde(mechanism, site.atomIds);

@@ -60,6 +60,11 @@ export function oxidizeCarbinol(
   mechanism.applyStep(STEPS.oxidantEsterElimination, roles, values);
 }
 
+export function openHemiacetal(mechanism: Mechanism, [carbon, oxygen, ringOxygen]: readonly AtomId[]): void {
+  const [hydrogen] = getHydrogenIds(mechanism.molecule, oxygen);
+  mechanism.applyStep(STEPS.hemiacetalOpening, { carbon, oxygen, ringOxygen, hydrogen });
+}
+
 export function hydrateAldehyde(mechanism: Mechanism, [carbon, oxygen]: readonly AtomId[]): void {
   mechanism.applyStep(STEPS.aldehydeHydration, { carbon, oxygen, ...addWater(mechanism) });
 }

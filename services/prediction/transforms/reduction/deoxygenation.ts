@@ -3,14 +3,17 @@ import STEPS from '../../../../data/steps/reduction.json';
 import TEXT from '../../../../data/text/reductionCarbonyl.json';
 import { fillText, formatSubscript } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
-import { type AtomId, getHydrogenIds, getNeighborIds } from '../../../chemistry/molecule';
+import { type AtomId, getBondOrder, getHydrogenIds, getNeighborIds } from '../../../chemistry/molecule';
 import { isAromatic } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, protonate } from '../../mechanism/protonTransfers';
+import { isAldehydeOrKetone } from '../../selectivity/acidity';
 import { addSparedGroups, selectNextSite } from '../../selectivity/chemoselectivity';
-import type { ReactedResult, Transform, TransformContext, TrapCandidate } from '../../types';
+import type { Transform, TransformContext, TransformResult, TrapCandidate } from '../../types';
+import { findAlphaSites } from '../enolate/alphaSites';
 import { buildRewriteTrap, getProducts } from '../oxidation/outcomes';
+import { findQuinoneRing } from '../oxidation/quinones';
 import { findRingReductionTraps } from './overreduction';
 import { deliverHydrogens, saturateBond } from './reductionSteps';
 
@@ -59,8 +62,18 @@ function findDeoxygenationTraps(
   return method === 'hydrogenolysis' ? [...traps, ...findRingReductionTraps(products)] : traps;
 }
 
-function buildResult(context: TransformContext, deoxygenation: Deoxygenation): ReactedResult {
+/** True where a leaving group on an α carbon is removed along with the oxygen, or the ring is a quinone. */
+function hasSideReaction(context: TransformContext, site: FunctionalGroup): boolean {
+  const { molecule, groups } = context;
+  const hasAlphaLeavingGroup = filterGroups(groups, 'alkylHalide', 'alcohol').some(
+    ({ atomIds }) => getBondOrder(molecule, atomIds[0], site.atomIds[0]) > 0,
+  );
+  return hasAlphaLeavingGroup || findQuinoneRing(context) !== undefined;
+}
+
+function buildResult(context: TransformContext, deoxygenation: Deoxygenation): TransformResult {
   const { method, site, mechanism } = deoxygenation;
+  if (hasSideReaction(context, site)) return { status: 'unsupported' };
   const text = TEXT[method];
   const hydrogenCount = getHydrogenIds(context.molecule, site.atomIds[0]).length;
   const values = { group: site.kind, product: `CH${formatSubscript(hydrogenCount + 2)}` };
@@ -80,6 +93,9 @@ function buildResult(context: TransformContext, deoxygenation: Deoxygenation): R
 
 export const applyWolffKishner: Transform = (context) => {
   const { molecule, reagent, sites } = context;
+  // Hydrazine closes a pyrazole ring with a 1,3-dicarbonyl compound.
+  if (findAlphaSites(molecule).some(({ groups }) => groups.filter(isAldehydeOrKetone).length > 1))
+    return { status: 'unsupported' };
   const site = selectNextSite(molecule, sites);
   const [carbon, oxygen] = site.atomIds;
   const base = getSpecies(reagent, 'base');
