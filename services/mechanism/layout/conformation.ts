@@ -26,7 +26,7 @@ import { getCrowding } from './crowding';
 
 /** Two atoms that are about to bond stand this far apart, which leaves room for an arrow. */
 export const CONTACT_DISTANCE = 1.7;
-const MAX_ROTATABLE_BOND_COUNT = 5;
+const MAX_ROTATABLE_BOND_COUNT = 6;
 const OPENING_ANGLE = Math.PI / 36;
 const MAX_OPENING_COUNT = 6;
 const PASSAGE_HALF_WIDTH = 0.6;
@@ -131,20 +131,22 @@ function isRotatable(molecule: Molecule, bond: AtomPair): boolean {
 /** Rotates about single bonds to bring the ends of each of `paths` together, as for a ring closure or an s-cis diene. */
 export function foldChain(placed: PlacedMolecule, paths: readonly (readonly AtomId[])[]): PlacedMolecule {
   const { molecule } = placed;
+  const getDrawnNeighborIds = (atomId: AtomId): AtomId[] =>
+    getNeighborIds(molecule, atomId).filter((id) => placed.coordinates.has(id));
   const rotatableBonds = uniqueBy(
-    paths.flatMap((path) => getPathBonds(placed, path.slice(1, -1))).map((bond) => orientBond(molecule, bond)),
+    // The inner bonds come first. An end bond only turns the groups on its end atom out of the way.
+    [...paths.map((path) => path.slice(1, -1)), ...paths]
+      .flatMap((path) => getPathBonds(placed, path))
+      .map((bond) => orientBond(molecule, bond)),
     String,
   )
-    .filter((bond) => isRotatable(molecule, bond))
+    .filter((bond) => isRotatable(molecule, bond) && getDrawnNeighborIds(bond[1]).length > 1)
     .slice(0, MAX_ROTATABLE_BOND_COUNT);
   const conformers = rotatableBonds.reduce(
     (current, bond) => current.flatMap((conformer) => [conformer, flipBranch(conformer, bond)]),
     [placed],
   );
-  const nearbyIds = uniqueBy(
-    paths.flat().flatMap((atomId) => getNeighborIds(molecule, atomId)),
-    Number,
-  ).filter((atomId) => placed.coordinates.has(atomId));
+  const nearbyIds = uniqueBy(paths.flat().flatMap(getDrawnNeighborIds), Number);
   return minBy(
     conformers.map((conformer) => paths.reduce(openPath, conformer)),
     (conformer) =>
