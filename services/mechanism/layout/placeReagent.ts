@@ -1,4 +1,4 @@
-import { minBy, sortBy, sumBy } from '../../../utils/collections';
+import { minBy, sortBy, sumBy, uniqueWith } from '../../../utils/collections';
 import {
   addPoints,
   FULL_TURN,
@@ -27,6 +27,8 @@ const DIRECTION_COUNT = 24;
 const ROTATION_COUNT = 12;
 const DISTANCES = [CONTACT_DISTANCE + 0.15, CONTACT_DISTANCE + 0.6, CONTACT_DISTANCE + 1.2];
 const MAX_SITE_COUNT = 8;
+/** Spreads the sites, so that they include more than one side of the reaction center. */
+const MIN_SITE_SPACING = 0.7;
 const REACTION_CENTER_RADIUS = 0.55;
 /** Atoms further than this from the reaction center are out of a reagent's reach. */
 const NEIGHBORHOOD_RADIUS = 6;
@@ -192,7 +194,11 @@ function listSites(
       return { point, cost };
     }),
   );
-  return sortBy(sites, ({ cost }) => cost).slice(0, MAX_SITE_COUNT);
+  const bestSites = sortBy(sites, ({ cost }) => cost).slice(0, sites.length / 2);
+  return uniqueWith(bestSites, (first, second) => getDistance(first.point, second.point) < MIN_SITE_SPACING).slice(
+    0,
+    MAX_SITE_COUNT,
+  );
 }
 
 /** Returns the cost of a reagent in `orientation` with its reaction center at `site`. */
