@@ -45,8 +45,11 @@ export const reagentSchema = z.strictObject({
   inertGroups: z.array(groupKindSchema),
   /** Groups that survive while another group reacts, but whose fate on their own the rules do not establish. */
   toleratedGroups: z.array(groupKindSchema),
-  /** Why nothing happens, by inert group in order of relevance. `default` applies when none of those is present. */
-  noReactionReasons: z.partialRecord(groupKindSchema, text).and(z.object({ default: text })),
+  /**
+   * Why nothing happens, by inert group in order of relevance. `default` applies when none of those is
+   * present; without it, such a molecule is unsupported.
+   */
+  noReactionReasons: z.partialRecord(groupKindSchema, text).and(z.object({ default: text.optional() })),
 });
 
 export const REACTION_TYPES = ['substitution', 'elimination', 'addition', 'carbonyl', 'aromatic', 'redox'] as const;

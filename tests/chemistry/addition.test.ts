@@ -181,3 +181,25 @@ describe('traps', () => {
     expect(getTrapAnswers('C/C=C/C', 'br2')).toContain(toAnswer('C[C@@H](Br)[C@@H](C)Br C[C@H](Br)[C@H](C)Br'));
   });
 });
+
+describe('locked chairs and competing groups', () => {
+  test.each([
+    [
+      'bromine adds diaxially to a locked cyclohexene',
+      'CC(C)(C)[C@H]1CC=CCC1',
+      'br2',
+      'CC(C)(C)[C@@H]1CC[C@H](Br)[C@@H](Br)C1',
+    ],
+    [
+      'cholesterol gives the 5α,6β-dibromide',
+      'CC(C)CCC[C@@H](C)[C@H]1CC[C@H]2[C@@H]3CC=C4C[C@@H](O)CC[C@]4(C)[C@H]3CC[C@]12C',
+      'br2',
+      'CC(C)CCC[C@@H](C)[C@H]1CC[C@H]2[C@@H]3C[C@@H](Br)[C@@]4(Br)C[C@@H](O)CC[C@]4(C)[C@H]3CC[C@]12C',
+    ],
+    ['a C=C that gives a tertiary cation outpaces a primary OH', 'CC(C)=CCCCCCO', 'hbr', 'CC(C)(Br)CCCCCCO'],
+    ['a terminal C=C and a primary OH are not ranked', 'C=CCCCCCCO', 'hbr', 'unsupported'],
+    ['a β,γ-unsaturated ketone is not hydrated', 'O=C1CC=CCC1', 'h3o', 'unsupported'],
+    ['a conjugated terminal alkyne gives the enone', 'C#CC1=CCCCC1', 'hgso4_h2so4', 'CC(=O)C1=CCCCC1'],
+    ['a tertiary halide is not inert in bromine water', 'CC(C)(C)Cl', 'br2_h2o', 'unsupported'],
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

@@ -46,7 +46,12 @@ describe('electrophilic substitution', () => {
     ['a fused alkyl ring directs para', 'c1ccc2CCCc2c1', 'accl_alcl3', 'CC(=O)c1ccc2CCCc2c1'],
     ['naphthalene is nitrated at the α carbon', 'c1ccc2ccccc2c1', 'hno3_h2so4', 'c1ccc2c([N+](=O)[O-])cccc2c1'],
     ['naphthalene sulfonation depends on temperature', 'c1ccc2ccccc2c1', 'so3_h2so4', 'unsupported'],
-    ['conflicting meta directors are not ranked', 'N#Cc1ccc([N+](=O)[O-])cc1', 'br2_febr3', 'unsupported'],
+    [
+      'conflicting meta directors give both isomers',
+      'N#Cc1ccc([N+](=O)[O-])cc1',
+      'br2_febr3',
+      'N#Cc1ccc([N+](=O)[O-])c(Br)c1 N#Cc1ccc([N+](=O)[O-])cc1Br',
+    ],
     ['nitration of an aniline has no single product', 'Nc1ccccc1', 'hno3_h2so4', 'unsupported'],
     ['an alkene competes for bromine', 'C=Cc1ccccc1', 'br2_febr3', 'unsupported'],
     ['a methyl does not rescue a deactivated ring', 'Cc1ccc(S(=O)(=O)O)cc1', 'mecl_alcl3', 'no reaction'],
@@ -156,4 +161,24 @@ test('the no-reaction reason for a meta nitro group names its position', () => {
   expect(predict('Clc1cccc([N+](=O)[O-])c1', 'naoh_heat')).toMatchObject({
     noReactionReason: expect.stringContaining('meta'),
   });
+});
+
+describe('substitution without the usual catalyst or activator', () => {
+  test.each([
+    ['a phenol takes one bromine without a catalyst', 'Cc1ccccc1O', 'br2', 'Cc1cc(Br)ccc1O'],
+    [
+      'an alkene takes bromine ahead of an aryl ether',
+      'COc1ccc(C=C)cc1',
+      'br2',
+      'COc1ccc([C@H](Br)CBr)cc1 COc1ccc([C@@H](Br)CBr)cc1',
+    ],
+    ['a sulfo group blocks para and comes off', 'Cc1ccccc1', 'so3_h2so4 br2_febr3 h3o_heat', 'Cc1ccccc1Br'],
+    ['desulfonation and amide hydrolysis are not ranked', 'CC(=O)Nc1ccc(S(=O)(=O)O)cc1', 'h3o_heat', 'unsupported'],
+    ['a benzyne is attacked at both carbons', 'Cc1ccc(Br)cc1', 'nanh2', 'Cc1ccc(N)cc1 Cc1cccc(N)c1'],
+    ['a benzyne needs an ortho hydrogen', 'Cc1cccc(C)c1Br', 'nanh2', 'no reaction'],
+    ['a ring nitrogen activates an ortho halogen', 'Clc1ccccn1', 'naoet_etoh', 'CCOc1ccccn1'],
+    ['a ring nitrogen does not activate a meta halogen', 'Brc1cccnc1', 'naoet_etoh', 'unsupported'],
+    ['hexafluorobenzene is not an inert aryl halide', 'Fc1c(F)c(F)c(F)c(F)c1F', 'naome_meoh', 'unsupported'],
+    ['water after an acylation is its workup', 'c1ccccc1', 'accl_alcl3 h2o', 'CC(=O)c1ccccc1'],
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });

@@ -49,3 +49,21 @@ describe('traps', () => {
     expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
   });
 });
+
+describe('locked chairs and larger rings', () => {
+  test.each([
+    [
+      'a locked cyclohexene oxide opens diaxially in acid',
+      'CC(C)(C)[C@H]1CC[C@@H]2O[C@@H]2C1',
+      'h3o',
+      'CC(C)(C)[C@H]1CC[C@@H](O)[C@H](O)C1',
+    ],
+    [
+      'a locked cyclohexene oxide opens diaxially in base',
+      'CC(C)(C)[C@H]1CC[C@H]2O[C@H]2C1',
+      'naome_meoh',
+      'CO[C@@H]1C[C@@H](C(C)(C)C)CC[C@H]1O',
+    ],
+    ['an oxetane is not an inert ether', 'C1COC1', 'phmgbr', 'unsupported'],
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

@@ -41,3 +41,15 @@ describe('traps', () => {
     expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
   });
 });
+
+describe('limits', () => {
+  test.each([
+    ['courses disagree on NBS with an alkane', 'C1CCCCC1', 'nbs_light', 'unsupported'],
+    [
+      'a long chain gives too many isomers to list',
+      'CCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCC',
+      'br2_light',
+      'unsupported',
+    ],
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

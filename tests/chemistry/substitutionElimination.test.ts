@@ -37,7 +37,7 @@ describe('substitution of halides', () => {
       'h2o',
       'C[C@H]1CC=C[C@@H](O)C1 C[C@H]1CC=C[C@H](O)C1 C[C@@H]1CC=C[C@@H](O)C1 C[C@@H]1CC=C[C@H](O)C1',
     ],
-    ['a primary halide does not solvolyze', 'CCCCBr', 'meoh', 'no reaction'],
+    ['courses disagree on a primary halide in a neutral solvent', 'CCCCBr', 'meoh', 'unsupported'],
   ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
 
@@ -110,5 +110,18 @@ describe('alcohols and ethers', () => {
     ['a diaryl ether is inert', 'c1ccccc1Oc1ccccc1', 'hi', 'no reaction'],
     ['a phenol closes a ring', 'Oc1ccccc1CCCBr', 'naoh_h2o', 'C1CCc2ccccc2O1'],
     ['a flat halohydrin closes', 'CC(O)CCl', 'nah', 'CC1CO1'],
+  ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});
+
+describe('tethered amines and dilute acid', () => {
+  test.each([
+    ['a tethered amine closes a ring with inversion', 'NCCC[C@H](C)Br', 'naoh_h2o', 'C[C@@H]1CCCN1'],
+    ['a tethered amine competes with a weakly basic nucleophile', 'NCCCCBr', 'nacn_dmso', 'unsupported'],
+    ['a distant amine is a spectator', 'NCCCCCCCBr', 'nacn_dmso', 'NCCCCCCCC#N'],
+    ['hot dilute acid dehydrates a tertiary alcohol', 'CCC(C)(C)O', 'h3o_heat', 'CC=C(C)C'],
+    ['hot dilute acid does not settle a secondary alcohol', 'OC1CCCCC1', 'h3o_heat', 'unsupported'],
+    ['dilute acid cleaves a tertiary ether', 'CC(C)(C)OC1CCCCC1', 'h3o', 'OC1CCCCC1 CC(C)(C)O'],
+    ['dilute acid leaves a primary ether alone', 'CCCOCCC', 'h3o', 'no reaction'],
+    ['water does not stop at the hemiacetal of an α-halo ether', 'ClCOC', 'h2o', 'unsupported'],
   ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });

@@ -14,7 +14,7 @@ import {
 import { isAcceptorAtom } from '../../chemistry/groups/unsaturatedGroups';
 import { isAromatic, type Ring } from '../../chemistry/rings';
 import { type Ranking, rankCandidates } from './rankCandidates';
-import { getSubstituentBulk } from './sterics';
+import { getSubstituentBulk, TERTIARY_BULK } from './sterics';
 
 /** The reactivity order that courses teach. Hydrogen is 0, and a positive group activates the ring. */
 export const DIRECTING_STRENGTHS = {
@@ -37,8 +37,6 @@ export const DIRECTING_STRENGTHS = {
   ammonium: -6,
 } as const;
 
-/** The value of `getSubstituentBulk` for a tert-butyl group. */
-const TERTIARY_BULK = 5;
 const RELATIONS = ['ipso', 'ortho', 'meta', 'para', 'meta', 'ortho'] as const;
 
 export type SubstituentKind = keyof typeof DIRECTING_STRENGTHS;

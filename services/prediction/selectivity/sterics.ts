@@ -1,6 +1,9 @@
 import { sumBy } from '../../../utils/collections';
 import { type AtomId, type AtomPair, getElement, getHeavyNeighborIds, type Molecule } from '../../chemistry/molecule';
 
+/** The value of `getSubstituentBulk` for a tert-butyl group. */
+export const TERTIARY_BULK = 5;
+
 /**
  * Orders substituents by branching at their first atom: H < halogen < OR < methyl < ethyl < isopropyl and phenyl <
  * tert-butyl. Branching further out is too small an effect for a course to predict from.

@@ -1,8 +1,8 @@
 import { hasTrait } from '../../../../data/reagents';
 import { isDefined, minBy, sumBy } from '../../../../utils/collections';
 import { isHalogen } from '../../../chemistry/elements';
-import type { FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
-import { type AtomId, getElement, isSp3Carbon } from '../../../chemistry/molecule';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { type AtomId, getBondOrder, getElement, getHydrogenIds, isSp3Carbon } from '../../../chemistry/molecule';
 import { getSymmetryClasses } from '../../../chemistry/symmetry';
 import { getCarbonDegree } from '../../naming';
 import { getPiBond } from '../../selectivity/alkeneReactivity';
@@ -22,6 +22,7 @@ import {
   isAlkyne,
   type Orientation,
 } from './orientation';
+import { spareSlowerAlcohols } from './sparedAlcohols';
 
 /** Courses cover a vinyl halide only with HX, and only where the second halogen joins the first. */
 function isUncoveredVinylHalide(
@@ -59,6 +60,17 @@ function hasIonizingAlcohol({ molecule, sites, groups }: TransformContext): bool
   );
 }
 
+/** In a protic acid, the C=C of a β,γ-unsaturated aldehyde or ketone moves into conjugation through the enol. */
+function canMoveIntoConjugation({ molecule, reagent, sites, groups }: TransformContext): boolean {
+  if (!reagent.species.solvent) return false;
+  const allylicIds = sites
+    .flatMap((site) => getSiteSubstituentIds(molecule, site))
+    .filter((atomId) => getHydrogenIds(molecule, atomId).length > 0);
+  return filterGroups(groups, 'aldehyde', 'ketone').some(({ atomIds: [carbonId] }) =>
+    allylicIds.some((atomId) => getBondOrder(molecule, atomId, carbonId) > 0),
+  );
+}
+
 /** An excess reaches every site in later passes, so its sites do not compete and any fixed order serves. */
 function getCompetingSites({ molecule, sites, reagent }: TransformContext): readonly FunctionalGroup[] {
   if (!hasTrait(reagent, 'excess')) return sites;
@@ -73,7 +85,7 @@ function addToIsolatedPiBond(context: TransformContext): TransformResult {
       describeAdductCation(molecule, orientation).score +
       (isAlkyne(orientation.site) ? 0 : getCaptureBonus(molecule, groups, orientation)),
   });
-  if (!choice || hasIonizingAlcohol(context)) return { status: 'unsupported' };
+  if (!choice || hasIonizingAlcohol(context) || canMoveIntoConjugation(context)) return { status: 'unsupported' };
   return isAlkyne(choice.favored[0].site) ? addToAlkyne(context, choice) : addToAlkene(context, choice);
 }
 
@@ -92,5 +104,5 @@ export const applyAcidAddition: Transform = (context) => {
   if (result.status !== 'reacted') return result;
   return hasTrait(context.reagent, 'excess')
     ? { ...result, extent: 'everyGroup' }
-    : { ...result, claimedGroups: findSlowerEthers(context) };
+    : spareSlowerAlcohols(context, { ...result, claimedGroups: findSlowerEthers(context) });
 };

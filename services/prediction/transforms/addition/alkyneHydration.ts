@@ -17,6 +17,7 @@ import {
   hasPolarSubstituent,
   isCenterMoreSubstituted,
   type Orientation,
+  rankOrientations,
 } from './orientation';
 
 function formEnol(molecule: Molecule, { attackedId, centerId }: Orientation): Enol {
@@ -66,7 +67,8 @@ function explain({ molecule, groups }: TransformContext, choice: Choice, enol: E
 /** Adds water to a triple bond through the more stable vinyl cation. */
 export const applyAlkyneHydration: Transform = (context) => {
   const { molecule, sites } = context;
-  const choice = chooseOrientation(molecule, sites, {
+  // A terminal alkyne gives the methyl ketone even when it is conjugated with a C=C.
+  const choice = (sites[0].kind === 'terminalAlkyne' ? rankOrientations : chooseOrientation)(molecule, sites, {
     getScore: (orientation) => describeAdductCation(molecule, orientation).score,
   });
   if (!choice || sites.length > 1 || hasPolarSubstituent(molecule, sites[0])) return { status: 'unsupported' };

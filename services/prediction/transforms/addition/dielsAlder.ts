@@ -8,7 +8,7 @@ import { areEquivalentAtoms } from '../../../chemistry/symmetry';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { getElectronRichness, getPiBond, removeEquivalentPiBonds } from '../../selectivity/alkeneReactivity';
 import { rankCandidates } from '../../selectivity/rankCandidates';
-import { getSubstituentBulk } from '../../selectivity/sterics';
+import { getSubstituentBulk, TERTIARY_BULK } from '../../selectivity/sterics';
 import type { ReactedResult, Transform } from '../../types';
 import { type Cycloaddition, findSubstituentId, runCycloaddition } from './cycloaddition';
 import { type DielsAlder, explainDielsAlder, findDielsAlderTraps } from './dielsAlderExplanation';
@@ -17,8 +17,6 @@ import { getOrientations, getOuterIds, getSiteSubstituentIds } from './orientati
 import { getAdducts } from './stereoOutcome';
 
 const TEXT = DIENE_TEXT.dielsAlder;
-/** `getSubstituentBulk` of a tert-butyl group. */
-const TERT_BUTYL_BULK = 5;
 
 /** Returns why the diene cannot adopt the s-cis conformation, or undefined when it can. */
 function findConformationObstacle(molecule: Molecule, { atomIds }: Diene): string | undefined {
@@ -31,9 +29,7 @@ function findConformationObstacle(molecule: Molecule, { atomIds }: Diene): strin
     findSubstituentId(molecule, [endId, thirdId], { referenceId: secondId, relation: 'cis' }),
   ];
   const hasTertButyl = (piBond: AtomPair): boolean =>
-    getOuterIds(molecule, piBond).some(
-      (atomId) => getSubstituentBulk(molecule, [piBond[0], atomId]) >= TERT_BUTYL_BULK,
-    );
+    getOuterIds(molecule, piBond).some((atomId) => getSubstituentBulk(molecule, [piBond[0], atomId]) >= TERTIARY_BULK);
   const isCrowded =
     inwardIds.every((atomId) => atomId !== undefined && getElement(molecule, atomId) !== 'H') ||
     (!ring && hasTertButyl([secondId, startId]) && hasTertButyl([thirdId, endId]));

@@ -3,16 +3,16 @@ import { hasTrait } from '../../../../data/reagents';
 import STEPS from '../../../../data/steps/addition.json';
 import TEXT from '../../../../data/text/additionDiene.json';
 import { fillText } from '../../../../utils/text';
-import { applyChange } from '../../../chemistry/bondChanges';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
 import { type AtomPair, getFragment } from '../../../chemistry/molecule';
 import { isInBridgedRing } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { retainStableGeometry } from '../../mechanism/stereoFilters';
+import { buildResonanceFigure, shiftCenter } from '../../resonance';
 import { describeAlkene } from '../../selectivity/alkeneStability';
 import { rankCandidates } from '../../selectivity/rankCandidates';
-import type { Explanation, Factor, Panel, TransformContext, TransformResult, TrapCandidate } from '../../types';
+import type { Explanation, Factor, Figure, Panel, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { type Diene, findDienes, getAllylicCationScore, isSymmetricDiene } from './diene';
 import {
   addElectrophile,
@@ -91,23 +91,10 @@ function runAddition({ molecule, reagent }: TransformContext, diene: Diene): Die
 }
 
 /** Returns the two resonance forms of the allylic cation. */
-function buildResonancePanels({ diene, cation }: DieneAddition): Panel[] {
+function buildAllylicCationFigure({ diene, cation }: DieneAddition): Figure {
   const [, secondId, thirdId, endId] = diene.atomIds;
-  const { molecule } = cation.mechanism;
-  const shifted = applyChange(molecule, {
-    bondChanges: [
-      { atomIds: [thirdId, endId], delta: -1 },
-      { atomIds: [secondId, thirdId], delta: 1 },
-    ],
-    chargeChanges: [
-      { atomId: secondId, delta: -1 },
-      { atomId: endId, delta: 1 },
-    ],
-  });
-  return [
-    { molecule, highlightedAtomIds: [secondId] },
-    { molecule: shifted, highlightedAtomIds: [endId] },
-  ];
+  const form = { molecule: cation.mechanism.molecule, centerId: secondId };
+  return buildResonanceFigure([form, shiftCenter(form, [thirdId, endId])]);
 }
 
 function buildCationPanel({ diene, cation }: DieneAddition, caption: string): Panel {
@@ -142,7 +129,7 @@ function explainControl(context: TransformContext, addition: DieneAddition): Fac
 
 function explain(context: TransformContext, addition: DieneAddition, otherEnd?: Diene): Explanation {
   const values = getTextValues(context, addition);
-  const factors = [buildFactor(TEXT.resonance, values, { kind: 'resonance', panels: buildResonancePanels(addition) })];
+  const factors = [buildFactor(TEXT.resonance, values, buildAllylicCationFigure(addition))];
   if (otherEnd) {
     const favored = buildCationPanel(addition, TEXT.captions.favored);
     const disfavored = buildCationPanel(runAddition(context, otherEnd), TEXT.captions.disfavored);

@@ -26,6 +26,12 @@ import {
   openBridge,
   retainSynBridge,
 } from './bridgedIon';
+import {
+  explainDiaxialOpening,
+  findDiequatorialTraps,
+  orientByAngularMethyl,
+  retainDiaxialOpening,
+} from './diaxialAddition';
 import { addToDiene } from './dieneAddition';
 import { getReagentNames, sketchAddition } from './electrophile';
 import { explainSite, findSiteTraps } from './explainChoice';
@@ -82,18 +88,24 @@ function formHalonium(context: TransformContext, orientation: Orientation): Halo
   return ion;
 }
 
-function openWithReagent({ reagent }: TransformContext, ion: HaloniumIon): Mechanism {
+function openWithReagent({ molecule, reagent }: TransformContext, ion: HaloniumIon): Mechanism {
   const { solvent } = reagent.species;
-  return openBridge(ion, solvent ?? ion.halide, solvent);
+  const mechanism = openBridge(ion, solvent ?? ion.halide, solvent);
+  retainDiaxialOpening(mechanism, molecule, ion);
+  return mechanism;
+}
+
+function findSettledCapture({ molecule, groups }: TransformContext, carbonId: AtomId): Capture | undefined {
+  const capture = findCapture(molecule, groups, carbonId);
+  return capture?.isSettled ? capture : undefined;
 }
 
 function runAddition(context: TransformContext, orientation: Orientation): Mechanism {
-  const { molecule, groups, reagent } = context;
   const ion = formHalonium(context, orientation);
-  const capture = findCapture(molecule, groups, orientation.centerId);
-  if (!capture?.isSettled) return openWithReagent(context, ion);
+  const capture = findSettledCapture(context, orientation.centerId);
+  if (!capture) return openWithReagent(context, ion);
   const nucleophile = { atomId: capture.oxygenId, name: TEXT.capture.nucleophile };
-  return openBridge(ion, nucleophile, reagent.species.solvent ?? ion.halide);
+  return openBridge(ion, nucleophile, context.reagent.species.solvent ?? ion.halide);
 }
 
 function getTextValues({ context, choice, ion, capture }: HalogenAddition): Record<string, string> {
@@ -128,6 +140,7 @@ function explain(addition: HalogenAddition): Explanation {
     factors: [
       ...factors,
       ...explainMode(adducts, { reactant: molecule, carbonIds }, { text: TEXT.bridged.anti, values }),
+      ...(capture ? [] : explainDiaxialOpening(molecule, carbonIds, adducts)),
     ],
     labelIds: [...labelIds, 'anti'],
   };
@@ -183,6 +196,7 @@ function findTraps(addition: HalogenAddition): TrapCandidate[] {
   const source = getOppositeModeAdducts(adducts, [centerId, attackedId]);
   return [
     buildTrap(TEXT.bridged.synTrap, getTextValues(addition), { source, occurrence: 'not_formed' }),
+    ...(addition.capture ? [] : findDiequatorialTraps(context.molecule, [centerId, attackedId], adducts)),
     ...findOxygenTraps(addition),
     ...findSiteTraps(choice, (orientation) => runAddition(context, orientation)),
     ...findFaceTraps(adducts, context.molecule),
@@ -190,17 +204,25 @@ function findTraps(addition: HalogenAddition): TrapCandidate[] {
   ];
 }
 
-/** Adds X₂, or X and OH in water, through a halonium ion. */
-export const applyHalogenAddition: Transform = (context) => {
-  const { molecule, sites, groups } = context;
-  if (sites.some(({ kind }) => kind === 'conjugatedAlkene')) return addToDiene(context);
-  if (sites.some((site) => isConjugated(molecule, site))) return { status: 'unsupported' };
+function chooseOpening(context: TransformContext): Choice | undefined {
+  const { molecule, sites } = context;
   // Both directions of opening give the same dihalide, so a tie between them needs no rule.
   const choice = (isAqueous(context) ? chooseOrientation : rankOrientations)(molecule, sites, {
     getScore: (orientation) => getOpeningScore(context, orientation),
     getSiteScore: (site) => getElectronRichness(molecule, getPiBond(site)),
   });
-  if (!choice || !isOpeningSettled(context, choice)) return { status: 'unsupported' };
+  if (!choice || isOpeningSettled(context, choice)) return choice;
+  const canCapture = getPiBond(choice.favored[0].site).some((carbonId) => findSettledCapture(context, carbonId));
+  return isAqueous(context) || canCapture ? undefined : orientByAngularMethyl(molecule, choice);
+}
+
+/** Adds X₂, or X and OH in water, through a halonium ion. */
+export const applyHalogenAddition: Transform = (context) => {
+  const { molecule, sites } = context;
+  if (sites.some(({ kind }) => kind === 'conjugatedAlkene')) return addToDiene(context);
+  if (sites.some((site) => isConjugated(molecule, site))) return { status: 'unsupported' };
+  const choice = chooseOpening(context);
+  if (!choice) return { status: 'unsupported' };
   const [orientation] = choice.favored;
   if (isAqueous(context) && hasPolarSubstituent(molecule, orientation.site)) return { status: 'unsupported' };
   if (isAlkyne(orientation.site)) return addToAlkyne(context, choice);
@@ -209,7 +231,7 @@ export const applyHalogenAddition: Transform = (context) => {
     context,
     choice,
     ion: formHalonium(context, orientation),
-    capture: findCapture(molecule, groups, orientation.centerId),
+    capture: findSettledCapture(context, orientation.centerId),
     adducts: getAdducts(mechanisms, orientation.centerId),
   });
   return {

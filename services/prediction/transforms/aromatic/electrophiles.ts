@@ -97,10 +97,21 @@ function activateWithLewisAcid(mechanism: Mechanism, reagent: Reagent, speciesId
   };
 }
 
+function describeFreeBromine([, halogen]: AtomId[]): GeneratedElectrophile {
+  return {
+    kind: 'halogenation',
+    attackStep: STEPS.attackWithDisplacement,
+    deprotonationStep: STEPS.deprotonationByLonePair,
+    roles: { halogen, base: halogen },
+    baseName: 'bromide',
+  };
+}
+
 export function generateElectrophile(molecule: Molecule, reagent: Reagent): Electrophile {
   const mechanism = new Mechanism(molecule);
   const speciesIds = mechanism.addSpecies(getSpecies(reagent, 'electrophile').smiles);
   const common = { mechanism, atomId: speciesIds[0] };
+  if (!reagent.species.acid) return { ...common, ...describeFreeBromine(speciesIds) };
   switch (getElement(mechanism.molecule, speciesIds[0])) {
     case 'N':
       return { ...common, ...generateNitronium(mechanism, reagent, speciesIds) };
@@ -112,6 +123,7 @@ export function generateElectrophile(molecule: Molecule, reagent: Reagent): Elec
 }
 
 export function getElectrophileText({ kind }: Electrophile, reagent: Reagent): { name: string; origin: string } {
+  if (!reagent.species.acid) return TEXT.freeBromine;
   const values = { reagent: getSpecies(reagent, 'electrophile').name, acid: getSpecies(reagent, 'acid').name };
   const { name, origin } = TEXT.electrophiles[kind];
   return { name: fillText(name, values), origin: fillText(origin, values) };

@@ -21,7 +21,7 @@ import { buildAreniumFigure, buildAreniumPanel } from './areniumFigure';
 import { type Electrophile, getElectrophileText, type RingAttack, substituteHydrogen } from './electrophiles';
 import { getFormChargedAt, getRingResonanceForms } from './ringResonance';
 import { findCompetitor, type PositionChoice } from './selectPosition';
-import { nameSubstituent } from './substituentNames';
+import { listSubstituents, nameSubstituent } from './substituentNames';
 
 export interface Substitution {
   context: TransformContext;
@@ -43,7 +43,7 @@ const REACTION_LABEL_IDS: Partial<Record<Electrophile['kind'], LabelId[]>> = {
 export function findDecidingGroup(position: RingPosition): RingSubstituent | undefined {
   const { ring, atomId, substituents } = position;
   const metaDirectors = substituents.filter(({ ringAtomId }) => !isOrthoOrPara(ring, atomId, ringAtomId));
-  return findLeadingDirector(position) ?? metaDirectors.at(-1);
+  return findLeadingDirector(position) ?? metaDirectors[metaDirectors.length - 1];
 }
 
 export function isDirectedBy({ ring, atomId }: RingPosition, substituent: RingSubstituent): boolean {
@@ -93,6 +93,18 @@ function explainRingChoice({ context: { molecule }, choice, position }: Substitu
   return buildFactor(text, { comparison }, buildMoleculeFigure(molecule, position.ring));
 }
 
+function describeAgreement({ context: { molecule }, position }: Substitution): string {
+  const { stabilizing, avoiding } = TEXT.factors.agreement;
+  const effects = [
+    { text: stabilizing, groups: position.directors },
+    { text: avoiding, groups: position.substituents.filter(isMetaDirector) },
+  ];
+  return effects
+    .filter(({ groups }) => groups.length > 0)
+    .map(({ text, groups }) => fillText(text, { groups: listSubstituents(molecule, groups) }))
+    .join(', and ');
+}
+
 function explainCompetition(substitution: Substitution, group: RingSubstituent): Factor | undefined {
   const { context, position } = substitution;
   const { substituents, atomId } = position;
@@ -101,14 +113,13 @@ function explainCompetition(substitution: Substitution, group: RingSubstituent):
   const values = {
     ...getGroupValues(substitution, group),
     rival: rival ? nameSubstituent(context.molecule, rival) : '',
-    groups: substituents.length === 2 ? 'both groups' : 'all the groups',
   };
   const figure = buildMoleculeFigure(context.molecule, [
     atomId,
     ...(rival ? [group] : substituents).map((substituent) => substituent.atomId),
   ]);
   const { agreement, equalGroups, overDeactivator, strongerGroup } = TEXT.factors;
-  if (!rival) return buildFactor(agreement, values, figure);
+  if (!rival) return buildFactor(agreement, { effects: describeAgreement(substitution) }, figure);
   if (isMetaDirector(group)) return undefined;
   if (rival.strength === group.strength) {
     const hasChoice = substitution.choice.favored.length + substitution.choice.disfavored.length > 1;
@@ -188,6 +199,20 @@ export function explainSubstitution(substitution: Substitution): Explanation {
       summary: fillText(TEXT.summaries.benzene, electrophileText),
       factors: [explainShift(substitution), factor].filter(isDefined),
       labelIds,
+    };
+  }
+  if (substitution.choice.isMetaConflict) {
+    const values = { ...electrophileText, groups: listSubstituents(context.molecule, position.substituents) };
+    const figure = buildMoleculeFigure(
+      context.molecule,
+      substitution.choice.favored.map(({ atomId }) => atomId),
+    );
+    return {
+      summary: fillText(TEXT.summaries.metaConflict, values),
+      factors: [explainRingChoice(substitution), buildFactor(TEXT.factors.metaConflict, values, figure)].filter(
+        isDefined,
+      ),
+      labelIds: [...labelIds, 'metaDirector'],
     };
   }
   return {

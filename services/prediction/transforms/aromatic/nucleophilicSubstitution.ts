@@ -1,35 +1,27 @@
 import { getSpecies } from '../../../../data/reagents';
 import type { Species } from '../../../../data/schemas';
-import STEPS from '../../../../data/steps/aromatic.json';
 import TEXT from '../../../../data/text/aromaticNucleophilic.json';
 import { sortBy, uniqueBy } from '../../../../utils/collections';
 import { fillText, spellCount, type TextValues } from '../../../../utils/text';
 import { filterGroups } from '../../../chemistry/groups/functionalGroup';
-import {
-  type AtomId,
-  findPiPartnerId,
-  getAtom,
-  getElement,
-  getHydrogenIds,
-  type Molecule,
-} from '../../../chemistry/molecule';
+import { type AtomId, getElement, getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import type { Ring } from '../../../chemistry/rings';
 import { getSymmetryKey } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
-import { Mechanism } from '../../mechanism/Mechanism';
-import { addParticipant, deprotonate } from '../../mechanism/protonTransfers';
-import { getElementName, getHalideName } from '../../naming';
+import { buildResonanceFigure } from '../../resonance';
 import { getRingRelation, isOrthoOrPara } from '../../selectivity/directingEffects';
 import { rankCandidates } from '../../selectivity/rankCandidates';
 import type { Factor, Figure, Transform, TransformContext, TrapCandidate } from '../../types';
+import { type ArylHalide, getHalideTextValues, getNeutralSmiles, substituteHalogen } from './additionElimination';
+import { substituteHalopyridine } from './halopyridine';
 import { delocalizeIntoAcceptor, getFormChargedAt, getRingResonanceForms } from './ringResonance';
 import { hasFusedArenes } from './selectPosition';
 
-interface NitroarylHalide {
+const ACTIVATING_FLUORINE_COUNT = 4;
+
+interface NitroarylHalide extends ArylHalide {
   ring: Ring;
-  carbon: AtomId;
-  halogen: AtomId;
   /** The [ring carbon, nitrogen] of each nitro group that is ortho or para to the halogen. */
   activators: readonly (readonly AtomId[])[];
 }
@@ -50,12 +42,9 @@ function findNitroarylHalides({ molecule, groups }: TransformContext): Nitroaryl
 }
 
 function getTextValues(molecule: Molecule, halide: NitroarylHalide, nucleophile: Species): TextValues {
-  const element = getElement(molecule, halide.halogen);
   const { ring, carbon, activators } = halide;
   return {
-    nucleophile: nucleophile.name,
-    halogen: getElementName(element),
-    halide: getHalideName(element),
+    ...getHalideTextValues(molecule, halide, nucleophile),
     activators:
       activators.length === 1
         ? `the ${getRingRelation(ring, carbon, activators[0][0])} nitro group`
@@ -63,37 +52,17 @@ function getTextValues(molecule: Molecule, halide: NitroarylHalide, nucleophile:
   };
 }
 
-function substituteHalogen(molecule: Molecule, halide: NitroarylHalide, species: Species): Mechanism {
-  const { carbon, halogen } = halide;
-  const mechanism = new Mechanism(molecule);
-  const values = getTextValues(molecule, halide, species);
-  const anion = findPiPartnerId(molecule, carbon) as AtomId;
-  const nucleophile = addParticipant(mechanism, species);
-  mechanism.applyStep(STEPS.nucleophileAddition, { nucleophile, carbon, anion }, values);
-  mechanism.applyStep(STEPS.halideExpulsion, { anion, carbon, halogen }, values);
-  if (getAtom(mechanism.molecule, nucleophile).charge > 0) deprotonate(mechanism, nucleophile, { base: species });
-  return mechanism;
-}
-
 function buildAnionFigure(anion: Molecule, { ring, carbon, activators }: NitroarylHalide): Figure {
   const forms = getRingResonanceForms(anion, ring, carbon);
   const [[nitroCarbonId, nitrogenId]] = activators;
   const nitroForm = delocalizeIntoAcceptor(getFormChargedAt(forms, nitroCarbonId), nitrogenId);
-  return {
-    kind: 'resonance',
-    panels: [...forms, nitroForm].map((form) => ({
-      molecule: form.molecule,
-      highlightedAtomIds: [form.chargedAtomId],
-      caption: form === nitroForm ? TEXT.nitroFormCaption : undefined,
-    })),
-  };
+  return buildResonanceFigure([...forms, { ...nitroForm, caption: TEXT.nitroFormCaption }]);
 }
 
 function findMisplacementTraps(molecule: Molecule, halide: NitroarylHalide, species: Species): TrapCandidate[] {
   const { ring, carbon, halogen, activators } = halide;
   const values = getTextValues(molecule, halide, species);
-  // `rewriteMolecule` attaches the neutral form of the nucleophile.
-  const smiles = species.smiles.replace(/^\[([NOS])H?-\]/, '$1');
+  const smiles = getNeutralSmiles(species);
   const replaceGroup = (carbonId: AtomId, leavingId: AtomId, targetId = carbonId): Molecule[] =>
     rewriteMolecule(molecule, {
       bonds: [[carbonId, leavingId, 0]],
@@ -119,11 +88,20 @@ function findMisplacementTraps(molecule: Molecule, halide: NitroarylHalide, spec
   ];
 }
 
+/** Enough fluorines activate a ring without any nitro group, at positions that courses do not teach. */
+function isPolyfluorinated({ molecule, groups }: TransformContext): boolean {
+  const fluorides = filterGroups(groups, 'arylHalide').filter(
+    ({ atomIds }) => getElement(molecule, atomIds[1]) === 'F',
+  );
+  return fluorides.length >= ACTIVATING_FLUORINE_COUNT;
+}
+
 /** SNAr needs a nitro group ortho or para to the halogen. Among equally activated halogens, fluorine reacts fastest. */
 export const applyNucleophilicSubstitution: Transform = (context) => {
   const { molecule, reagent, groups } = context;
   const halides = findNitroarylHalides(context);
-  if (halides.length === 0) return { status: 'not_applicable' };
+  if (halides.length === 0)
+    return substituteHalopyridine(context) ?? { status: isPolyfluorinated(context) ? 'unsupported' : 'not_applicable' };
   const species = getSpecies(reagent, 'nucleophile');
   const { favored, disfavored } = rankCandidates(halides, [
     { feature: 'activation', getScore: ({ activators }) => activators.length },

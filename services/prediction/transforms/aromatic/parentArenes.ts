@@ -81,7 +81,7 @@ export function substituteParentArene(
     const form =
       kind === 'pyridine'
         ? getRingResonanceForms(areniumIon, getAromaticRings(molecule)[0], atomId)[1]
-        : { molecule: areniumIon, chargedAtomId: getPartnerId(molecule, atomId) };
+        : { molecule: areniumIon, centerId: getPartnerId(molecule, atomId) };
     return buildAreniumPanel(form, atomId, caption);
   };
   const { summary, factor, captions, trap } = TEXT.parentArenes[kind];

@@ -18,6 +18,8 @@ export type PositionRanking = Ranking<RingPosition, PositionFeature>;
 export interface PositionChoice extends PositionRanking {
   /** The rings that are less reactive than the chosen one, most reactive first. */
   otherRings: readonly SubstitutedRing[];
+  /** Whether each favored position follows one of two meta directors and goes against the other. */
+  isMetaConflict: boolean;
 }
 
 export function hasFusedArenes(groups: readonly FunctionalGroup[]): boolean {
@@ -45,6 +47,16 @@ function isSettled({ favored, disfavored }: PositionRanking): boolean {
   return directors[0]?.strength === strongest.strength && rivals.every(({ kind }) => kind === directors[0].kind);
 }
 
+/** Courses do not rank two meta directors that each leave one position, so both products form. */
+function isMetaConflict({ favored, disfavored }: PositionRanking): boolean {
+  const positions = [...favored, ...disfavored.map(({ candidate }) => candidate)];
+  return (
+    positions.length === 2 &&
+    positions[0].substituents.length === 2 &&
+    positions.every(({ substituents, opponents }) => substituents.every(isMetaDirector) && opponents.length === 1)
+  );
+}
+
 /** Chooses the most activated of `rings` and ranks its positions. Undefined when the rules do not settle the choice. */
 export function selectPosition(molecule: Molecule, rings: readonly SubstitutedRing[]): PositionChoice | undefined {
   const distinctRings = uniqueBy(rings, ({ ring }) =>
@@ -60,7 +72,12 @@ export function selectPosition(molecule: Molecule, rings: readonly SubstitutedRi
       getStrongestActivation(other) <= getStrongestActivation(bestRing),
   );
   const ranking = rankDistinctPositions(molecule, bestRing);
-  return isClearChoice && isSettled(ranking) ? { ...ranking, otherRings } : undefined;
+  if (!isClearChoice) return undefined;
+  if (isMetaConflict(ranking)) {
+    const favored = [...ranking.favored, ...ranking.disfavored.map(({ candidate }) => candidate)];
+    return { favored, disfavored: [], otherRings, isMetaConflict: true };
+  }
+  return isSettled(ranking) ? { ...ranking, otherRings, isMetaConflict: false } : undefined;
 }
 
 /** Returns the closest competitor that lost on one of `features`. */

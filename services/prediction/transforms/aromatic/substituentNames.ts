@@ -1,4 +1,6 @@
 import TEXT from '../../../../data/text/aromatic.json';
+import { uniqueBy } from '../../../../utils/collections';
+import { spellCount } from '../../../../utils/text';
 import { getElement, getHeavyNeighborIds, getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
 import { getElementName } from '../../naming';
 import type { RingSubstituent } from '../../selectivity/directingEffects';
@@ -11,4 +13,15 @@ export function nameSubstituent(molecule: Molecule, { kind, atomId }: RingSubsti
     kind === 'alkoxy' &&
     getHeavyNeighborIds(molecule, atomId).some((carbonId) => getHydrogenIds(molecule, carbonId).length === 3);
   return isMethoxy ? TEXT.substituents.methoxy : TEXT.substituents[kind];
+}
+
+/** Returns a phrase such as "the methyl group and the chlorine" or "the two methyl groups". */
+export function listSubstituents(molecule: Molecule, substituents: readonly RingSubstituent[]): string {
+  const names = substituents.map((substituent) => nameSubstituent(molecule, substituent));
+  const phrases = uniqueBy(names, String).map((name) => {
+    const count = names.filter((other) => other === name).length;
+    return count === 1 ? `the ${name}` : `the ${spellCount(count)} ${name}s`;
+  });
+  const lastPhrase = phrases[phrases.length - 1];
+  return phrases.length === 1 ? lastPhrase : `${phrases.slice(0, -1).join(', ')} and ${lastPhrase}`;
 }

@@ -94,6 +94,14 @@ function findReagentTraps({ context, electrophile, position, attack }: Substitut
   const occurrence = 'not_formed';
   switch (electrophile.kind) {
     case 'halogenation':
+      if (!context.reagent.species.acid)
+        return [
+          buildTrap(
+            TEXT.polybromination,
+            {},
+            { source: predictWith('br2_h2o'), occurrence, alternativeReagentId: 'br2_h2o' },
+          ),
+        ];
       return getElement(attack.areniumIon, electrophile.atomId) === 'Br'
         ? [
             buildTrap(

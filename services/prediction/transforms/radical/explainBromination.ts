@@ -4,12 +4,11 @@ import TEXT from '../../../../data/text/radical.json';
 import { isDefined } from '../../../../utils/collections';
 import { capitalize, fillText } from '../../../../utils/text';
 import { hasSameConstitution } from '../../../chemistry/isomorphism';
-import { type AtomId, findPiPartnerId, getAtom, getNeighborIds, type Molecule } from '../../../chemistry/molecule';
-import { isAromatic } from '../../../chemistry/rings';
+import { getAtom } from '../../../chemistry/molecule';
 import { removeRedundantStereo } from '../../../chemistry/stereogenicity';
 import { areEquivalentAtoms } from '../../../chemistry/symmetry';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
-import { applyArrows } from '../../mechanism/applyArrows';
+import { buildResonanceFigure, getConjugatedForms, shiftCenter } from '../../resonance';
 import type { Ranking } from '../../selectivity/rankCandidates';
 import type { Explanation, Factor, Figure, Panel, TransformContext } from '../../types';
 import { type Bromination, brominateSite } from './radicalChain';
@@ -24,39 +23,14 @@ export interface BrominationOutcome {
   otherEnd?: Bromination;
 }
 
-/** The ortho, para and other ortho form follow the benzylic one. */
-const BENZYLIC_SHIFT_COUNT = 3;
-
 function buildRadicalPanel({ radicalSpecies, site }: Bromination): Panel {
   return { molecule: radicalSpecies, highlightedAtomIds: [site.carbonId], caption: capitalize(site.radical.name) };
 }
 
-function shiftRadical(molecule: Molecule, [carbonId, centralId, farId]: readonly AtomId[]): Molecule {
-  return applyArrows(molecule, [
-    { from: [carbonId], to: [carbonId, centralId], electronCount: 1 },
-    { from: [centralId, farId], to: [carbonId, centralId], electronCount: 1 },
-    { from: [centralId, farId], to: [farId], electronCount: 1 },
-  ]);
-}
-
-function buildResonanceFigure({ radicalSpecies, site }: Bromination, reactant: Molecule): Figure {
-  const isAllylic = site.allylPaths.length > 0;
-  const panels: Panel[] = [{ molecule: radicalSpecies, highlightedAtomIds: [site.carbonId] }];
-  const visitedIds: AtomId[] = [];
-  for (let count = 0; count < (isAllylic ? 1 : BENZYLIC_SHIFT_COUNT); count++) {
-    const { molecule, highlightedAtomIds } = panels[count];
-    const [carbonId] = highlightedAtomIds;
-    const centralId = isAllylic
-      ? site.allylPaths[0][0]
-      : getNeighborIds(molecule, carbonId).find(
-          (id) => isAromatic(reactant, id) && !visitedIds.includes(id) && findPiPartnerId(molecule, id) !== undefined,
-        );
-    if (centralId === undefined) break;
-    const farId = findPiPartnerId(molecule, centralId) as AtomId;
-    visitedIds.push(centralId);
-    panels.push({ molecule: shiftRadical(molecule, [carbonId, centralId, farId]), highlightedAtomIds: [farId] });
-  }
-  return { kind: 'resonance', panels };
+function buildRadicalFigure({ radicalSpecies, site }: Bromination): Figure {
+  const form = { molecule: radicalSpecies, centerId: site.carbonId };
+  const [allylPath] = site.allylPaths;
+  return buildResonanceFigure(allylPath ? [form, shiftCenter(form, allylPath)] : getConjugatedForms(form));
 }
 
 function explainSite({ context: { molecule, reagent }, ranking, brominations }: BrominationOutcome): Factor {
@@ -88,12 +62,12 @@ function getAllylicText(bromination: Bromination, otherEnd: Bromination): Omit<F
   return bromination.alkene?.name === otherEnd.alkene?.name ? TEXT.ends.tie : TEXT.ends.substitution;
 }
 
-function explainResonance({ context, brominations: [bromination], otherEnd }: BrominationOutcome): Factor | undefined {
+function explainResonance({ brominations: [bromination], otherEnd }: BrominationOutcome): Factor | undefined {
   if (!bromination.site.radical.resonance) return undefined;
   return buildFactor(
     otherEnd ? getAllylicText(bromination, otherEnd) : TEXT.ends.benzylic,
     { alkene: bromination.alkene?.name ?? '', otherAlkene: otherEnd?.alkene?.name ?? '' },
-    buildResonanceFigure(bromination, context.molecule),
+    buildRadicalFigure(bromination),
   );
 }
 

@@ -14,6 +14,9 @@ import { type Bromination, brominateSite } from './radicalChain';
 import { findRadicalSites, type RadicalSite, rankRadicalSites, type SiteFeature } from './radicalSites';
 import { findBrominationTraps } from './radicalTraps';
 
+/** Above this many tied positions, the mixture is no answer that a course asks for. */
+const MAX_TIED_SITE_COUNT = 4;
+
 function isOutsideRules(
   { molecule, groups }: TransformContext,
   { carbonId, radical, allylPaths }: RadicalSite,
@@ -49,14 +52,17 @@ function selectAllylicEnd(brominations: readonly Bromination[]): Bromination[] {
 /** The mild reagent, NBS, reacts only at an allylic or benzylic carbon. */
 export const applyRadicalBromination: Transform = (context) => {
   const { molecule, reagent, groups } = context;
+  const getSiteKey = ({ carbonId }: RadicalSite): string => getSymmetryKey(molecule, [carbonId]);
   const allSites = findRadicalSites(molecule);
   // Beside a drawn stereocenter, equivalent carbons can give different stereoisomers.
   const hasStereocenter = getConfiguredCenterIds(molecule).length > 0;
-  const sites = hasStereocenter ? allSites : uniqueBy(allSites, ({ carbonId }) => getSymmetryKey(molecule, [carbonId]));
+  const sites = hasStereocenter ? allSites : uniqueBy(allSites, getSiteKey);
   const isMild = hasTrait(reagent, 'mild');
   const ranking = rankRadicalSites(molecule, sites);
   if (sites.length === 0 || (isMild && sites.every(({ radical }) => !radical.resonance)))
     return { status: 'inert', reason: isMild ? TEXT.noActivatedHydrogen : TEXT.noHydrogen };
+  const tiedSiteCount = uniqueBy(ranking.favored, getSiteKey).length;
+  if (tiedSiteCount > MAX_TIED_SITE_COUNT) return { status: 'unsupported' };
   const isUnsettled = ranking.favored.some(
     (site) => isOutsideRules(context, site) || (isMild && !site.radical.resonance),
   );

@@ -34,8 +34,9 @@ function buildSulfateTrap({ molecule, leavingId }: Substrate): TrapCandidate {
   return buildTrap(TEXT.dehydration.sulfateTrap, {}, { source, occurrence: 'not_formed' });
 }
 
-function reportE1(e1: E1): ReactedResult {
+function reportE1(e1: E1, isAqueous: boolean): ReactedResult {
   const { substrate } = e1.cation;
+  const factorText = isAqueous ? TEXT.dehydration.aqueousFactor : TEXT.dehydration.factor;
   return {
     status: 'reacted',
     reactionId: 'alcohol_dehydration',
@@ -43,14 +44,16 @@ function reportE1(e1: E1): ReactedResult {
     explain: () => ({
       summary: `${TEXT.dehydration.summary} ${summarizeProtonLoss(e1)}`,
       factors: [
-        buildFactor(TEXT.dehydration.factor, getSubstrateTextValues(substrate), buildSubstrateFigure(substrate)),
+        buildFactor(factorText, getSubstrateTextValues(substrate), buildSubstrateFigure(substrate)),
         ...explainE1(e1),
       ],
       labelIds: ['alcoholDehydration', ...getE1LabelIds(e1)],
     }),
     findTraps: () => {
       const traps = findE1Traps(e1, 'pocl3_pyridine');
-      return traps.length > 1 ? traps : [...traps, buildSulfateTrap(substrate), buildOxidationTrap(substrate)];
+      return traps.length > 1 || isAqueous
+        ? traps
+        : [...traps, buildSulfateTrap(substrate), buildOxidationTrap(substrate)];
     },
   };
 }
@@ -96,9 +99,17 @@ function canLactonize({ molecule, groups }: TransformContext, { leavingId }: Sub
   );
 }
 
+/** Hot dilute acid dehydrates only a tertiary alcohol, and courses use it that way only where nothing else can react. */
+function isLoneTertiaryAlcohol({ sites, groups }: TransformContext, { cation }: Substrate): boolean {
+  const spectators = filterGroups(groups, 'alkane', 'arene', 'arylHalide', 'arylEther');
+  return cation.degree === 3 && sites.length === 1 && groups.length === spectators.length + 1;
+}
+
 export const applyAcidDehydration: Transform = (context) => {
   const alcohols = describeAlcohols(context);
   const alcohol = findMostIonizable(alcohols);
+  const isAqueous = context.reagent.species.solvent !== undefined;
+  if (isAqueous && !isLoneTertiaryAlcohol(context, alcohol)) return { status: 'not_applicable' };
   if (alcohols.length > 2 || canLactonize(context, alcohol)) return UNSUPPORTED;
   const { start } = protonateHydroxyl(alcohol, getSpecies(context.reagent, 'acid'));
   const other = alcohols.find((candidate) => candidate !== alcohol);
@@ -110,5 +121,5 @@ export const applyAcidDehydration: Transform = (context) => {
     return dehydratePrimary(start, alcohol);
   const cation = canIonize(alcohol) || !isUnbranchedPrimary(alcohol) ? formCation(start, alcohol) : undefined;
   const e1 = cation && eliminateFromCation(cation, WATER);
-  return e1 ? reportE1(e1) : UNSUPPORTED;
+  return e1 ? reportE1(e1, isAqueous) : UNSUPPORTED;
 };

@@ -16,7 +16,7 @@ import {
 import { planE2 } from './elimination';
 import { explainSn1, findSn1Traps, getRearrangementLabelIds, planSn1 } from './sn1';
 
-/** A halide ion replacing a protonated oxygen, by either mechanism. */
+/** A halide ion or water replacing a protonated oxygen, by either mechanism. */
 export interface AcidSubstitution {
   mechanisms: readonly Mechanism[];
   isRearranged: boolean;
@@ -47,7 +47,8 @@ export function substituteFromBack(attack: Attack): AcidSubstitution {
 
 /** `unshiftedReagentId` makes the same halide without a cation. */
 export function substituteThroughCation(attack: Attack, unshiftedReagentId?: string): AcidSubstitution | undefined {
-  const sn1 = planSn1(attack);
+  const { nucleophile } = attack;
+  const sn1 = planSn1(attack, 'smiles' in nucleophile ? nucleophile : undefined);
   return (
     sn1 && {
       mechanisms: sn1.capture.mechanisms,

@@ -5,12 +5,12 @@ import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/fu
 import { getBondOrder } from '../../../chemistry/molecule';
 import { isBridgehead } from '../../../chemistry/rings';
 import { buildFactor, buildTrap } from '../../explanation';
+import { addSiteChoice, type SiteChoice } from '../../selectivity/siteChoice';
 import type { ReactedResult, Transform, TransformContext } from '../../types';
 import { type AcidSubstitution, substituteFromBack, substituteThroughCation } from './acidSubstitution';
 import { describeAlcohols, findMostIonizable, protonateHydroxyl } from './alcoholActivation';
 import { type Attack, displace, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { getReactiveAtom } from './halidePathway';
-import { addSiteChoice, type SiteChoice } from './siteChoice';
 import { buildSubstrateFigure, canIonize, isAlphaToCarbonyl, isNeopentyl, type Substrate } from './substrate';
 
 const UNSHIFTED_REAGENT_IDS: Readonly<Record<string, string>> = { Br: 'pbr3', Cl: 'socl2' };
@@ -43,8 +43,9 @@ function compareAlcohols(context: TransformContext, attack: Attack, rival: Subst
   const values = { ...getAttackTextValues(attack), rivalClass: rival.cation.name };
   return {
     explain: () => buildFactor(site, values, buildSubstrateFigure(attack.substrate, rival)),
-    findTrap: () =>
+    findTraps: () => [
       buildTrap(siteTrap, values, { source: displace(prepareAttack(context, rival)), occurrence: 'minor' }),
+    ],
   };
 }
 

@@ -16,9 +16,10 @@ import { retainStableGeometry } from '../../mechanism/stereoFilters';
 import { getCarbonDegree } from '../../naming';
 import { describeAlkene } from '../../selectivity/alkeneStability';
 import { type Criterion, rankCandidates } from '../../selectivity/rankCandidates';
+import { findAdjacentPiBonds } from '../../resonance';
 import type { Factor, Panel, TrapCandidate } from '../../types';
 import { isEndocyclic } from './betaSites';
-import { type Cation, findAdjacentPiBonds } from './cation';
+import type { Cation } from './cation';
 import { neutralize } from './displacement';
 
 type EndFeature = keyof typeof TEXT.allylicEnds;

@@ -5,9 +5,8 @@ import TEXT from '../../../../data/text/substitutionEliminationCations.json';
 import { isDefined } from '../../../../utils/collections';
 import { classifyGroups } from '../../../chemistry/groups/classifyGroups';
 import { filterGroups } from '../../../chemistry/groups/functionalGroup';
-import { type AtomId, findPiPartnerId, getBondOrder, getNeighborIds, type Molecule } from '../../../chemistry/molecule';
+import { type AtomId, getBondOrder } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
-import { applyArrows } from '../../mechanism/applyArrows';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import {
   buildMissedShiftTrap,
@@ -17,12 +16,11 @@ import {
   type Rearrangement,
   type Shift,
 } from '../../mechanism/rearrangement';
-import type { Factor, Panel, TrapCandidate } from '../../types';
+import { buildResonanceFigure, getConjugatedForms } from '../../resonance';
+import type { Factor, TrapCandidate } from '../../types';
 import { findBetaSites } from './betaSites';
 import { type Elimination, planElimination } from './elimination';
 import { canIonize, getSubstrateTextValues, type Substrate } from './substrate';
-
-const MAX_RESONANCE_FORM_COUNT = 3;
 
 /** The carbocation that goes on to give the product. */
 export interface Cation extends Rearrangement {
@@ -79,27 +77,11 @@ export function planE1(start: Mechanism, cationId: AtomId, base: Species): Elimi
   return planElimination({ start, base, leavingGroup: '', control: 'cation' }, sites);
 }
 
-/** Returns [near, far] for each carbon-carbon π bond on a neighbor of `cationId`. */
-export function findAdjacentPiBonds(molecule: Molecule, cationId: AtomId): [AtomId, AtomId][] {
-  return getNeighborIds(molecule, cationId, 'C').flatMap((nearId): [AtomId, AtomId][] => {
-    const farId = findPiPartnerId(molecule, nearId);
-    return farId !== undefined && getNeighborIds(molecule, nearId, 'C').includes(farId) ? [[nearId, farId]] : [];
-  });
-}
-
-function getResonancePanels(molecule: Molecule, cationId: AtomId, visitedIds: readonly AtomId[] = []): Panel[] {
-  const panel = { molecule, highlightedAtomIds: [cationId] };
-  const piBond = findAdjacentPiBonds(molecule, cationId).find(([, farId]) => !visitedIds.includes(farId));
-  if (!piBond || visitedIds.length + 1 === MAX_RESONANCE_FORM_COUNT) return [panel];
-  const nextForm = applyArrows(molecule, [{ from: piBond, to: [piBond[0], cationId], electronCount: 2 }]);
-  return [panel, ...getResonancePanels(nextForm, piBond[1], [...visitedIds, cationId])];
-}
-
 function explainResonance({ substrate, molecule, cationId }: Cation): Factor | undefined {
   const { resonance } = substrate.cation;
   if (resonance !== 'allylic' && resonance !== 'benzylic') return undefined;
-  const panels = getResonancePanels(molecule, cationId);
-  return buildFactor(TEXT.resonance[resonance], getSubstrateTextValues(substrate), { kind: 'resonance', panels });
+  const figure = buildResonanceFigure(getConjugatedForms({ molecule, centerId: cationId }));
+  return buildFactor(TEXT.resonance[resonance], getSubstrateTextValues(substrate), figure);
 }
 
 function explainAssistingShift({ substrate, assistingShift: shift }: Cation): Factor | undefined {

@@ -43,7 +43,8 @@ function prepareAttack({ molecule, reagent }: TransformContext, substrate: Subst
   const start = new Mechanism(molecule);
   const acid = getSpecies(reagent, 'acid');
   const atomId = protonate(start, substrate.leavingId, { acid, site: 'ether oxygen', purpose: TEXT.cleavage.purpose });
-  return { start, substrate, nucleophile: { atomId, name: getSpecies(reagent, 'nucleophile').name } };
+  const nucleophile = reagent.species.solvent ?? { atomId, name: getSpecies(reagent, 'nucleophile').name };
+  return { start, substrate, nucleophile };
 }
 
 function cleave(attack: Attack): AcidSubstitution | undefined {
@@ -81,7 +82,7 @@ function findInvertedAlcoholTraps(otherSide: Substrate, cleavage: Mechanism): Tr
 
 /** With one equivalent of acid, the answer that goes on to replace the new OH as well. */
 function findExcessTraps({ molecule, reagent, predictWith }: TransformContext, cleavage: Mechanism): TrapCandidate[] {
-  if (hasTrait(reagent, 'excess')) return [];
+  if (hasTrait(reagent, 'excess') || reagent.species.solvent) return [];
   const fragments = splitFragments(removeReagentFragments(cleavage.molecule, molecule)).flatMap((fragment) => {
     const halides = predictWith(reagent.id, fragment);
     return halides.length > 0 ? halides : [fragment];
@@ -94,6 +95,9 @@ export const applyEtherCleavage: Transform = (context) => {
   const { molecule, reagent } = context;
   const sides = findSides(context);
   const alkylSides = sides.filter(({ carbonId }) => isSp3Carbon(molecule, carbonId));
+  // Dilute aqueous acid cleaves only a tertiary ether.
+  if (reagent.species.solvent && !alkylSides.some(({ cation }) => cation.degree === 3))
+    return { status: 'not_applicable' };
   if (alkylSides.length === 0) return { status: 'inert', reason: TEXT.cleavage.inert.diaryl };
   const isChloride = getReactiveAtom(getSpecies(reagent, 'nucleophile')).element === 'Cl';
   if (isChloride && !alkylSides.some((side) => hasStableCation(side) && side.cation.degree > 1))

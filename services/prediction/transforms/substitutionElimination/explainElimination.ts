@@ -2,14 +2,15 @@ import type { LabelId } from '../../../../data/glossary';
 import TEXT from '../../../../data/text/substitutionEliminationAlkenes.json';
 import { isDefined, uniqueBy } from '../../../../utils/collections';
 import { capitalize, fillText, type TextValues } from '../../../../utils/text';
-import { getHydrogenIds, getSubstituentIds, isSp3Carbon, type Molecule } from '../../../chemistry/molecule';
+import { isHalogen } from '../../../chemistry/elements';
+import { getElement, getHydrogenIds, getSubstituentIds, isSp3Carbon, type Molecule } from '../../../chemistry/molecule';
 import { isInBridgedRing } from '../../../chemistry/rings';
 import { areCis } from '../../../chemistry/stereo';
 import { isStereogenicDoubleBond } from '../../../chemistry/stereogenicity';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
 import { areBulkiestGroupsTrans } from '../../mechanism/stereoFilters';
-import { getCarbonSymbol } from '../../naming';
+import { getCarbonSymbol, getElementName } from '../../naming';
 import type { Factor, Figure, Panel, TrapCandidate } from '../../types';
 import type { BetaFeature, BetaSite } from './betaSites';
 import {
@@ -38,10 +39,16 @@ function getTiedSites({ favored }: Elimination): BetaSite[] {
   return uniqueBy(favored, getSiteKey);
 }
 
-function getTextValues({ favored: [site], base, leavingGroup, control }: Elimination, rival = site): TextValues {
+/** Names the leaving group while it is still attached: bromine, not bromide. */
+function nameBoundGroup({ molecule, leavingId }: BetaSite): string {
+  const element = leavingId === undefined ? undefined : getElement(molecule, leavingId);
+  return element && isHalogen(element) ? getElementName(element) : TEXT.boundGroup;
+}
+
+function getTextValues({ favored: [site], base, control }: Elimination, rival = site): TextValues {
   const values = {
     base: base.name,
-    leavingGroup,
+    boundGroup: nameBoundGroup(site),
     beta: getCarbonSymbol(site.molecule, site.betaId),
     rivalBeta: getCarbonSymbol(rival.molecule, rival.betaId),
     alkene: site.alkene.name,

@@ -10,13 +10,14 @@ import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { getLeavingGroupAbility } from '../../selectivity/leavingGroupAbility';
 import { rankCandidates } from '../../selectivity/rankCandidates';
+import { addSiteChoice, type SiteChoice } from '../../selectivity/siteChoice';
 import type { Transform, TransformContext, TransformResult } from '../../types';
+import { cyclizeAmine } from './amineCyclization';
 import { displace } from './displacement';
 import { eliminateHalide } from './halideE2';
 import { choosePathway, getReactiveAtom, type Pathway } from './halidePathway';
 import { substituteHalide } from './halideSn2';
 import { findClosures } from './ringClosure';
-import { addSiteChoice, type SiteChoice } from './siteChoice';
 import { solvolyzeHalide } from './solvolysis';
 import { describeSubstrate, getSn2Reactivity, getSubstrateTextValues, type Substrate } from './substrate';
 
@@ -99,11 +100,19 @@ function compareSites({ molecule, reagent }: TransformContext, winner: Candidate
   ];
   return {
     explain: () => buildFactor(text, values, buildMoleculeFigure(molecule, [winner.leavingId, rival.leavingId], marks)),
-    findTrap: () =>
-      buildTrap({ title: TEXT.traps.otherSiteTitle, reason: text.trapReason }, values, {
-        source: displace({ start: new Mechanism(molecule), substrate: rival, nucleophile }),
+    findTraps: () => {
+      const start = new Mechanism(molecule);
+      const replaceRival = (before: Mechanism): Mechanism => displace({ start: before, substrate: rival, nucleophile });
+      const doubleTrap = buildTrap({ title: TEXT.traps.bothSitesTitle, reason: text.trapReason }, values, {
+        source: spared.kind === 'arylHalide' ? replaceRival(displace({ start, substrate: winner, nucleophile })) : [],
         occurrence: 'not_formed',
-      }),
+      });
+      const otherSiteTrap = buildTrap({ title: TEXT.traps.otherSiteTitle, reason: text.trapReason }, values, {
+        source: replaceRival(start),
+        occurrence: 'not_formed',
+      });
+      return [doubleTrap, otherSiteTrap];
+    },
   };
 }
 
@@ -116,6 +125,8 @@ function findActivatingCarbonyls({ molecule, groups }: TransformContext, { carbo
 export const applyHalideReaction: Transform = (context) => {
   const { molecule, reagent, sites, groups } = context;
   if (findClosures(context).length > 0) return { status: 'not_applicable' };
+  const cyclization = cyclizeAmine(context);
+  if (cyclization) return cyclization;
   const candidates = sites.map(({ atomIds }): Candidate => {
     const substrate = describeSubstrate(molecule, atomIds);
     return { ...substrate, pathway: choosePathway(substrate, reagent) };

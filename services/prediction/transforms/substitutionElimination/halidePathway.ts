@@ -73,12 +73,6 @@ function chooseWithStrongBase(substrate: Substrate, reagent: Reagent): Pathway {
   return { kind: 'e2', cause: degree === 2 ? 'secondary' : 'tertiary' };
 }
 
-function chooseWithSolvent(substrate: Substrate, reagent: Reagent): Pathway {
-  if (canIonize(substrate)) return { kind: 'solvolysis' };
-  const isPlainPrimary = substrate.cation.degree < 2 && !isNeopentyl(substrate) && !isAlphaToCarbonyl(substrate);
-  return isPlainPrimary && !hasTrait(reagent, 'heated') ? { kind: 'inert', cause: 'weakNucleophile' } : UNSUPPORTED;
-}
-
 function hasSecondLeavingGroup({ molecule, carbonId, leavingId }: Substrate): boolean {
   return getNeighborIds(molecule, carbonId).some(
     (atomId) => atomId !== leavingId && ['Cl', 'Br', 'I'].includes(getElement(molecule, atomId)),
@@ -92,5 +86,6 @@ export function choosePathway(substrate: Substrate, reagent: Reagent): Pathway {
   if (hasSecondLeavingGroup(substrate) || findSmallestRing(molecule, [carbonId])?.length === 3) return UNSUPPORTED;
   if (hasTrait(reagent, 'strongBase')) return chooseWithStrongBase(substrate, reagent);
   if (hasTrait(reagent, 'strongNucleophile')) return chooseWithWeakBase(substrate, reagent);
-  return chooseWithSolvent(substrate, reagent);
+  // Courses disagree on a primary halide in a neutral solvent: a slow SN2, or no reaction.
+  return canIonize(substrate) ? { kind: 'solvolysis' } : UNSUPPORTED;
 }

@@ -28,8 +28,8 @@ function methylateExhaustively(mechanism: Mechanism, nitrogenId: AtomId, methylI
     mechanism.applyStep(STEPS.methylation, roles, { amineClass: getDegreeName(degree) });
     if (getHydrogenIds(mechanism.molecule, nitrogenId).length > 0) {
       deprotonate(mechanism, nitrogenId, {
-        base: { ...HYDROXIDE, name: 'base' },
-        site: `the ${getDegreeName(degree + 1)} ammonium nitrogen`,
+        base: { ...HYDROXIDE, name: 'the added base' },
+        site: `the ${getDegreeName(degree + 1)} amine’s nitrogen`,
         purpose: TEXT.hofmann.deprotonation,
       });
     }

@@ -44,9 +44,17 @@ function findTraps(alcohol: Substrate, other: Substrate): TrapCandidate[] {
       discardedAtomIds: usedSites.map(({ leavingId }) => leavingId),
     });
   };
+  const epoxides = rewriteMolecule(molecule, {
+    bonds: [
+      [alcohol.carbonId, alcohol.leavingId, 0],
+      [alcohol.carbonId, other.leavingId, 1],
+    ],
+    discardedAtomIds: [alcohol.leavingId],
+  });
   return [
     buildTrap(TEXT.pinacol.dieneTrap, {}, { source: dehydrate(2), occurrence: 'minor' }),
     buildTrap(TEXT.pinacol.alkeneTrap, {}, { source: dehydrate(1), occurrence: 'minor' }),
+    buildTrap(TEXT.pinacol.epoxideTrap, {}, { source: epoxides, occurrence: 'not_formed' }),
   ];
 }
 

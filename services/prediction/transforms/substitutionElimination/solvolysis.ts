@@ -1,10 +1,12 @@
 import { getSpecies, hasTrait } from '../../../../data/reagents';
 import TEXT from '../../../../data/text/substitutionEliminationHalides.json';
 import { fillText } from '../../../../utils/text';
+import { getNeighborIds } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { WATER } from '../../mechanism/protonTransfers';
 import type { Factor, ReactedResult, TransformContext, TransformResult, TrapCandidate } from '../../types';
+import { findBetaSites } from './betaSites';
 import { bondToCation, findInternalHydroxylIds } from './capture';
 import { type Attack, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { type E1, eliminateFromCation, explainE1, findE1Traps, getE1LabelIds, summarizeProtonLoss } from './e1';
@@ -33,6 +35,14 @@ function findAlcoholTraps({ attack, cation }: Sn1): TrapCandidate[] {
   ];
 }
 
+/** With SN2 blocked and no β-hydrogen to lose, "no reaction" is the tempting answer. */
+function findUnchangedTraps(attack: Attack): TrapCandidate[] {
+  const { substrate } = attack;
+  if (substrate.cation.degree < 3 || findBetaSites(substrate).length > 0) return [];
+  const details = { source: [substrate.molecule], occurrence: 'not_formed' } as const;
+  return [buildTrap(TEXT.traps.unchanged, getAttackTextValues(attack), details)];
+}
+
 function reportSn1(sn1: Sn1): ReactedResult {
   return {
     status: 'reacted',
@@ -47,6 +57,7 @@ function reportSn1(sn1: Sn1): ReactedResult {
       ...findSn1Traps(sn1, { alkene: 'etoh_heat' }),
       ...findAlcoholTraps(sn1),
       ...findReplacedHydrogenTraps(sn1.attack),
+      ...findUnchangedTraps(sn1.attack),
     ],
   };
 }
@@ -80,6 +91,11 @@ function reportE1(e1: E1, { attack, capture }: Sn1): ReactedResult {
 
 export function solvolyzeHalide({ molecule, reagent }: TransformContext, substrate: Substrate): TransformResult {
   const solvent = getSpecies(reagent, 'nucleophile');
+  // Water would give a hemiacetal, which falls apart.
+  const isHaloEther = getNeighborIds(molecule, substrate.carbonId, 'O').some(
+    (atomId) => atomId !== substrate.leavingId,
+  );
+  if (isHaloEther && solvent.smiles === WATER.smiles) return { status: 'unsupported' };
   const sn1 = planSn1({ start: new Mechanism(molecule), substrate, nucleophile: solvent }, solvent);
   if (!sn1) return { status: 'unsupported' };
   if (findInternalHydroxylIds(sn1.cation).length > 0) return closeRingOnCation(sn1.cation, solvent, 'sn1');

@@ -4,10 +4,10 @@ import { minBy } from '../../../../utils/collections';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import type { Mechanism } from '../../mechanism/Mechanism';
+import { addSiteChoice } from '../../selectivity/siteChoice';
 import type { ReactedResult, Transform, TransformContext, TrapCandidate } from '../../types';
 import { describeAlcohols, esterifyInPyridine } from './alcoholActivation';
 import { getEpimers, hasConfiguration } from './displacement';
-import { addSiteChoice } from './siteChoice';
 import { buildSubstrateFigure, type Substrate } from './substrate';
 
 const TOSYL_HYDRIDE = '[SH](=O)(=O)c1ccc(C)cc1';
@@ -63,7 +63,8 @@ export const applyTosylation: Transform = (context) => {
   const values = { rivalClass: rival.cation.name };
   return addSiteChoice(result, {
     explain: () => buildFactor(TEXT.tosylation.site, values, buildSubstrateFigure(alcohol, rival)),
-    findTrap: () =>
+    findTraps: () => [
       buildTrap(TEXT.tosylation.siteTrap, values, { source: tosylate(context, rival), occurrence: 'minor' }),
+    ],
   });
 };

@@ -1,12 +1,12 @@
-import type { Factor, ReactedResult, TrapCandidate } from '../../types';
+import type { Factor, ReactedResult, TrapCandidate } from '../types';
 
 /** The comparison between the site that reacts and one that is left. */
 export interface SiteChoice {
   explain: () => Factor;
-  findTrap: () => TrapCandidate;
+  findTraps: () => TrapCandidate[];
 }
 
-/** Puts the question of which site reacts ahead of the other factors, and its trap ahead of the other traps. */
+/** Puts the question of which site reacts ahead of the other factors, and its traps ahead of the other traps. */
 export function addSiteChoice(result: ReactedResult, choice: SiteChoice | undefined): ReactedResult {
   if (!choice) return result;
   return {
@@ -15,6 +15,6 @@ export function addSiteChoice(result: ReactedResult, choice: SiteChoice | undefi
       const { summary, factors, labelIds } = result.explain();
       return { summary, factors: [choice.explain(), ...factors], labelIds: [...labelIds, 'chemoselective'] };
     },
-    findTraps: () => [choice.findTrap(), ...result.findTraps()],
+    findTraps: () => [...choice.findTraps(), ...result.findTraps()],
   };
 }
