@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const KEY_PREFIX = 'arrowise:';
 const UNREADABLE_KEY_PREFIX = 'arrowise-unreadable:';
 

@@ -20,7 +20,7 @@ export function subtractPoints(first: Point, second: Point): Point {
   return { x: first.x - second.x, y: first.y - second.y };
 }
 
-export function scalePoint(point: Point, factor: number): Point {
+function scalePoint(point: Point, factor: number): Point {
   return { x: point.x * factor, y: point.y * factor };
 }
 

@@ -84,7 +84,7 @@ export const removeRedundantStereo = memoizeByIdentity((molecule: Molecule): Mol
   return result;
 });
 
-export function getUnspecifiedDoubleBonds(molecule: Molecule): AtomPair[] {
+function getUnspecifiedDoubleBonds(molecule: Molecule): AtomPair[] {
   return getCarbonDoubleBonds(molecule).filter(
     (doubleBond) =>
       getAtom(molecule, doubleBond[0]).cisReferenceId === undefined && isStereogenicDoubleBond(molecule, doubleBond),

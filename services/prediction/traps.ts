@@ -17,7 +17,7 @@ import { removeReagentFragments, separateProducts } from './products';
 import { type Branch, type Pass, predictProducts, type ReagentUse } from './runReagent';
 import type { Stage, Trap, TrapCandidate } from './types';
 
-export const MAX_TRAP_COUNT = 4;
+const MAX_TRAP_COUNT = 4;
 
 function resolveCandidate({ source, isIncompleteAnswer = false, ...text }: TrapCandidate, pass: Pass): Trap {
   const isomers =

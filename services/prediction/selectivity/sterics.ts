@@ -1,5 +1,4 @@
-import { sumBy } from '../../../utils/collections';
-import { type AtomId, type AtomPair, getElement, getHeavyNeighborIds, type Molecule } from '../../chemistry/molecule';
+import { type AtomPair, getElement, getHeavyNeighborIds, type Molecule } from '../../chemistry/molecule';
 
 /** The value of `getSubstituentBulk` for a tert-butyl group. */
 export const TERTIARY_BULK = 5;
@@ -13,12 +12,4 @@ export function getSubstituentBulk(molecule: Molecule, [atomId, substituentId]: 
   if (element === 'H') return 0;
   const branchCount = getHeavyNeighborIds(molecule, substituentId).filter((neighborId) => neighborId !== atomId).length;
   return element === 'C' ? 2 + branchCount : 1 + branchCount / 2;
-}
-
-/** Returns the total bulk of the carbon substituents of `atomId`. */
-export function getStericHindrance(molecule: Molecule, atomId: AtomId): number {
-  const carbonIds = getHeavyNeighborIds(molecule, atomId).filter(
-    (neighborId) => getElement(molecule, neighborId) === 'C',
-  );
-  return sumBy(carbonIds, (carbonId) => getSubstituentBulk(molecule, [atomId, carbonId]));
 }
