@@ -22,7 +22,7 @@ export function spellCount(count: number): string {
 }
 
 export function addIndefiniteArticle(nounPhrase: string): string {
-  return `${/^[aeiouα]/i.test(nounPhrase) ? 'an' : 'a'} ${nounPhrase}`;
+  return `${/^([aeiouα8]|1[18]\b)/i.test(nounPhrase) ? 'an' : 'a'} ${nounPhrase}`;
 }
 
 export function formatCount(count: number, singularNoun: string): string {
