@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { GROUP_NAMES, type GroupKind } from './groupKinds';
+import { REACTION_TYPES } from './reactionTypes';
 
 // Tests validate the bundled JSON against these schemas. The app imports only the types, so launch parses nothing.
 
@@ -52,8 +53,6 @@ export const reagentSchema = z.strictObject({
   noReactionReasons: z.partialRecord(groupKindSchema, text).and(z.object({ default: text.optional() })),
 });
 
-export const REACTION_TYPES = ['substitution', 'elimination', 'addition', 'carbonyl', 'aromatic', 'redox'] as const;
-
 export const reactionSchema = z.strictObject({
   id: text,
   name: text,
@@ -63,6 +62,8 @@ export const reactionSchema = z.strictObject({
   conditions: text,
   /** The reactant must hold one of these substructures. */
   reactantPattern: z.array(groupKindSchema).min(1),
+  /** Other groups that the transform receives as sites, to rule on their exceptions. They do not make the reagent applicable. */
+  inspectedGroups: z.array(groupKindSchema).optional(),
   productTransform: text,
   /** Whether the reaction also runs when its reagent is only the workup of the previous step. */
   occursInWorkup: z.boolean().optional(),

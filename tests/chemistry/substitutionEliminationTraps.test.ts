@@ -56,3 +56,17 @@ test('SN1 with water ionizes, captures and deprotonates', () => {
 test('a missed shift whose Zaitsev alkene is the product shows the other unshifted alkene', () => {
   expect(getTrapAnswers('CC(C)C(C)O', 'h2so4_heat')).toContain(toAnswer('C=CC(C)C'));
 });
+
+test.each([
+  ['an aryl halogen replaced along with the benzylic one', 'BrCc1ccc(Cl)cc1', 'nacn_dmso', 'N#CCc1ccc(C#N)cc1'],
+  [
+    'no reaction where only SN1 is possible',
+    'ClC(c1ccccc1)(c1ccccc1)c1ccccc1',
+    'h2o',
+    'ClC(c1ccccc1)(c1ccccc1)c1ccccc1',
+  ],
+  ['the alcohol left unchanged by hot dilute acid', 'CC(C)(O)c1ccccc1', 'h3o_heat', 'CC(C)(O)c1ccccc1'],
+  ['the epoxide of a pinacol', 'CC(C)(O)C(C)(C)O', 'h2so4_heat', 'CC1(C)OC1(C)C'],
+])('%s is a trap', (...[, reactant, reagents, expected]) => {
+  expect(getTrapAnswers(reactant, reagents)).toContain(toAnswer(expected));
+});

@@ -51,9 +51,9 @@ function reportE1(e1: E1, isAqueous: boolean): ReactedResult {
     }),
     findTraps: () => {
       const traps = findE1Traps(e1, 'pocl3_pyridine');
-      return traps.length > 1 || isAqueous
-        ? traps
-        : [...traps, buildSulfateTrap(substrate), buildOxidationTrap(substrate)];
+      const unchanged = { source: [substrate.molecule], occurrence: 'minor' } as const;
+      if (isAqueous) return [...traps, buildTrap(TEXT.dehydration.unchangedTrap, {}, unchanged)];
+      return traps.length > 1 ? traps : [...traps, buildSulfateTrap(substrate), buildOxidationTrap(substrate)];
     },
   };
 }

@@ -4,6 +4,7 @@ import { fillText } from '../../../../utils/text';
 import { buildTrap } from '../../explanation';
 import { WATER } from '../../mechanism/protonTransfers';
 import type { Factor, TrapCandidate } from '../../types';
+import { findBetaSites } from './betaSites';
 import {
   bondToCation,
   type Captor,
@@ -56,6 +57,14 @@ function findOneFaceTraps({ attack, cation, capture }: Sn1): TrapCandidate[] {
   ];
 }
 
+/** With SN2 blocked and no β-hydrogen to lose, "no reaction" is the tempting answer. */
+function findUnchangedTraps(attack: Attack): TrapCandidate[] {
+  const { substrate } = attack;
+  if (substrate.cation.degree < 3 || findBetaSites(substrate).length > 0) return [];
+  const details = { source: [substrate.molecule], occurrence: 'not_formed' } as const;
+  return [buildTrap(TEXT.unchangedTrap, getAttackTextValues(attack), details)];
+}
+
 /** The alternative reagents are those that avoid the shift, and that eliminate. */
 export function findSn1Traps(sn1: Sn1, alternativeIds: { unshifted?: string; alkene: string }): TrapCandidate[] {
   const { attack, cation, capture } = sn1;
@@ -73,6 +82,7 @@ export function findSn1Traps(sn1: Sn1, alternativeIds: { unshifted?: string; alk
       occurrence: 'minor',
       alternativeReagentId: alternativeIds.alkene,
     }),
+    ...findUnchangedTraps(attack),
   ];
 }
 

@@ -6,7 +6,6 @@ import { buildFactor, buildMoleculeFigure, buildTrap } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { WATER } from '../../mechanism/protonTransfers';
 import type { Factor, ReactedResult, TransformContext, TransformResult, TrapCandidate } from '../../types';
-import { findBetaSites } from './betaSites';
 import { bondToCation, findInternalHydroxylIds } from './capture';
 import { type Attack, findReplacedHydrogenTraps, getAttackTextValues } from './displacement';
 import { type E1, eliminateFromCation, explainE1, findE1Traps, getE1LabelIds, summarizeProtonLoss } from './e1';
@@ -35,14 +34,6 @@ function findAlcoholTraps({ attack, cation }: Sn1): TrapCandidate[] {
   ];
 }
 
-/** With SN2 blocked and no β-hydrogen to lose, "no reaction" is the tempting answer. */
-function findUnchangedTraps(attack: Attack): TrapCandidate[] {
-  const { substrate } = attack;
-  if (substrate.cation.degree < 3 || findBetaSites(substrate).length > 0) return [];
-  const details = { source: [substrate.molecule], occurrence: 'not_formed' } as const;
-  return [buildTrap(TEXT.traps.unchanged, getAttackTextValues(attack), details)];
-}
-
 function reportSn1(sn1: Sn1): ReactedResult {
   return {
     status: 'reacted',
@@ -57,7 +48,6 @@ function reportSn1(sn1: Sn1): ReactedResult {
       ...findSn1Traps(sn1, { alkene: 'etoh_heat' }),
       ...findAlcoholTraps(sn1),
       ...findReplacedHydrogenTraps(sn1.attack),
-      ...findUnchangedTraps(sn1.attack),
     ],
   };
 }
