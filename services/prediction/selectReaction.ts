@@ -26,7 +26,7 @@ export function collectVerdicts(
   return uniqueBy(reactions, (reaction) => reaction.productTransform).flatMap(({ productTransform }) => {
     const kinds = reactions
       .filter((reaction) => reaction.productTransform === productTransform)
-      .flatMap((reaction) => reaction.reactantPattern);
+      .flatMap(({ reactantPattern, inspectedGroups = [] }) => [...reactantPattern, ...inspectedGroups]);
     const sites = candidateGroups.filter((group) => kinds.includes(group.kind));
     if (sites.length === 0) return [];
     const result = TRANSFORMS_BY_ID[productTransform]({ ...context, sites });

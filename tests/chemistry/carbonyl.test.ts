@@ -170,3 +170,7 @@ describe('exceptions', () => {
     ['a sulfide survives the amination of an α-bromo acid', 'CSCCC(Br)C(=O)O', 'nh3', 'CSCCC(N)C(=O)O'],
   ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
+
+test('the shifted alkene of a Wittig trap does not include the product', () => {
+  expect(getTrapAnswers('CCCC(C)=O', 'wittig_methylene')).toContain(toAnswer('CCC=C(C)C'));
+});

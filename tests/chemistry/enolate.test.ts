@@ -1,4 +1,4 @@
-import { expectOutcome, getTrapAnswers, toAnswer } from '../support/predictions';
+import { expectOutcome, getTrapAnswers, predictMatched, toAnswer } from '../support/predictions';
 
 describe('enolate alkylation', () => {
   test.each([
@@ -148,5 +148,21 @@ describe('exceptions', () => {
   test.each([
     ['an α OH rules out the dehydration of an aldol', 'O=CC(O)CO', 'naoh_heat', 'unsupported'],
     ['an enamide is no Stork nucleophile', 'CC(=O)N(C)C1=CCCCC1', 'mvk_naoet', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});
+
+test('a decarboxylation trap leaves the acid of another fragment alone', () => {
+  expect(getTrapAnswers('CCOC(=O)C(C)(NC(C)=O)C(=O)OCC', 'h3o_heat')).toContain(toAnswer('CCN'));
+});
+
+test('the Robinson trap of a Michael addition needs a new ring', () => {
+  const { traps } = predictMatched('N#CCC(=O)OCC', 'mvk_naoet');
+  expect(traps.map(({ title }) => title)).not.toContain('Robinson ring closure');
+});
+
+describe('bromine in acetic acid', () => {
+  test.each([
+    ['a simple ester forms too little enol', 'CCC(=O)OC', 'br2_acoh', 'no reaction'],
+    ['a malonic ester is not inert', 'COC(=O)CC(=O)OC', 'br2_acoh', 'unsupported'],
   ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });

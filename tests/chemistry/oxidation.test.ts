@@ -112,3 +112,13 @@ describe('aldoses and quinones', () => {
     ['PCC spares a tertiary amine', 'CN1CCC(O)CC1', 'pcc', 'CN1CCC(=O)CC1'],
   ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
+
+describe('exceptions among the inert groups', () => {
+  test.each([
+    ['formic acid reduces Tollens’ reagent', 'O=CO', 'tollens', 'unsupported'],
+    ['hot permanganate splits oxalic acid', 'O=C(O)C(=O)O', 'kmno4_heat', 'unsupported'],
+    ['an ordinary acid is not oxidized', 'CCC(=O)O', 'jones', 'no reaction'],
+    ['a tertiary benzylic alcohol is not oxidized', 'CC(C)(O)c1ccccc1', 'jones', 'no reaction'],
+    ['chromic acid may oxidize a side chain', 'Cc1ccccc1', 'jones', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

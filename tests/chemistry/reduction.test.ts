@@ -65,3 +65,11 @@ describe('side reactions of a deoxygenation', () => {
     ['a quinone is not deoxygenated', 'O=C1C=CC(=O)C=C1', 'clemmensen', 'unsupported'],
   ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
+
+describe('alcohols with H₂ and palladium', () => {
+  test.each([
+    ['an ordinary alcohol is inert', 'OC1CCCCC1', 'h2_pdc', 'no reaction'],
+    ['a benzylic alcohol is not inert', 'OCc1ccccc1', 'h2_pdc', 'unsupported'],
+    ['a benzylic alcohol survives the faster reduction of a C=C', 'C=CC(O)c1ccccc1', 'h2_pdc', 'CCC(O)c1ccccc1'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});

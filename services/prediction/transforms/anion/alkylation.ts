@@ -159,7 +159,7 @@ function findAlkylationTraps(
   const neutral = getConjugateAcid(molecule, site);
   if (site.kind === 'imideAnion') {
     const [oxyanion] = getResonanceForms(molecule, donorId);
-    const donor = { donorIds: [oxyanion.anionId], name: GROUP_NAMES.imideAnion };
+    const donor = { donorIds: [oxyanion.centerId], name: GROUP_NAMES.imideAnion };
     return [
       buildWrongProduct(TEXT.traps.imideOxygen, alkylate(oxyanion.molecule, donor, halide).mechanism),
       buildWrongProduct(TEXT.traps.protonationOnly, [neutral]),

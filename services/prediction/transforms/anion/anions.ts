@@ -14,9 +14,9 @@ import {
   type Molecule,
 } from '../../../chemistry/molecule';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
-import { applyArrows } from '../../mechanism/applyArrows';
 import { Mechanism, type Roles, type StepTemplateJson } from '../../mechanism/Mechanism';
 import { deprotonate } from '../../mechanism/protonTransfers';
+import { buildResonanceFigure, type ResonanceForm, shiftCenter } from '../../resonance';
 import type { AcidicSite } from '../../selectivity/acidity';
 import type { Factor, Figure } from '../../types';
 
@@ -58,16 +58,12 @@ export function applyDonorStep(
 }
 
 /** Returns the resonance form with the charge of `anionId` moved across the π bond of each neighbor, and its atom. */
-export function getResonanceForms(molecule: Molecule, anionId: AtomId): { molecule: Molecule; anionId: AtomId }[] {
+export function getResonanceForms(molecule: Molecule, anionId: AtomId): ResonanceForm[] {
   return getHeavyNeighborIds(molecule, anionId).flatMap((centerId) => {
     const partnerId = findPiPartnerId(molecule, centerId);
     if (partnerId === undefined || partnerId === anionId) return [];
     if (getElement(molecule, anionId) === 'C' && getElement(molecule, partnerId) === 'C') return [];
-    const form = applyArrows(molecule, [
-      { from: [anionId], to: [anionId, centerId], electronCount: 2 },
-      { from: [centerId, partnerId], to: [partnerId], electronCount: 2 },
-    ]);
-    return [{ molecule: form, anionId: partnerId }];
+    return [shiftCenter({ molecule, centerId: anionId }, [centerId, partnerId])];
   });
 }
 
@@ -75,11 +71,7 @@ export function getResonanceForms(molecule: Molecule, anionId: AtomId): { molecu
 export function buildAnionFigure(molecule: Molecule, anionId: AtomId): Figure {
   const otherForms = getAtom(molecule, anionId).charge === -1 ? getResonanceForms(molecule, anionId) : [];
   if (otherForms.length === 0) return buildMoleculeFigure(molecule, [anionId]);
-  const forms = [{ molecule, anionId }, ...otherForms];
-  return {
-    kind: 'resonance',
-    panels: forms.map((form) => ({ molecule: form.molecule, highlightedAtomIds: [form.anionId] })),
-  };
+  return buildResonanceFigure([{ molecule, centerId: anionId }, ...otherForms]);
 }
 
 /** Returns, for example, "alcohol O–H" or "ketone α-hydrogen". */

@@ -148,8 +148,8 @@ function getGrignardReactionId(site: FunctionalGroup): string {
   return site.kind === 'nitrile' ? 'grignard_nitrile_addition' : 'grignard_addition';
 }
 
-/** A C–H between two C=O groups may be deprotonated ahead of any addition. */
-function hasDoublyActivatedHydrogen({ molecule, sites }: TransformContext): boolean {
+/** True where one C–H lies between two of the sites. It may be deprotonated ahead of any addition. */
+export function hasDoublyActivatedHydrogen({ molecule, sites }: TransformContext): boolean {
   const alphaIds = sites.flatMap(({ atomIds }) => getEnolizableIds(molecule, atomIds[0]));
   return new Set(alphaIds).size < alphaIds.length;
 }

@@ -4,6 +4,7 @@ import TEXT from '../../../../data/text/carbonylCondensation.json';
 import type { AtomId } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
+import { getCarbonDegree } from '../../naming';
 import { getEnolizableIds } from '../../selectivity/acidity';
 import type { Transform, TrapCandidate } from '../../types';
 import {
@@ -21,7 +22,9 @@ function findWittigTraps(reaction: SiteReaction, ylideId: AtomId): TrapCandidate
   const { context, site } = reaction;
   const { molecule } = context;
   const [carbonId, oxygenId] = site.atomIds;
-  const shifted = getEnolizableIds(molecule, carbonId).flatMap((alphaId) =>
+  // A shift toward a methyl group gives the same alkene or a less substituted one.
+  const alphaIds = getEnolizableIds(molecule, carbonId).filter((alphaId) => getCarbonDegree(molecule, alphaId) > 1);
+  const shifted = alphaIds.flatMap((alphaId) =>
     rewriteProducts(reaction, {
       bonds: [
         [carbonId, ylideId, 1],

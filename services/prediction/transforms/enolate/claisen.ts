@@ -15,17 +15,11 @@ import { findRingClosure, isUnstrained } from '../../selectivity/ringClosure';
 import type { Factor, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { buildAnionFigure } from '../anion/anions';
 import { isAlreadyEsterOfReagent } from '../carbonyl/acylSubstitution';
+import { collapseIntermediate } from '../carbonyl/additionSteps';
 import { isOutpaced } from './aldol';
 import { filterCarbonylGroups, findAlphaSites, findBetaCarbonIds, getHydrogenCount } from './alphaSites';
 import { stopsAtEnolate } from './enolateFormation';
-import {
-  addToCarbonyl,
-  attackCarbonyl,
-  createTrapBuilder,
-  expelLeavingGroup,
-  formEnolate,
-  removeAlphaProton,
-} from './enolateSteps';
+import { addToCarbonyl, attackCarbonyl, createTrapBuilder, formEnolate, removeAlphaProton } from './enolateSteps';
 import { findAldolClosures, hasUnstrainedClosure } from './intramolecularAldol';
 
 interface Acylation {
@@ -44,7 +38,7 @@ function acylateEnolate({ molecule, donor, esterIds }: Acylation, reagent: Reage
   const base = getSpecies(reagent, 'base');
   const mechanism = formEnolate(molecule, donor.atomId, base);
   attackCarbonyl(mechanism, esterIds, { donorIds: [donor.atomId], site: TEXT.stepSites.esterCarbon });
-  expelLeavingGroup(mechanism, esterIds, base.name);
+  collapseIntermediate(mechanism, { atomIds: esterIds, leavingGroup: base.name });
   removeAlphaProton(mechanism, donor.atomId, {
     base,
     site: TEXT.stepSites.dicarbonyl,

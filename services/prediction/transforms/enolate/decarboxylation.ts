@@ -9,8 +9,10 @@ import { filterGroups, type FunctionalGroup, isSameGroup } from '../../../chemis
 import {
   type AtomId,
   getBondOrder,
+  getFragment,
   getHydrogenIds,
   getNeighborIds,
+  hasAtom,
   isSp3Carbon,
   type Molecule,
 } from '../../../chemistry/molecule';
@@ -72,7 +74,7 @@ function removeCarboxylGroups(molecule: Molecule, acids: readonly FunctionalGrou
 }
 
 function findDecarboxylationTraps(
-  { molecule, reagent, groups }: TransformContext,
+  { molecule, reagent }: TransformContext,
   site: BetaCarbonylAcid,
   keptAcids: readonly FunctionalGroup[],
 ): TrapCandidate[] {
@@ -83,7 +85,7 @@ function findDecarboxylationTraps(
     ...(hasTrait(reagent, 'acidic') ? [buildTrap(traps.acidKept, [molecule])] : []),
     ...(remoteAcids.length > 0 ? [buildTrap(traps.wrongAcid, removeCarboxylGroups(molecule, remoteAcids))] : []),
     ...(keptAcids.length > 0
-      ? [buildTrap(traps.everyAcid, removeCarboxylGroups(molecule, filterGroups(groups, 'carboxylicAcid')))]
+      ? [buildTrap(traps.everyAcid, removeCarboxylGroups(molecule, [site.acid, ...keptAcids]))]
       : []),
     buildTrap(traps.enol, loseCarbonDioxide(molecule, site)),
     ...(hasTrait(reagent, 'acidic') ? [] : [buildTrap(traps.noReaction, [molecule])]),
@@ -120,8 +122,12 @@ export function applyDecarboxylation(context: TransformContext): TransformResult
       hydrogen: getHydrogenIds(mechanism.molecule, oxygen)[0],
     });
   const unstableAcids = findBetaCarbonylAcids(mechanism.molecule).map(({ acid }) => acid);
+  const fragment = getFragment(molecule, site.alphaId);
   const keptAcids = filterGroups(groups, 'carboxylicAcid').filter(
-    (acid) => acid !== site.acid && !unstableAcids.some((other) => isSameGroup(other, acid)),
+    (acid) =>
+      acid !== site.acid &&
+      hasAtom(fragment, acid.atomIds[0]) &&
+      !unstableAcids.some((other) => isSameGroup(other, acid)),
   );
   const values = { partner: GROUP_NAMES[site.partner.kind] };
   const { decarboxylation } = TEXT;

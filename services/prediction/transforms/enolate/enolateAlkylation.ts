@@ -21,6 +21,7 @@ import { areEquivalentAtoms, getSymmetryClasses } from '../../../chemistry/symme
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { HYDRONIUM, protonate } from '../../mechanism/protonTransfers';
+import type { ResonanceForm } from '../../resonance';
 import type { Factor, TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { alkylate, attachAlkyl, buildSubstitutionFactor, isSelfQuenching } from '../anion/alkylation';
 import { buildAnionFigure, getResonanceForms } from '../anion/anions';
@@ -40,13 +41,13 @@ function findOtherAlphaIds(neutral: Molecule, alphaId: AtomId): AtomId[] {
 function findOxyanionForms(
   molecule: Molecule,
   { atomIds: [alphaId, carbonId, heteroatomId] }: FunctionalGroup,
-): ReturnType<typeof getResonanceForms> {
+): ResonanceForm[] {
   const forms =
     getBondOrder(molecule, alphaId, carbonId) === 2
-      ? [{ molecule, anionId: heteroatomId }]
+      ? [{ molecule, centerId: heteroatomId }]
       : getResonanceForms(molecule, alphaId);
-  const oxyanionForms = forms.filter(({ anionId }) => getElement(molecule, anionId) === 'O');
-  return sortBy(oxyanionForms, ({ anionId }) => getSymmetryClasses(molecule)[anionId]).slice(0, 1);
+  const oxyanionForms = forms.filter(({ centerId }) => getElement(molecule, centerId) === 'O');
+  return sortBy(oxyanionForms, ({ centerId }) => getSymmetryClasses(molecule)[centerId]).slice(0, 1);
 }
 
 function findAlkylationTraps(
@@ -65,7 +66,7 @@ function findAlkylationTraps(
     ...findOxyanionForms(molecule, enolate).map((form) =>
       buildTrap(
         traps.oxygen,
-        alkylate(form.molecule, { donorIds: [form.anionId], name: GROUP_NAMES.enolate }, halide).mechanism,
+        alkylate(form.molecule, { donorIds: [form.centerId], name: GROUP_NAMES.enolate }, halide).mechanism,
       ),
     ),
     ...(getHydrogenIds(product, alphaId).length > 0

@@ -74,18 +74,6 @@ export function attackCarbonyl(
   applyDonorStep(mechanism, COMMON_STEPS.piBondAttack, { donorIds, roles: { carbon, heteroatom }, values });
 }
 
-export function expelLeavingGroup(
-  mechanism: Mechanism,
-  [carbon, heteroatom, leavingGroup]: readonly AtomId[],
-  name: string,
-): void {
-  mechanism.applyStep(
-    COMMON_STEPS.collapse,
-    { carbon, heteroatom, leavingGroup },
-    { leavingGroup: name, heteroatom: getElementName('O') },
-  );
-}
-
 /** Bonds `donorId` to a carbonyl carbon on paper, which leaves an OH there. */
 export function addToCarbonyl(
   molecule: Molecule,

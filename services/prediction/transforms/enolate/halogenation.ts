@@ -16,6 +16,9 @@ import { getHalideName } from '../../naming';
 import { findEnolizableCarbonIds, isAldehydeOrKetone } from '../../selectivity/acidity';
 import type { TransformContext, TransformResult, TrapCandidate } from '../../types';
 import { applyDonorStep } from '../anion/anions';
+import { collapseIntermediate } from '../carbonyl/additionSteps';
+import { hasDoublyActivatedHydrogen } from '../carbonyl/carbanionAddition';
+import { formAcidBromide } from './acidBromide';
 import {
   buildPositionFactors,
   findAlphaSites,
@@ -25,7 +28,7 @@ import {
   isStabilized,
   selectAlphaSite,
 } from './alphaSites';
-import { attackCarbonyl, createTrapBuilder, expelLeavingGroup, formEnol, removeAlphaProton } from './enolateSteps';
+import { attackCarbonyl, createTrapBuilder, formEnol, removeAlphaProton } from './enolateSteps';
 
 const HYDROGEN_BROMIDE: Species = { smiles: 'Br', name: 'HBr' };
 const BROMIDE_NAME = getHalideName('Br');
@@ -71,7 +74,11 @@ function findBrominationTraps(molecule: Molecule, alphaId: AtomId): TrapCandidat
 }
 
 /** Bromine in acid replaces one hydrogen, on the α carbon of the more stable enol. */
-export function applyAlphaBromination({ molecule, reagent, groups }: TransformContext): TransformResult {
+export function applyAlphaBromination(context: TransformContext): TransformResult {
+  const { molecule, reagent, groups } = context;
+  // Only a doubly activated ester or acid forms enough enol, and courses leave its bromination out.
+  if (!groups.some(isAldehydeOrKetone))
+    return hasDoublyActivatedHydrogen(context) ? { status: 'unsupported' } : { status: 'not_applicable' };
   const sites = findAlphaSites(molecule).filter((site) => isAldehydeOrKetone(site.groups[0]));
   if (sites.length === 0) return { status: 'inert', reason: TEXT.inert.noEnol };
   const choice = selectAlphaSite(molecule, sites, 'thermodynamic');
@@ -123,16 +130,15 @@ export function applyAcidBromination({ molecule, reagent, sites }: TransformCont
   if (sites.length > 1) return { status: 'unsupported' };
   const [alphaId] = findEnolizableCarbonIds(molecule, sites[0]);
   if (alphaId === undefined) return { status: 'inert', reason: TEXT.inert.noEnol };
-  const [carbon, oxygen, hydroxyl] = sites[0].atomIds;
+  const [carbon, oxygen] = sites[0].atomIds;
   const mechanism = new Mechanism(molecule);
-  const [bromine, phosphorus] = mechanism.addSpecies('BrP(Br)Br');
-  mechanism.applyStep(STEPS.acidBromideFormation, { carbon, hydroxyl, bromine, phosphorus });
+  const bromine = formAcidBromide(mechanism, sites[0], TEXT.purposes.acidBromide);
   const acidBromide = mechanism.clone();
   brominateEnol(mechanism, [alphaId, carbon, oxygen], reagent);
   const bromoAcidBromide = mechanism.clone();
   const [waterId] = mechanism.addSpecies(WATER.smiles);
   attackCarbonyl(mechanism, [carbon, oxygen], { donorIds: [waterId], nucleophile: WATER.name });
-  expelLeavingGroup(mechanism, [carbon, oxygen, bromine], BROMIDE_NAME);
+  collapseIntermediate(mechanism, { atomIds: [carbon, oxygen, bromine], leavingGroup: BROMIDE_NAME });
   deprotonate(mechanism, waterId, { base: WATER });
   const { acidBromination } = TEXT;
   const buildTrap = createTrapBuilder();
@@ -178,7 +184,10 @@ function cleaveMethylKetone(
   });
   const [hydroxideId] = mechanism.addSpecies(base.smiles);
   attackCarbonyl(mechanism, [carbonId, oxygenId], { donorIds: [hydroxideId], nucleophile: base.name });
-  expelLeavingGroup(mechanism, [carbonId, oxygenId, methylId], TEXT.stepSites.triiodomethyl);
+  collapseIntermediate(mechanism, {
+    atomIds: [carbonId, oxygenId, methylId],
+    leavingGroup: TEXT.stepSites.triiodomethyl,
+  });
   deprotonate(mechanism, hydroxideId, { base: { atomId: methylId, name: TEXT.stepSites.triiodomethyl } });
   protonate(mechanism, hydroxideId, { acid: HYDRONIUM, site: GROUP_NAMES.carboxylate, purpose: TEXT.purposes.workup });
   return mechanism;

@@ -1,4 +1,5 @@
 import type { Transform } from '../../types';
+import { applyAcidBromideFormation } from './acidBromide';
 import { applyAldol, applyCrossedAldol } from './aldol';
 import { applyAldolDehydration } from './aldolDehydration';
 import { applyClaisen } from './claisen';
@@ -20,6 +21,7 @@ export const ENOLATE_TRANSFORMS: Record<string, Transform> = {
   claisen: applyClaisen,
   michaelAddition: applyMichaelAddition,
   alphaBromination: applyAlphaBromination,
+  acidBromideFormation: applyAcidBromideFormation,
   acidBromination: applyAcidBromination,
   haloform: applyHaloform,
   decarboxylation: applyDecarboxylation,

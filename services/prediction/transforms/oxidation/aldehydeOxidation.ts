@@ -4,7 +4,9 @@ import STEPS from '../../../../data/steps/oxidation.json';
 import TEXT from '../../../../data/text/oxidationAlcohol.json';
 import { fillText } from '../../../../utils/text';
 import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { hasSameConstitution } from '../../../chemistry/isomorphism';
 import { type AtomId, getBondOrder, getHydrogenIds } from '../../../chemistry/molecule';
+import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM, HYDROXIDE, protonate } from '../../mechanism/protonTransfers';
@@ -12,6 +14,9 @@ import { addSparedGroups, selectNextSite } from '../../selectivity/chemoselectiv
 import type { Explanation, Transform, TransformContext, TrapCandidate } from '../../types';
 import { buildReagentTrap, buildRewriteTrap } from './outcomes';
 import { hydrateAldehyde, openHemiacetal, oxidizeCarbinol } from './oxidationSteps';
+
+const FORMIC_ACID = 'O=CO';
+const OXALIC_ACID = 'O=C(O)C(=O)O';
 
 function oxidizeWithSilver(mechanism: Mechanism, [carbon, oxygen]: readonly AtomId[], reagent: Reagent): void {
   const addIon = (smiles: string): AtomId => mechanism.addSpecies(smiles)[0];
@@ -73,10 +78,16 @@ function hasHydroxyKetone({ molecule, groups }: TransformContext): boolean {
   );
 }
 
+/** Formic acid has the C–H of an aldehyde, and a strong oxidant splits oxalic acid. Both end as CO₂. */
+function isOxidizableAcid({ molecule, reagent }: TransformContext): boolean {
+  const acids = hasTrait(reagent, 'mild') ? [FORMIC_ACID] : [FORMIC_ACID, OXALIC_ACID];
+  return acids.some((smiles) => hasSameConstitution(molecule, parseBundledSmiles(smiles)));
+}
+
 export const applyAldehydeOxidation: Transform = (context) => {
   const { molecule, reagent, sites } = context;
   const isMild = hasTrait(reagent, 'mild');
-  if (isMild && hasHydroxyKetone(context)) return { status: 'unsupported' };
+  if (isOxidizableAcid(context) || (isMild && hasHydroxyKetone(context))) return { status: 'unsupported' };
   const aldehydes = filterGroups(sites, 'aldehyde', 'hemiacetal');
   if (aldehydes.length === 0) return { status: 'not_applicable' };
   const site = selectNextSite(molecule, aldehydes);

@@ -8,12 +8,13 @@ import {
   getBondOrder,
   getHydrogenIds,
   getNeighborIds,
+  isSp3Carbon,
   type Molecule,
 } from '../../../chemistry/molecule';
 import { findSmallestRing, isAromatic } from '../../../chemistry/rings';
 import { buildFactor, buildMoleculeFigure } from '../../explanation';
 import { Mechanism, type Roles, type StepTemplateJson } from '../../mechanism/Mechanism';
-import type { Transform, TransformContext } from '../../types';
+import type { Transform, TransformContext, TransformResult } from '../../types';
 import { buildRewriteTrap, getProducts } from './outcomes';
 import { addOxygenAtom } from './oxidationSteps';
 
@@ -76,8 +77,22 @@ function getSaturatingBonds(ring: readonly AtomId[]): (readonly [AtomId, AtomId,
   ];
 }
 
+/** Courses differ on whether chromic acid oxidizes a side chain, so only a ring without a benzylic hydrogen is inert. */
+function judgePlainRings({ molecule, sites }: TransformContext): TransformResult {
+  const hasBenzylicHydrogen = sites
+    .flatMap(({ atomIds }) => atomIds)
+    .flatMap((id) => getNeighborIds(molecule, id, 'C'))
+    .some((id) => isSp3Carbon(molecule, id) && getHydrogenIds(molecule, id).length > 0);
+  return hasBenzylicHydrogen || sites.length > 1
+    ? { status: 'not_applicable' }
+    : { status: 'inert', reason: TEXT.oxidation.plainRing };
+}
+
 /** The rules cover one benzene ring whose position para to the OH holds a hydrogen or a second OH. */
-export const applyPhenolOxidation: Transform = ({ molecule, sites, groups }) => {
+export const applyPhenolOxidation: Transform = (context) => {
+  const { molecule, groups } = context;
+  const sites = filterGroups(context.sites, 'phenol');
+  if (sites.length === 0) return judgePlainRings(context);
   const ring = findRingFrom(molecule, sites[0].atomIds[0]);
   const carbon = ring[PARA_INDEX];
   const isSimpleRing = groups.every(({ kind }) => ['phenol', 'arene', 'alkane'].includes(kind));

@@ -1,7 +1,7 @@
 import STEPS from '../../../../data/steps/reduction.json';
 import TEXT from '../../../../data/text/reductionHydrogenation.json';
 import { fillText } from '../../../../utils/text';
-import type { FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
+import { filterGroups, type FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import {
   type AtomPair,
   getHydrogenIds,
@@ -30,8 +30,14 @@ function findBenzylicBonds(molecule: Molecule, { kind, atomIds }: FunctionalGrou
 }
 
 export const applyBenzylHydrogenolysis: Transform = ({ molecule, reagent, sites }) => {
-  const benzylicSites = sites.filter((site) => findBenzylicBonds(molecule, site).length > 0);
-  if (benzylicSites.length === 0) return { status: 'not_applicable' };
+  const isBenzylic = (site: FunctionalGroup): boolean => findBenzylicBonds(molecule, site).length > 0;
+  const alcohols = filterGroups(sites, 'alcohol');
+  const benzylicSites = sites.filter((site) => !alcohols.includes(site) && isBenzylic(site));
+  // A benzylic alcohol is cleaved slowly, so it survives a faster reduction but is not inert.
+  if (benzylicSites.length === 0)
+    return alcohols.length === 0 || alcohols.some(isBenzylic)
+      ? { status: 'not_applicable' }
+      : { status: 'inert', reason: TEXT.benzyl.plainAlcohol };
   const site = selectNextSite(molecule, benzylicSites);
   const [bond, ...otherBonds] = findBenzylicBonds(molecule, site);
   const [carbonId, oxygenId] = bond;
