@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useEntitlementSync } from '../components/access/useEntitlementSync';
 import { RecoveryScreen } from '../components/app/RecoveryScreen';
+import { ScreenErrorBoundary } from '../components/app/ScreenErrorBoundary';
 import { UnsavedChangesBanner } from '../components/app/UnsavedChangesBanner';
 import { useReminderSync } from '../components/app/useReminderSync';
 import { useStored } from '../components/app/useStored';
@@ -22,7 +23,15 @@ export default function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
+        screenOptions={{
+          headerShown: false,
+          // On iOS 26 a swipe anywhere would go back, and take over drawing and the player's swipe.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
         <Stack.Screen name="index" />
         <Stack.Protected guard={!onboarded}>
           <Stack.Screen name="onboarding" />

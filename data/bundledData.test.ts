@@ -5,7 +5,8 @@ import { findMissingGlyphs } from '../tests/support/fontCoverage';
 import { GLOSSARY } from './glossary';
 import { REACTIONS } from './reactions';
 import { REAGENTS } from './reagents';
-import { glossaryEntrySchema, REACTION_TYPES, reagentSchema, stepTemplateSchema } from './schemas';
+import { REACTION_TYPES } from './reactionTypes';
+import { glossaryEntrySchema, reagentSchema, stepTemplateSchema } from './schemas';
 
 const jsonPaths = readdirSync(__dirname, { recursive: true }).filter((path) => path.endsWith('.json'));
 const readText = (path) => readFileSync(`${__dirname}/${path}`, 'utf8');

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 
 /** Replaces a screen that failed to render, or an app that failed to start. */
-export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+export function RecoveryScreen({ onRetry, footer }: { onRetry: () => void; footer?: ReactNode }): ReactElement {
   return (
-    <Screen>
+    <Screen footer={footer}>
       <StateMessage
         illustration="error"
         message="Something went wrong."

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { refreshReminder } from '../../services/reminders/dailyReminder';
+import { toLocalDate } from '../../utils/localDate';
 import { useServices } from './AppServices';
 import { useOnForeground } from './useOnForeground';
 
 /** Keeps the daily reminder scheduled, and opens the drill when it is tapped. */
 export function useReminderSync(): void {
-  const { database, reminders } = useServices();
+  const { database, reminders, getNow } = useServices();
   const refresh = useCallback(() => {
     // A failure keeps the previous schedule, and the next return to the foreground retries.
     refreshReminder({ database, reminders }).catch(() => undefined);
@@ -15,5 +16,9 @@ export function useReminderSync(): void {
 
   useEffect(refresh, [refresh]);
   useOnForeground(refresh);
-  useEffect(() => reminders.subscribeToTaps(() => router.navigate('/drill')), [reminders]);
+  useEffect(
+    () =>
+      reminders.subscribeToTaps(() => router.navigate({ pathname: '/drill', params: { date: toLocalDate(getNow()) } })),
+    [reminders, getNow],
+  );
 }

@@ -1,3 +1,5 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -6,42 +8,71 @@ import type { ProductChoice } from '../../services/drill/productQuestion';
 import { MoleculeSum } from '../molecule/MoleculeSum';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const CHOICE_LETTERS = 'ABCD';
 
+type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
+
+const STATE_LABELS: Record<ChoiceState, string> = {
+  idle: '',
+  selected: '',
+  right: ', the major product',
+  wrong: ', your pick, wrong',
+};
+
+function ChoiceMarker({ letter, state }: { letter: string; state: ChoiceState }): ReactElement {
+  const styles = useStyles();
+  if (state === 'right') return <Icon source={CircleCheck} size={CHOICE_LETTER_SIZE} color="success" />;
+  if (state === 'wrong') return <Icon source={CircleX} size={CHOICE_LETTER_SIZE} color="error" />;
+  const isSelected = state === 'selected';
+  return (
+    <View style={[styles.letter, isSelected && styles.selectedLetter]}>
+      <Text variant="badge" color={isSelected ? 'onPrimary' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
+        {letter}
+      </Text>
+    </View>
+  );
+}
+
 interface ChoiceGridProps {
   choices: readonly ProductChoice[];
   selectedChoice: ProductChoice | undefined;
+  isChecked: boolean;
   onSelect: (choice: ProductChoice) => void;
 }
 
-export function ChoiceGrid({ choices, selectedChoice, onSelect }: ChoiceGridProps): ReactElement {
+export function ChoiceGrid({ choices, selectedChoice, isChecked, onSelect }: ChoiceGridProps): ReactElement {
   const styles = useStyles();
   const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg;
   const { columnCount, bondLength } = fitChoices(
     choices.map(({ pictures }) => pictures),
     gridWidth,
   );
+  const getState = (choice: ProductChoice): ChoiceState => {
+    if (isChecked && !choice.mistake) return 'right';
+    if (choice !== selectedChoice) return 'idle';
+    return isChecked ? 'wrong' : 'selected';
+  };
+  // Four rows and the feedback do not fit one screen, so one column keeps only the marked choices.
+  const isCollapsed = isChecked && columnCount === 1;
   return (
-    <View role="radiogroup" aria-label="Products" style={[styles.grid, columnCount === 2 && styles.twoColumns]}>
+    <View role="radiogroup" aria-label="Products" style={styles.grid}>
       {choices.map((choice, index) => {
-        const isSelected = choice === selectedChoice;
+        const state = getState(choice);
+        if (isCollapsed && state === 'idle') return null;
         return (
           <Touchable
             key={index}
             role="radio"
-            aria-label={`${CHOICE_LETTERS[index]}: ${choice.description}`}
-            aria-checked={isSelected}
-            onPress={() => onSelect(choice)}
-            style={[styles.choice, columnCount === 2 ? styles.half : styles.full, isSelected && styles.selected]}
+            aria-label={`${CHOICE_LETTERS[index]}${STATE_LABELS[state]}: ${choice.description}`}
+            aria-checked={choice === selectedChoice}
+            onPress={isChecked ? undefined : () => onSelect(choice)}
+            style={[styles.choice, columnCount === 2 ? styles.half : styles.full, styles[state]]}
           >
-            <View style={[styles.letter, isSelected && styles.selectedLetter]}>
-              <Text variant="badge" color={isSelected ? 'onPrimary' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
-                {CHOICE_LETTERS[index]}
-              </Text>
-            </View>
+            <ChoiceMarker letter={CHOICE_LETTERS[index]} state={state} />
             <View style={styles.figure}>
               <MoleculeSum pictures={choice.pictures} maxBondLength={bondLength} />
             </View>
@@ -52,21 +83,17 @@ export function ChoiceGrid({ choices, selectedChoice, onSelect }: ChoiceGridProp
   );
 }
 
+const BORDER_WIDTH = 1.5;
+
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexGrow: 1, alignContent: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
-  /** Two rows of the tallest pictures. */
-  twoColumns: { maxHeight: 440 },
-  choice: {
-    flexGrow: 1,
-    padding: CHOICE_INSET - 1,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  half: { flexBasis: '40%', minHeight: 132, paddingBottom: SPACE.xl },
-  full: { flexBasis: '100%', flexDirection: 'row' },
-  selected: { padding: CHOICE_INSET - 2, borderWidth: 2, borderColor: colors.primary },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
+  choice: { flexGrow: 1, padding: CHOICE_INSET - BORDER_WIDTH, borderRadius: RADIUS.card, borderWidth: BORDER_WIDTH },
+  half: { flexBasis: '40%', minHeight: 132, paddingBottom: SPACE.lg },
+  full: { flexBasis: '100%', minHeight: 76, flexDirection: 'row' },
+  idle: { borderColor: colors.border, backgroundColor: colors.surface },
+  selected: { borderColor: colors.primary, backgroundColor: colors.surface },
+  right: { borderColor: colors.success, backgroundColor: colors.successTint },
+  wrong: { borderColor: colors.error, backgroundColor: colors.errorTint },
   letter: {
     width: CHOICE_LETTER_SIZE,
     height: CHOICE_LETTER_SIZE,

@@ -11,7 +11,6 @@ import { toLocalDate } from '../../utils/localDate';
 import { useServices } from '../app/AppServices';
 import { playGradeHaptic } from '../ui/haptics';
 import { MechanismPhase } from './MechanismPhase';
-import { ProductFeedback } from './ProductFeedback';
 import { ProductPhase } from './ProductPhase';
 
 interface DrillQuestionProps {
@@ -35,18 +34,15 @@ export function DrillQuestion({ header, entry, onFinish }: DrillQuestionProps): 
     playGradeHaptic(!choice.mistake);
     setPickedChoice(choice);
   };
-  if (!pickedChoice) {
+  if (!pickedChoice || !isFeedbackRead) {
     return (
-      <ProductPhase header={header} question={question} isRepeat={entry.kind === 'repeat'} onCheck={checkProduct} />
-    );
-  }
-  if (!isFeedbackRead) {
-    return (
-      <ProductFeedback
+      <ProductPhase
         header={header}
-        reaction={reaction}
-        stage={question.stage}
-        pickedChoice={pickedChoice}
+        question={question}
+        reactionName={reaction.name}
+        isRepeat={entry.kind === 'repeat'}
+        isChecked={pickedChoice !== undefined}
+        onCheck={checkProduct}
         onContinue={() => setIsFeedbackRead(true)}
       />
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Grade } from '../../services/practice/exercise';
 import type { StageView } from '../../services/result/presentPrediction';
+import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { MechanismExercise } from '../practice/MechanismExercise';
 import { useMechanismExercise } from '../practice/useMechanismExercise';
 import { SPACE } from '../theme/tokens';
@@ -48,7 +49,11 @@ export function MechanismPhase({
     <Button label="Check" isDisabled={!exercise.canCheck} onPress={checkAnswer} />
   );
   return (
-    <Screen isScrollable={false} header={header} footer={footer}>
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<DoubleTapGuard key={String(exercise.isChecked)}>{footer}</DoubleTapGuard>}
+    >
       <MechanismExercise exercise={exercise} />
     </Screen>
   );

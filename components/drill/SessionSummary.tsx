@@ -7,9 +7,10 @@ import { View } from 'react-native';
 
 import { getReaction } from '../../data/reactions';
 import { formatDueDate, RESULT_LABELS, type SessionOutcome } from '../../services/drill/session';
+import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { useStored } from '../app/useStored';
 import { useToday } from '../app/useToday';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { RADIUS, SPACE, TEXT_STYLES } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -40,7 +41,7 @@ function OutcomeRow({
         </View>
       }
       trailing={<Icon source={ChevronRight} color="textSecondary" />}
-      onPress={() => router.push(`/library/${reactionId}`)}
+      onPress={() => router.navigate(`/library/${reactionId}`)}
     />
   );
 }
@@ -59,7 +60,11 @@ export function SessionSummary({
   return (
     <Screen
       header={<ScreenHeader title={title} dismissal="close" onDismiss={goHome} />}
-      footer={<Button label="Back to Home" onPress={goHome} />}
+      footer={
+        <DoubleTapGuard>
+          <Button label="Back to Home" onPress={goHome} />
+        </DoubleTapGuard>
+      }
     >
       <View style={styles.hero}>
         <Text role="heading" variant="eyebrow" color="onHeroSecondary">
@@ -67,7 +72,12 @@ export function SessionSummary({
         </Text>
         <Text variant="display" color="onHero">
           {rightCount}
-          <Text variant="heading" color="onHero">{` of ${outcomes.length} right`}</Text>
+          <Text
+            variant="heading"
+            color="onHero"
+            maxFontSizeMultiplier={1.2}
+            style={styles.total}
+          >{` of ${outcomes.length} right`}</Text>
         </Text>
         <Text color="onHeroSecondary">
           {rightCount === outcomes.length
@@ -92,6 +102,8 @@ export function SessionSummary({
 
 const useStyles = createThemedStyles((colors) => ({
   hero: { gap: SPACE.sm, padding: SPACE.xl - SPACE.xs, borderRadius: RADIUS.card, backgroundColor: colors.hero },
+  // A nested text's smaller line height would clip the digits on Android.
+  total: { lineHeight: TEXT_STYLES.display.lineHeight },
   mark: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
   rightMark: { backgroundColor: colors.successTint },
   wrongMark: { backgroundColor: colors.errorTint },

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { describeExam, getCountdown } from '../../services/exam/countdown';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { useStored } from '../app/useStored';
 import { useToday } from '../app/useToday';
 import { ExamDatePicker } from '../settings/ExamDatePicker';
@@ -12,7 +13,6 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ProtonationIllustration } from './illustrations';
-import { useIsNarrow } from './useIsNarrow';
 
 export function CountdownCard(): ReactElement {
   const styles = useStyles();

@@ -22,7 +22,7 @@ export function DrillCard(): ReactElement {
   const { isPro, requireAccess } = useAccess();
   const { dueCount, missedCount, doneCount, totalCount } = useDrillSummary();
   const isCaughtUp = dueCount === 0;
-  const openDrill = (href: Href): void => requireAccess({ kind: 'drill' }, () => router.push(href));
+  const openDrill = (href: Href): void => requireAccess({ kind: 'drill' }, () => router.navigate(href));
   return (
     <Card>
       <View style={[styles.row, styles.summary]}>

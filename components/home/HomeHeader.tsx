@@ -10,7 +10,7 @@ export function HomeHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <Wordmark />
-      <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+      <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
     </View>
   );
 }

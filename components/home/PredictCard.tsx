@@ -17,7 +17,7 @@ export function PredictCard(): ReactElement {
   const { database } = useServices();
   const openEditor = (): void => {
     database.draft.update({ reagentIds: [] });
-    router.push('/editor');
+    router.navigate('/editor');
   };
   return (
     <Card label="Predict" onPress={openEditor} style={styles.card}>

@@ -5,12 +5,13 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countSavedItems } from '../../services/saved/countSavedItems';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { useStored } from '../app/useStored';
 import { SPACE } from '../theme/tokens';
 import { Card } from '../ui/Card';
 import { Icon, type IconSource } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useIsNarrow } from './useIsNarrow';
 
 interface Shortcut {
   icon: IconSource;
@@ -33,7 +34,7 @@ export function ShortcutTiles(): ReactElement {
         <Card
           key={title}
           label={`${title}, ${caption}`}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
           style={hasColumns ? styles.columnTile : styles.rowTile}
         >
           <Icon source={icon} size={24} />

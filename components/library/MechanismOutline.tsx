@@ -25,7 +25,7 @@ export function MechanismOutline({ stage, params }: { stage: StageView; params: 
       <Card isFlush>
         <Touchable
           accessibilityHint="Opens the mechanism player"
-          onPress={() => router.push({ pathname: '/mechanism', params })}
+          onPress={() => router.navigate({ pathname: '/mechanism', params })}
           style={styles.steps}
         >
           {stage.steps.map(({ kind, title }, index) => (
@@ -41,7 +41,7 @@ export function MechanismOutline({ stage, params }: { stage: StageView; params: 
           title="Practice this"
           leading={<Icon source={ListOrdered} />}
           trailing={<Icon source={ChevronRight} />}
-          onPress={() => router.push({ pathname: '/practice', params })}
+          onPress={() => router.navigate({ pathname: '/practice', params })}
         />
       </Card>
     </>

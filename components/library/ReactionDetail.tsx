@@ -51,14 +51,18 @@ export function ReactionDetail({ reaction }: { reaction: Reaction }): ReactEleme
     predict(drawMolecule(stages[0].reactant), [...reagentIds.slice(0, -1), reagentId]);
   const openEditor = (): void => {
     database.draft.update({ reagentIds });
-    router.push('/editor');
+    router.navigate('/editor');
   };
 
   return (
     <Screen
       header={<ScreenHeader title="Reaction" />}
       footer={
-        <Button label="Show mechanism" icon={Play} onPress={() => router.push({ pathname: '/mechanism', params })} />
+        <Button
+          label="Show mechanism"
+          icon={Play}
+          onPress={() => router.navigate({ pathname: '/mechanism', params })}
+        />
       }
     >
       <View style={styles.heading}>

@@ -2,19 +2,15 @@ import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useSta
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { REACTION_TYPES, type Reaction } from '../../data/schemas';
-import { findReactions, type LibraryFilter, REACTION_TYPE_LABELS } from '../../services/library/findReactions';
+import type { Reaction } from '../../data/schemas';
+import { findReactions, type LibraryFilter, TYPE_FILTER_OPTIONS } from '../../services/library/findReactions';
 import { SPACE } from '../theme/tokens';
 import { FilterChips } from '../ui/FilterChips';
 import { SearchField } from '../ui/SearchField';
 import { StateMessage } from '../ui/StateMessage';
 import { ReactionRow } from './ReactionRow';
 
-const FILTER_OPTIONS: { value: LibraryFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  ...REACTION_TYPES.map((type) => ({ value: type, label: REACTION_TYPE_LABELS[type] })),
-  { value: 'mcat', label: 'MCAT' },
-];
+const FILTER_OPTIONS = [...TYPE_FILTER_OPTIONS, { value: 'mcat', label: 'MCAT' } as const];
 
 export function ReactionList(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,7 +37,7 @@ export function ReactionList(): ReactElement {
           value={query}
           onChangeText={setQuery}
         />
-        <FilterChips options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
+        <FilterChips<LibraryFilter> options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
       </View>
       <FlatList
         ref={listRef}

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../app/AppServices';
+import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { Wordmark } from '../home/Wordmark';
 import { MIN_TOUCH_SIZE, SPACE } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -26,7 +27,7 @@ interface OnboardingPageProps {
   children?: ReactNode;
 }
 
-/** Each page is its own stack entry, so the system's back gesture returns to the previous one. */
+/** Each page has exactly one stack entry, so the system's back gesture returns to the previous one. */
 export function OnboardingPage({
   name,
   figure,
@@ -42,7 +43,11 @@ export function OnboardingPage({
   const nextPage = PAGE_NAMES.at(pageIndex + 1);
   // The root layout removes the onboarding route once `onboarded` is set, which leaves Home.
   const finishOnboarding = (): void => database.settings.update({ onboarded: true });
-  const openNextPage = (): void => router.push({ pathname: '/onboarding', params: { page: nextPage } });
+  const openNextPage = (): void =>
+    router.push(
+      { pathname: '/onboarding', params: { page: nextPage } },
+      { dangerouslySingular: (_name, params) => String(params.page) },
+    );
   return (
     <Screen
       header={
@@ -51,7 +56,11 @@ export function OnboardingPage({
           {nextPage && <Button label="Skip" variant="plain" isCompact onPress={finishOnboarding} />}
         </View>
       }
-      footer={<Button label={actionLabel} onPress={nextPage ? openNextPage : finishOnboarding} />}
+      footer={
+        <DoubleTapGuard>
+          <Button label={actionLabel} onPress={nextPage ? openNextPage : finishOnboarding} />
+        </DoubleTapGuard>
+      }
     >
       {hasFigure && figure}
       <View style={styles.text}>

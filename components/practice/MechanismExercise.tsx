@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
 import type { Exercise } from '../../services/practice/exercise';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { ReactionScheme } from '../molecule/ReactionScheme';
 import { SPACE } from '../theme/tokens';
 import { Text } from '../ui/Text';
@@ -21,6 +22,7 @@ const INSTRUCTIONS: Record<Exercise['kind'], string> = {
 export function MechanismExercise({ exercise }: { exercise: MechanismExerciseState }): ReactElement {
   const { title, stage, question, answer, grade, feedback, isChecked } = exercise;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const isNarrow = useIsNarrow();
   const isMotionReduced = useReducedMotion();
   // The feedback is above the cards, where it is found however long the list is.
   useEffect(() => {
@@ -30,7 +32,7 @@ export function MechanismExercise({ exercise }: { exercise: MechanismExerciseSta
   return (
     <Animated.ScrollView ref={scrollRef} style={styles.scrollView} contentContainerStyle={styles.content}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {title}
         </Text>
         {!feedback && (

@@ -2,9 +2,15 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { REACTION_TYPES, type ReactionType } from '../../data/schemas';
+import { REACTION_TYPES } from '../../data/reactionTypes';
+import type { ReactionType } from '../../data/schemas';
 import type { Attempt } from '../../database/schemas';
-import { findReactions, REACTION_TYPE_LABELS } from '../../services/library/findReactions';
+import {
+  findReactions,
+  REACTION_TYPE_LABELS,
+  TYPE_FILTER_OPTIONS,
+  type TypeFilter,
+} from '../../services/library/findReactions';
 import { indexLastAttempts } from '../../services/practice/lastResults';
 import { useStored } from '../app/useStored';
 import { SPACE } from '../theme/tokens';
@@ -15,13 +21,6 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { MechanismRow } from './MechanismRow';
-
-type TypeFilter = 'all' | ReactionType;
-
-const FILTER_OPTIONS: { value: TypeFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  ...REACTION_TYPES.map((type) => ({ value: type, label: REACTION_TYPE_LABELS[type] })),
-];
 
 interface TypeSectionProps {
   type: ReactionType;
@@ -60,7 +59,7 @@ export function MechanismList(): ReactElement {
   const lastAttempts = indexLastAttempts(useStored('attempts'));
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Practice" />}>
-      <FilterChips options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
+      <FilterChips options={TYPE_FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
       <FlatList
         key={filter}
         data={filter === 'all' ? REACTION_TYPES : [filter]}

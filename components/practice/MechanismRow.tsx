@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,34 +7,35 @@ import { StyleSheet, View } from 'react-native';
 import { formatInlineLabel, getReagent } from '../../data/reagents';
 import type { Reaction } from '../../data/schemas';
 import type { Attempt } from '../../database/schemas';
-import { useAccess } from '../access/useAccess';
+import { useReactionLock } from '../library/useReactionLock';
 import { SPACE } from '../theme/tokens';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 const RIGHT_BADGE = { label: 'Right', tone: 'success', icon: Check } as const;
 const MISSED_BADGE = { label: 'Missed', tone: 'error', icon: X } as const;
 
 export function MechanismRow({ reaction, lastAttempt }: { reaction: Reaction; lastAttempt?: Attempt }): ReactElement {
-  const { canOpen, requireAccess } = useAccess();
-  const request = { kind: 'reaction', reactionId: reaction.id } as const;
-  const isLocked = !canOpen(request);
+  const lock = useReactionLock(reaction.id);
   const resultBadge = lastAttempt && (lastAttempt.orderCorrect ? RIGHT_BADGE : MISSED_BADGE);
   const reagents = reaction.examples[0].reagentIds.map((id) => formatInlineLabel(getReagent(id))).join(', then ');
-  const label = [reaction.name, resultBadge && `last result: ${resultBadge.label}`, isLocked && 'locked, Pro'];
+  const label = [reaction.name, resultBadge && `last result: ${resultBadge.label}`, ...lock.labelParts];
+  // The list has the same route, so `navigate` would replace it. `dangerouslySingular` makes a double tap push once.
+  const openPractice = (): void =>
+    router.push(
+      { pathname: '/practice', params: { reactionId: reaction.id } },
+      { dangerouslySingular: (_name, params) => String(params.reactionId) },
+    );
   return (
     <ListRow
       title={reaction.name}
       subtitle={reagents}
       label={label.filter(Boolean).join(', ')}
-      onPress={() =>
-        requireAccess(request, () => router.push({ pathname: '/practice', params: { reactionId: reaction.id } }))
-      }
+      onPress={() => lock.requireAccess(openPractice)}
       trailing={
         <View style={styles.trailing}>
           {resultBadge && <Badge {...resultBadge} />}
-          {isLocked ? <Badge label="Pro" icon={Lock} /> : <Icon source={ChevronRight} color="textSecondary" />}
+          {lock.indicator}
         </View>
       }
     />

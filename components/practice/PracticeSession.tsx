@@ -7,6 +7,7 @@ import type { MechanismParams, MechanismSource } from '../../services/mechanism/
 import { recordPractice } from '../../services/practice/recordPractice';
 import type { StageView } from '../../services/result/presentPrediction';
 import { useServices } from '../app/AppServices';
+import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { FilterChips } from '../ui/FilterChips';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -31,7 +32,11 @@ function StagePractice({ stage, reactionId, reagentPicker, ...footerProps }: Sta
     <Screen
       isScrollable={false}
       header={<ScreenHeader title={getReaction(reactionId).name} dismissal="close" />}
-      footer={<PracticeFooter exercise={exercise} onCheck={checkAnswer} {...footerProps} />}
+      footer={
+        <DoubleTapGuard key={String(exercise.isChecked)}>
+          <PracticeFooter exercise={exercise} onCheck={checkAnswer} {...footerProps} />
+        </DoubleTapGuard>
+      }
     >
       {reagentPicker}
       <MechanismExercise exercise={exercise} />
@@ -78,7 +83,7 @@ export function PracticeSession({
         )
       }
       nextAction={getNextAction()}
-      onShowMechanism={() => router.push({ pathname: '/mechanism', params })}
+      onShowMechanism={() => router.navigate({ pathname: '/mechanism', params })}
     />
   );
 }

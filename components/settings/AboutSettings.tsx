@@ -16,11 +16,11 @@ export function AboutSettings(): ReactElement {
   return (
     <>
       <Card isFlush>
-        <SettingsRow icon={ShieldCheck} title="Privacy" onPress={() => router.push('/privacy')} />
+        <SettingsRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />
         <Divider inset={SPACE.lg} />
-        <SettingsRow icon={FileText} title="Terms" onPress={() => router.push('/terms')} />
+        <SettingsRow icon={FileText} title="Terms" onPress={() => router.navigate('/terms')} />
         <Divider inset={SPACE.lg} />
-        <SettingsRow icon={Scale} title="Licences" onPress={() => router.push('/licences')} />
+        <SettingsRow icon={Scale} title="Licences" onPress={() => router.navigate('/licences')} />
         <Divider inset={SPACE.lg} />
         <SettingsRow icon={Info} title="Version" value={appConfig.expo.version} />
       </Card>

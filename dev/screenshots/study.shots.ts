@@ -57,6 +57,10 @@ captureScreen('drill-large-molecules', { url: '/drill?scenario=drill_large_molec
 captureScreen('drill-sequence', { url: '/drill?scenario=drill_sequence' });
 captureScreen('drill-product-right', { url: DRILL_URL, prepare: (page) => checkProduct(page, ALCOHOL) });
 captureScreen('drill-product-wrong', { url: DRILL_URL, prepare: (page) => checkProduct(page, ALKENE) });
+captureScreen('drill-large-molecules-checked', {
+  url: '/drill?scenario=drill_large_molecules',
+  prepare: (page) => checkProduct(page, /^A:/),
+});
 captureScreen('drill-mechanism-wrong', { url: DRILL_URL, prepare: missMechanism });
 captureScreen('drill-repeat', { url: DRILL_URL, prepare: finishQuestion });
 captureScreen('drill-summary', {
@@ -70,7 +74,7 @@ captureScreen('drill-caught-up', { url: '/drill?scenario=drill_caught_up' });
 captureScreen('drill-one-step', {
   url: '/drill?scenario=drill_one_step',
   prepare: async (page) => {
-    await checkProduct(page, /nitrile, S/);
+    await checkProduct(page, /nitrile\b.*\bS\b/);
     await pressButton(page, 'Next: the mechanism');
   },
 });

@@ -1,6 +1,5 @@
 import type { ReactionExample } from '../../data/schemas';
 import { type RandomSource, shuffle } from '../../utils/random';
-import { getCipLabels } from '../chemistry/cipLabels';
 import { hasSameConstitution } from '../chemistry/isomorphism';
 import type { Molecule } from '../chemistry/molecule';
 import { getConfiguredCenterIds } from '../chemistry/stereo';
@@ -13,7 +12,7 @@ import { findWrongChoices, type WrongChoice } from './wrongChoices';
 export interface ProductChoice {
   molecules: readonly Molecule[];
   pictures: readonly Picture[];
-  /** What a screen reader says. It names configurations, which the pictures show only as geometry. */
+  /** What a screen reader says. */
   description: string;
   /** Undefined for the right choice. */
   mistake?: Omit<WrongChoice, 'products'>;
@@ -45,10 +44,7 @@ function simplifyAnswers(answers: readonly (readonly Molecule[])[], reactant: Mo
 
 function presentChoice(molecules: readonly Molecule[], { reactant }: StageView): ProductChoice {
   const pictures = molecules.map((molecule) => buildPicture(placeMolecule(molecule, reactant.coordinates)));
-  const descriptions = molecules.map((molecule, index) =>
-    [pictures[index].description, ...getCipLabels(molecule).map(({ text }) => text)].join(', '),
-  );
-  return { molecules, pictures, description: descriptions.join(' plus ') };
+  return { molecules, pictures, description: pictures.map(({ description }) => description).join(' plus ') };
 }
 
 /** Returns the product and three wrong answers in random order, all drawn alike in the reactant's orientation. */

@@ -40,8 +40,9 @@ export function recordAnswer({ drillItems, drillDay }: Database, answer: Answer)
     drillItems.put({ ...scheduleDrillItem(item, result, today), lastExampleIndex: exampleIndex });
   }
   if (isCounted) drillDay.set(advanceProgress(progress, answer));
-  if (kind === 'repeat')
+  if (kind === 'repeat') {
     drillDay.set({ ...progress, repeatReactionIds: progress.repeatReactionIds.filter((id) => id !== reactionId) });
+  }
 }
 
 /** Stores both parts of an answer as an attempt, and reschedules the item. */

@@ -1,10 +1,12 @@
 import { REACTIONS } from '../../data/reactions';
 import { getReagent } from '../../data/reagents';
-import { REACTION_TYPES, type Reaction, type ReactionType } from '../../data/schemas';
+import { REACTION_TYPES } from '../../data/reactionTypes';
+import type { Reaction, ReactionType } from '../../data/schemas';
 import { sortBy } from '../../utils/collections';
 import { createSearch } from '../../utils/search';
 
-export type LibraryFilter = 'all' | 'mcat' | ReactionType;
+export type TypeFilter = 'all' | ReactionType;
+export type LibraryFilter = TypeFilter | 'mcat';
 
 export const REACTION_TYPE_LABELS: Record<ReactionType, string> = {
   substitution: 'Substitution',
@@ -14,6 +16,11 @@ export const REACTION_TYPE_LABELS: Record<ReactionType, string> = {
   aromatic: 'Aromatics',
   redox: 'Redox',
 };
+
+export const TYPE_FILTER_OPTIONS: readonly { value: TypeFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...REACTION_TYPES.map((type) => ({ value: type, label: REACTION_TYPE_LABELS[type] })),
+];
 
 /** Grouped by type. A group starts with its free reactions and continues in course order. */
 const LIBRARY_REACTIONS = REACTION_TYPES.flatMap((type) =>

@@ -1,19 +1,18 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A local time of day as `HH:mm`. */
 export type ReminderTime = string;
 
-const TIME_PATTERN = 'HH:mm';
 /** A date without a daylight saving transition, so that every time of day exists on it. */
-const REFERENCE_DATE = new Date(2027, 0, 15);
+const REFERENCE_DATE = '2027-01-15';
 
 export function parseReminderTime(time: ReminderTime): Date {
-  return parse(time, TIME_PATTERN, REFERENCE_DATE);
+  return parseISO(`${REFERENCE_DATE}T${time}`);
 }
 
 export function toReminderTime(instant: Date): ReminderTime {
-  return lightFormat(instant, TIME_PATTERN);
+  return lightFormat(instant, 'HH:mm');
 }
 
 export function formatReminderTime(time: ReminderTime): string {

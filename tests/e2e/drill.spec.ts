@@ -38,7 +38,7 @@ test('acceptance 7: a wrong order brings the item back at the end, and the next 
 test('acceptance 8: an item in box 2 answered fully right moves to box 3, due in 4 days', async ({ page }) => {
   await page.goto('/?scenario=drill_one_step');
   await tapButton(page, 'Start');
-  await checkOption(page, /nitrile, S/);
+  await checkOption(page, /nitrile\b.*\bS\b/);
   await tapButton(page, 'Next: the mechanism');
   await checkOption(page, /A lone pair moves from C to a new C–C bond/);
   await tapButton(page, 'Continue');
@@ -46,6 +46,13 @@ test('acceptance 8: an item in box 2 answered fully right moves to box 3, due in
   await expect.poll(() => readDrillItem(page, 'sn2')).toMatchObject({ box: 3, dueDate: '2027-03-05' });
   await tapButton(page, 'Back to Home');
   await expect(page.getByText('All caught up')).toBeVisible();
+});
+
+test('a double tap on Check leaves the feedback on screen', async ({ page }) => {
+  await page.goto('/drill?scenario=drill_one_due');
+  await page.getByRole('radio', { name: /tertiary alcohol/ }).tap();
+  await page.getByRole('button', { name: 'Check' }).dblclick();
+  await expect(page.getByRole('button', { name: 'Next: the mechanism' })).toBeVisible();
 });
 
 test('the four choices are drawn at one scale on a small phone', async ({ page }) => {

@@ -1,38 +1,39 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import { pressGuardedButton } from '../support/pressGuardedButton';
 import { renderApp } from '../support/renderApp';
-import { confirmPicker, isReminderSwitchOn, pressButton, setReminderSwitch } from '../support/settingsScreen';
+import { confirmPicker, isReminderSwitchOn, setReminderSwitch } from '../support/settingsScreen';
 
 const REMINDER_PAGE = '/onboarding?page=reminder';
 
 async function completeOnboarding() {
-  await pressButton('Get started');
-  await pressButton('Continue');
-  await pressButton('Start studying');
+  await pressGuardedButton('Get started');
+  await pressGuardedButton('Continue');
+  await pressGuardedButton('Start studying');
   await screen.findByText('Daily Drill');
 }
 
 test('acceptance 1: after a fresh install, an exam 30 days ahead shows "30 days left" on Home', async () => {
   await renderApp({ scenario: 'first_launch' });
-  await pressButton('Get started');
-  await pressButton('Exam date, Not set');
+  await pressGuardedButton('Get started');
+  await pressGuardedButton('Exam date, Not set');
   await confirmPicker('Date', '2027-03-31');
-  await pressButton('Continue');
-  await pressButton('Start studying');
+  await pressGuardedButton('Continue');
+  await pressGuardedButton('Start studying');
   expect(screen).toHavePathname('/');
   expect(await screen.findByText('30 days left')).toBeOnTheScreen();
 });
 
 test('Skip leads to Home', async () => {
   await renderApp({ scenario: 'first_launch' });
-  await pressButton('Skip');
+  await pressGuardedButton('Skip');
   expect(await screen.findByText('Daily Drill')).toBeOnTheScreen();
 });
 
 test('onboarding does not return after a relaunch', async () => {
   const { storage, database } = await renderApp({ scenario: 'first_launch' });
-  await pressButton('Skip');
+  await pressGuardedButton('Skip');
   await database.storage.flush();
   screen.unmount();
   await renderApp({ scenario: 'first_launch', storage });
@@ -52,8 +53,8 @@ test('a link to onboarding opens Home once it is finished', async () => {
 
 test('Back returns to the previous page', async () => {
   await renderApp({ scenario: 'first_launch' });
-  await pressButton('Get started');
-  await pressButton('Back');
+  await pressGuardedButton('Get started');
+  await pressGuardedButton('Back');
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { MAX_ATTEMPT_COUNT } from '../../database/openDatabase';
 import type { Scenario } from '../../dev/scenarios/scenario';
+import { pressGuardedButton } from '../support/pressGuardedButton';
 import { renderApp, TEST_NOW } from '../support/renderApp';
 
 const SN1_ROUTE = '/practice?reactionId=sn1';
@@ -22,27 +23,23 @@ function moveCard(name: RegExp, actionName: 'moveUp' | 'moveDown'): void {
   fireEvent(getCard(name), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-async function pressButton(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function submitOrder(user: User, names: readonly RegExp[]): Promise<void> {
+async function submitOrder(names: readonly RegExp[]): Promise<void> {
   await screen.findByRole('button', { name: 'Check' });
   names.forEach((name, position) => {
     for (let moveCount = getPosition(name) - position; moveCount > 0; moveCount--) moveCard(name, 'moveUp');
   });
-  await pressButton(user, 'Check');
+  await pressGuardedButton('Check');
 }
 
 async function submitOption(user: User, name: RegExp): Promise<void> {
   await user.press(await screen.findByRole('radio', { name }));
-  await pressButton(user, 'Check');
+  await pressGuardedButton('Check');
 }
 
 test('acceptance 6: a wrong SN1 order flags the wrong cards and stores an Attempt with orderCorrect false', async () => {
-  const { user, database } = await renderApp({ route: '/practice', scenario: 'free' });
-  await pressButton(user, 'SN1 substitution');
-  await submitOrder(user, [ATTACK, DEPARTURE, DEPROTONATION]);
+  const { database } = await renderApp({ route: '/practice', scenario: 'free' });
+  await pressGuardedButton('SN1 substitution');
+  await submitOrder([ATTACK, DEPARTURE, DEPROTONATION]);
   expect(screen.getAllByText(/^\d · /).map(({ props }) => props.children)).toEqual([
     '1 · Wrong',
     '2 · Wrong',
@@ -54,30 +51,30 @@ test('acceptance 6: a wrong SN1 order flags the wrong cards and stores an Attemp
 });
 
 test('a miss adds the reaction to the drill in box 0', async () => {
-  const { user, database } = await renderApp({ route: SN1_ROUTE });
-  await pressButton(user, 'Check');
+  const { database } = await renderApp({ route: SN1_ROUTE });
+  await pressGuardedButton('Check');
   expect(database.drillItems.getAll()).toMatchObject([{ reactionId: 'sn1', box: 0, lastResult: 'mechanism_wrong' }]);
 });
 
 test('a right order adds nothing to the drill', async () => {
-  const { user, database } = await renderApp({ route: SN1_ROUTE });
-  await submitOrder(user, [DEPARTURE, ATTACK, DEPROTONATION]);
+  const { database } = await renderApp({ route: SN1_ROUTE });
+  await submitOrder([DEPARTURE, ATTACK, DEPROTONATION]);
   expect(screen.getByText('That’s the right order')).toBeOnTheScreen();
   expect(database.drillItems.getAll()).toEqual([]);
 });
 
 test('another try stores another Attempt', async () => {
-  const { user, database } = await renderApp({ route: SN1_ROUTE });
-  await pressButton(user, 'Check');
-  await pressButton(user, 'Try again');
-  await submitOrder(user, [DEPARTURE, ATTACK, DEPROTONATION]);
+  const { database } = await renderApp({ route: SN1_ROUTE });
+  await pressGuardedButton('Check');
+  await pressGuardedButton('Try again');
+  await submitOrder([DEPARTURE, ATTACK, DEPROTONATION]);
   expect(database.attempts.getAll().map(({ orderCorrect }) => orderCorrect)).toEqual([false, true]);
 });
 
 test('Move down puts a card one position lower', async () => {
-  const { user } = await renderApp({ route: SN1_ROUTE });
-  await submitOrder(user, [ATTACK, DEPARTURE, DEPROTONATION]);
-  await pressButton(user, 'Try again');
+  await renderApp({ route: SN1_ROUTE });
+  await submitOrder([ATTACK, DEPARTURE, DEPROTONATION]);
+  await pressGuardedButton('Try again');
   moveCard(ATTACK, 'moveDown');
   expect(getPosition(ATTACK)).toBe(1);
 });
@@ -89,16 +86,16 @@ test('the top card has no Move up action', async () => {
 });
 
 test('Next example opens the reaction on another molecule', async () => {
-  const { user } = await renderApp({ route: SN1_ROUTE });
-  await submitOrder(user, [DEPARTURE, ATTACK, DEPROTONATION]);
-  await pressButton(user, 'Next example');
+  await renderApp({ route: SN1_ROUTE });
+  await submitOrder([DEPARTURE, ATTACK, DEPROTONATION]);
+  await pressGuardedButton('Next example');
   expect(await screen.findByText('Hydride shift')).toBeOnTheScreen();
 });
 
 test('Show me opens the player after a miss', async () => {
-  const { user } = await renderApp({ route: SN1_ROUTE });
-  await pressButton(user, 'Check');
-  await pressButton(user, 'Show me');
+  await renderApp({ route: SN1_ROUTE });
+  await pressGuardedButton('Check');
+  await pressGuardedButton('Show me');
   expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
@@ -131,10 +128,10 @@ test('each reagent of a sequence stores its Attempt under its own reaction', asy
 });
 
 test('the list shows the new result on return from practice', async () => {
-  const { user } = await renderApp({ route: '/practice', scenario: 'practice_results' });
-  await pressButton(user, 'SN1 substitution, last result: Missed');
-  await submitOrder(user, [DEPARTURE, ATTACK, DEPROTONATION]);
-  await pressButton(user, 'Done');
+  await renderApp({ route: '/practice', scenario: 'practice_results' });
+  await pressGuardedButton('SN1 substitution, last result: Missed');
+  await submitOrder([DEPARTURE, ATTACK, DEPROTONATION]);
+  await pressGuardedButton('Done');
   expect(await screen.findByRole('button', { name: 'SN1 substitution, last result: Right' })).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone or with large text, where Home has no room for side-by-side content. */
+/** True on a small phone or with large text, where a screen has no room for side-by-side content. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

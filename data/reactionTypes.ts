@@ -1,0 +1,1 @@
+export const REACTION_TYPES = ['substitution', 'elimination', 'addition', 'carbonyl', 'aromatic', 'redox'] as const;
