@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect, useReducer } from 'react';
 
-import { type AccessState, getGraceEndMs } from '../../services/billing/access';
+import { type AccessState, clampAllowanceDate, getGraceEndMs } from '../../services/billing/access';
 import { useServices } from '../app/AppServices';
 import { useStored } from '../app/useStored';
 import { useToday } from '../app/useToday';
@@ -11,7 +11,7 @@ const MAX_TIMER_DELAY_MS = 2 * millisecondsInDay;
 
 /** Returns what the access rules read, and renders again when the day changes or the grace period ends. */
 export function useAccessState(): AccessState {
-  const { getNow } = useServices();
+  const { database, getNow } = useServices();
   const entitlement = useStored('entitlement');
   const allowance = useStored('allowance');
   const today = useToday();
@@ -25,6 +25,12 @@ export function useAccessState(): AccessState {
     const timer = setTimeout(handleTimer, remainingMs + 1);
     return () => clearTimeout(timer);
   }, [graceEndMs, getNow, today, timerCount]);
+
+  useEffect(() => {
+    const storedAllowance = database.allowance.get();
+    const clampedAllowance = clampAllowanceDate(storedAllowance, getNow());
+    if (clampedAllowance !== storedAllowance) database.allowance.set(clampedAllowance);
+  }, [database, getNow, today]);
 
   return { entitlement, allowance, now: getNow() };
 }

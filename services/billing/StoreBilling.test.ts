@@ -41,6 +41,31 @@ test('buying a subscription that the account already owns activates it', async (
   expect(await billing.purchase('pro_yearly')).toBe('active');
 });
 
+describe('a purchase that the store answers with an expired transaction', () => {
+  function createReplayingBilling(options: Partial<FakeStoreOptions> = {}) {
+    const context = createBilling(options);
+    const purchases = [{ ...PURCHASE, expiresAtMs: NOW.getTime() - 1 }];
+    jest.spyOn(context.store, 'purchase').mockResolvedValue({ status: 'completed', purchases });
+    return context;
+  }
+
+  test('grants no Pro', async () => {
+    const { billing, activeUpdates } = createReplayingBilling();
+    expect([await billing.purchase('pro_weekly'), activeUpdates]).toEqual(['error', [false]]);
+  });
+
+  test('acknowledges the transaction', async () => {
+    const { billing, store } = createReplayingBilling();
+    const acknowledgePurchase = jest.spyOn(store, 'acknowledgePurchase');
+    await billing.purchase('pro_weekly');
+    expect(acknowledgePurchase).toHaveBeenCalledWith(PURCHASE.token);
+  });
+
+  test('is active if the store lists a current subscription', async () => {
+    expect(await createReplayingBilling({ expiresAt: EXPIRES_AT }).billing.purchase('pro_weekly')).toBe('active');
+  });
+});
+
 test('an eligible user buys the yearly plan with the token of the trial offer', async () => {
   const { billing, store } = createBilling();
   const purchase = jest.spyOn(store, 'purchase');
@@ -114,6 +139,13 @@ test('an empty answer from an unreachable store does not end Pro', async () => {
   const { billing, store, activeUpdates } = createBilling({ outcome: 'unavailable' });
   jest.spyOn(store, 'getPurchases').mockResolvedValue([]);
   await expect(billing.getEntitlement()).rejects.toThrow('unavailable');
+  expect(activeUpdates).toEqual([]);
+});
+
+test('an empty answer from a store with an empty catalog does not end Pro', async () => {
+  const { billing, store, activeUpdates } = createBilling();
+  jest.spyOn(store, 'getOffers').mockResolvedValue([]);
+  await expect(billing.getEntitlement()).rejects.toThrow('offers none');
   expect(activeUpdates).toEqual([]);
 });
 

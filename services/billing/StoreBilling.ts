@@ -7,7 +7,7 @@ import {
   type PurchaseOutcome,
 } from './BillingService';
 import type { NativeStore, StorePurchase } from './NativeStore';
-import { selectOffer, toEntitlement, toProducts } from './storeRecords';
+import { isExpired, selectOffer, toEntitlement, toProducts } from './storeRecords';
 
 const QUERY_TIMEOUT_MS = 15_000;
 
@@ -33,10 +33,8 @@ export class StoreBilling implements BillingService {
     });
   }
 
-  async getProducts(): Promise<Product[]> {
-    const products = toProducts(await withQueryTimeout(this.store.getOffers(PRODUCT_IDS)));
-    if (products.length === 0) throw new Error(`the store offers none of ${PRODUCT_IDS.join(', ')}`);
-    return products;
+  getProducts(): Promise<Product[]> {
+    return withQueryTimeout(this.queryProducts());
   }
 
   purchase(productId: ProductId): Promise<PurchaseOutcome> {
@@ -57,13 +55,23 @@ export class StoreBilling implements BillingService {
     return () => this.listeners.delete(listener);
   }
 
+  private async queryProducts(): Promise<Product[]> {
+    const products = toProducts(await this.store.getOffers(PRODUCT_IDS));
+    if (products.length === 0) throw new Error(`the store offers none of ${PRODUCT_IDS.join(', ')}`);
+    return products;
+  }
+
   private async requestPurchase(productId: ProductId): Promise<PurchaseOutcome> {
     // Google Play's offer tokens go stale, so each purchase queries its own.
     const offer = selectOffer(await withQueryTimeout(this.store.getOffers([productId])), productId);
     if (!offer) return 'error';
     const { status, purchases } = await this.store.purchase(productId, offer.token);
     if (status === 'cancelled' || status === 'pending') return status;
-    if (status === 'alreadyOwned') return (await this.getEntitlement()).active ? 'active' : 'error';
+    // The App Store can answer with an old unfinished transaction, without a charge, until that one is acknowledged.
+    if (status === 'alreadyOwned' || purchases.some((purchase) => isExpired(purchase, this.getNow()))) {
+      void this.acknowledgePurchases(purchases);
+      return (await this.getEntitlement()).active ? 'active' : 'error';
+    }
 
     const entitlement = toEntitlement(purchases, this.getNow());
     if (!entitlement.active) return purchases.some(({ state }) => state === 'pending') ? 'pending' : 'error';
@@ -78,7 +86,7 @@ export class StoreBilling implements BillingService {
     const entitlement = toEntitlement(purchases, this.getNow());
     if (!entitlement.active) {
       // Offline, a store answers from a cache that lacks the last renewal. Only a reachable store may end Pro.
-      await this.store.getOffers(PRODUCT_IDS);
+      await this.queryProducts();
       // A purchase that completed during this query is newer than its answer.
       const activeAfterQuery = this.lastActiveEntitlement;
       if (activeAfterQuery && activeAfterQuery !== activeBeforeQuery) return activeAfterQuery;

@@ -1,4 +1,11 @@
-import { type AccessState, canAccess, getRemainingPredictionCount, hasPro, spendAllowance } from './access';
+import {
+  type AccessState,
+  canAccess,
+  clampAllowanceDate,
+  getRemainingPredictionCount,
+  hasPro,
+  spendAllowance,
+} from './access';
 
 const NOW = new Date(2027, 2, 10, 12);
 const SPENT_ALLOWANCE = { date: '2027-03-10', predictionKeys: ['a', 'b', 'c'] };
@@ -68,4 +75,12 @@ test('a clock moved backward restores no prediction', () => {
 test('a prediction made with the clock moved backward counts for the later date', () => {
   const state = createState({ allowance: { date: '2027-03-10', predictionKeys: ['a'] }, now: new Date(2027, 2, 9) });
   expect(spendAllowance('b', state)).toEqual({ date: '2027-03-10', predictionKeys: ['a', 'b'] });
+});
+
+test('an allowance with a future date moves to today and stays spent', () => {
+  expect(clampAllowanceDate({ ...SPENT_ALLOWANCE, date: '2028-01-01' }, NOW)).toEqual(SPENT_ALLOWANCE);
+});
+
+test('an allowance with a past date keeps its date', () => {
+  expect(clampAllowanceDate(SPENT_ALLOWANCE, new Date(2027, 2, 11))).toBe(SPENT_ALLOWANCE);
 });

@@ -36,6 +36,15 @@ function getCurrentAllowance({ allowance, now }: AccessState): Allowance {
   return today > allowance.date ? { date: today, predictionKeys: [] } : allowance;
 }
 
+/**
+ * Moves a future date back to today and keeps what was spent, so that the allowance renews at the next midnight after a
+ * wrong clock is corrected. Returns `allowance` itself when its date is not in the future.
+ */
+export function clampAllowanceDate(allowance: Allowance, now: Date): Allowance {
+  const today = toLocalDate(now);
+  return allowance.date > today ? { ...allowance, date: today } : allowance;
+}
+
 export function getRemainingPredictionCount(state: AccessState): number {
   return Math.max(0, FREE_PREDICTIONS_PER_DAY - getCurrentAllowance(state).predictionKeys.length);
 }

@@ -39,6 +39,10 @@ export function toProducts(offers: readonly StoreOffer[]): Product[] {
   });
 }
 
+export function isExpired({ expiresAtMs }: StorePurchase, now: Date): boolean {
+  return expiresAtMs !== undefined && expiresAtMs < now.getTime();
+}
+
 /** The App Store lists a subscription past its expiry date during the billing grace period, so the result is never before `now`. */
 function getExpiryMs({ expiresAtMs }: StorePurchase, now: Date): number {
   return Math.max(expiresAtMs ?? now.getTime() + LEASE_DURATION_MS, now.getTime());

@@ -82,6 +82,15 @@ test('the allowance renews at midnight while the app is open', async () => {
   expect(screen.getByText('3 free predictions left today')).toBeOnTheScreen();
 });
 
+test('predictions made under a future date renew on the day after the clock is corrected', async () => {
+  const { clock } = await renderApp({ route: '/reagents', scenario: 'allowance_spent' });
+  clock.now = new Date(2026, 0, 1);
+  await returnToForeground();
+  clock.now = new Date(2026, 0, 2);
+  await returnToForeground();
+  expect(screen.getByText(/^3 .*free predictions left/)).toBeOnTheScreen();
+});
+
 test('a clock moved backward restores no prediction', async () => {
   const { clock } = await renderApp({ route: '/reagents', scenario: 'allowance_spent' });
   clock.now = new Date(2026, 0, 1);
