@@ -14,7 +14,7 @@ export default function MechanismScreen(): ReactElement {
       <MechanismPlayer
         key={JSON.stringify(params)}
         source={source}
-        onPractice={() => router.push({ pathname: '/practice', params })}
+        onPractice={() => router.navigate({ pathname: '/practice', params })}
       />
     </AccessGate>
   );

@@ -15,7 +15,7 @@ import { StepFigure } from './StepFigure';
 import { SwipeArea } from './SwipeArea';
 
 const MIN_FIGURE_HEIGHT = 250;
-/** In a lower window, the secondary action scrolls with the caption and leaves it the room. */
+/** Below this height, divided by the text scale, the secondary action scrolls with the caption. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function MechanismPlayer({
@@ -29,7 +29,8 @@ export function MechanismPlayer({
   const [pageIndex, setPageIndex] = useState(0);
   const page = pages[pageIndex];
   const scrollRef = useRef<ScrollView>(null);
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const openPage = (index: number): void => {
     setPageIndex(Math.min(pages.length - 1, Math.max(0, index)));
     scrollRef.current?.scrollTo({ y: 0, animated: false });

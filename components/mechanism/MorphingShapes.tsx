@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 import Animated, { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
-import { G, Path } from 'react-native-svg';
+import { G, Path, type PathProps } from 'react-native-svg';
 
 import { STROKE_WIDTH } from '../../services/depiction/scene/scene';
-import type { Lifetime, Morph, MorphingPath, Sprite, SpriteShape } from '../../services/mechanism/morph';
+import {
+  isStaticPath,
+  isStationarySprite,
+  type Lifetime,
+  type Morph,
+  type MorphingPath,
+  type Sprite,
+  type SpriteShape,
+} from '../../services/mechanism/morph';
 import { getEasedFraction } from '../../services/mechanism/timeline';
 import { ChargeSymbol, SceneText } from '../molecule/SceneShapes';
 import { SVG_SCALE } from '../molecule/svgPaths';
@@ -32,30 +40,42 @@ function interpolateCoordinate(start: number, end: number, progress: number): nu
   return Math.round((start + (end - start) * progress) * SVG_SCALE * 10) / 10;
 }
 
-/** Draws `paths`, which share their lifetime and their kind, as one element. */
-function MorphingBonds({ paths, progress, colors }: MorphProps & { paths: readonly MorphingPath[] }): ReactElement {
-  const [{ lifetime, isWedge }] = paths;
-  const animatedProps = useAnimatedProps(() => {
-    const fraction = progress.get();
-    const outlines = paths.map(({ start, end }) => {
-      const corners = start.map(
-        ({ x, y }, index) =>
-          `${interpolateCoordinate(x, end[index].x, fraction)} ${interpolateCoordinate(y, end[index].y, fraction)}`,
-      );
-      return `M${corners.join('L')}${isWedge ? 'Z' : ''}`;
-    });
-    return { d: outlines.join(''), opacity: getOpacity(lifetime, fraction) };
+function formatPaths(paths: readonly MorphingPath[], progress: number): string {
+  'worklet';
+  const outlines = paths.map(({ start, end, isWedge }) => {
+    const corners = start.map(
+      ({ x, y }, index) =>
+        `${interpolateCoordinate(x, end[index].x, progress)} ${interpolateCoordinate(y, end[index].y, progress)}`,
+    );
+    return `M${corners.join('L')}${isWedge ? 'Z' : ''}`;
   });
-  return (
-    <AnimatedPath
-      animatedProps={animatedProps}
-      fill={isWedge ? colors.ink : 'none'}
-      stroke={colors.ink}
-      strokeWidth={(STROKE_WIDTH * SVG_SCALE) / (isWedge ? 2 : 1)}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
+  return outlines.join('');
+}
+
+function getBondProps({ isWedge }: MorphingPath, color: string): PathProps {
+  return {
+    fill: isWedge ? color : 'none',
+    stroke: color,
+    strokeWidth: (STROKE_WIDTH * SVG_SCALE) / (isWedge ? 2 : 1),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+}
+
+/** Splits `paths` into the non-empty groups that can each be drawn as one element. */
+function groupPaths(paths: readonly MorphingPath[]): MorphingPath[][] {
+  return LIFETIMES.flatMap((lifetime) =>
+    [false, true].map((isWedge) => paths.filter((path) => path.lifetime === lifetime && path.isWedge === isWedge)),
+  ).filter((group) => group.length > 0);
+}
+
+function MorphingBonds({ paths, progress, colors }: MorphProps & { paths: readonly MorphingPath[] }): ReactElement {
+  const [{ lifetime }] = paths;
+  const animatedProps = useAnimatedProps(() => ({
+    d: formatPaths(paths, progress.get()),
+    opacity: getOpacity(lifetime, progress.get()),
+  }));
+  return <AnimatedPath animatedProps={animatedProps} {...getBondProps(paths[0], colors.ink)} />;
 }
 
 function SpriteContent({ shape, colors }: { shape: SpriteShape; colors: FigureColors }): ReactElement {
@@ -70,9 +90,8 @@ function SpriteContent({ shape, colors }: { shape: SpriteShape; colors: FigureCo
 }
 
 function MovingSprite({ sprite, progress, colors }: MorphProps & { sprite: Sprite }): ReactElement {
-  const { lifetime, startOffset, endOffset } = sprite;
+  const { startOffset, endOffset } = sprite;
   const animatedProps = useAnimatedProps(() => ({
-    opacity: getOpacity(lifetime, progress.get()),
     transform: [
       { translateX: interpolateCoordinate(startOffset.x, endOffset.x, progress.get()) },
       { translateY: interpolateCoordinate(startOffset.y, endOffset.y, progress.get()) },
@@ -85,20 +104,47 @@ function MovingSprite({ sprite, progress, colors }: MorphProps & { sprite: Sprit
   );
 }
 
-/** The bonds, labels, charges and electrons of a step, on their way from the reactants to the products. */
-export function MorphingShapes({ morph, ...morphProps }: MorphProps & { morph: Morph }): ReactElement {
-  const pathGroups = LIFETIMES.flatMap((lifetime) =>
-    [false, true].map((isWedge) =>
-      morph.paths.filter((path) => path.lifetime === lifetime && path.isWedge === isWedge),
-    ),
+interface SpriteLayerProps extends MorphProps {
+  lifetime: Lifetime;
+  sprites: readonly Sprite[];
+}
+
+/** Fades the sprites of one lifetime together, because Android draws each translucent group into a canvas-sized bitmap. */
+function SpriteLayer({ lifetime, sprites, progress, colors }: SpriteLayerProps): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ opacity: getOpacity(lifetime, progress.get()) }));
+  return (
+    <AnimatedGroup animatedProps={animatedProps}>
+      {sprites.map((sprite, index) =>
+        isStationarySprite(sprite) ? (
+          <SpriteContent key={index} shape={sprite.shape} colors={colors} />
+        ) : (
+          <MovingSprite key={index} sprite={sprite} progress={progress} colors={colors} />
+        ),
+      )}
+    </AnimatedGroup>
   );
+}
+
+/**
+ * The bonds, labels, charges and electrons of a step, on their way from the reactants to the products. Only the shapes
+ * that change are computed on each frame.
+ */
+export function MorphingShapes({ morph, ...morphProps }: MorphProps & { morph: Morph }): ReactElement {
   return (
     <G>
-      {pathGroups.map(
-        (paths, index) => paths.length > 0 && <MorphingBonds key={index} paths={paths} {...morphProps} />,
-      )}
-      {morph.sprites.map((sprite, index) => (
-        <MovingSprite key={index} sprite={sprite} {...morphProps} />
+      {groupPaths(morph.paths.filter(isStaticPath)).map((paths, index) => (
+        <Path key={index} d={formatPaths(paths, 0)} {...getBondProps(paths[0], morphProps.colors.ink)} />
+      ))}
+      {groupPaths(morph.paths.filter((path) => !isStaticPath(path))).map((paths, index) => (
+        <MorphingBonds key={index} paths={paths} {...morphProps} />
+      ))}
+      {LIFETIMES.map((lifetime) => (
+        <SpriteLayer
+          key={lifetime}
+          lifetime={lifetime}
+          sprites={morph.sprites.filter((sprite) => sprite.lifetime === lifetime)}
+          {...morphProps}
+        />
       ))}
     </G>
   );

@@ -3,10 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/Button';
+
+/** Below this window width, divided by the text scale, a button has no room for an icon beside its label. */
+const MIN_WIDTH_FOR_ICONS = 300;
 
 interface PlayerControlsProps {
   pageIndex: number;
@@ -17,26 +21,34 @@ interface PlayerControlsProps {
 
 /** On the last page, practice takes the place of Next. */
 export function PageButtons({ pageIndex, pageCount, onOpenPage, onPractice }: PlayerControlsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.row}>
-      <Button
-        label="Previous"
-        variant="secondary"
-        icon={ChevronLeft}
-        isDisabled={pageIndex === 0}
-        onPress={() => onOpenPage(pageIndex - 1)}
-        style={styles.half}
-      />
-      {pageIndex === pageCount - 1 ? (
-        <Button label="Practice this" onPress={onPractice} style={styles.half} />
-      ) : (
+      <View style={styles.half}>
         <Button
-          label="Next"
-          trailingIcon={ChevronRight}
-          onPress={() => onOpenPage(pageIndex + 1)}
-          style={styles.half}
+          label="Previous"
+          variant="secondary"
+          icon={hasIcons ? ChevronLeft : undefined}
+          isDisabled={pageIndex === 0}
+          onPress={() => onOpenPage(pageIndex - 1)}
+          style={styles.button}
         />
-      )}
+      </View>
+      <View style={styles.half}>
+        {pageIndex === pageCount - 1 ? (
+          <DoubleTapGuard>
+            <Button label="Practice this" onPress={onPractice} style={styles.button} />
+          </DoubleTapGuard>
+        ) : (
+          <Button
+            label="Next"
+            trailingIcon={hasIcons ? ChevronRight : undefined}
+            onPress={() => onOpenPage(pageIndex + 1)}
+            style={styles.button}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -50,6 +62,7 @@ export function SecondaryAction({ pageIndex, pageCount, onOpenPage, onPractice }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
-  half: { flex: 1, paddingHorizontal: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  half: { flex: 1 },
+  button: { paddingHorizontal: SPACE.sm },
 });

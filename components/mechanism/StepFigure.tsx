@@ -11,6 +11,9 @@ import { Text } from '../ui/Text';
 import { AnimatedMechanismStep } from './AnimatedMechanismStep';
 import type { Playback } from './usePlaybackClock';
 
+/** Large text makes the card taller instead of the drawing smaller. */
+const MIN_DRAWING_HEIGHT = 154;
+
 /** One step's animation, with the controls that replay it or hold either of its ends. */
 export function StepFigure({ page }: { page: StepPage }): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -27,7 +30,9 @@ export function StepFigure({ page }: { page: StepPage }): ReactElement {
       <Text variant="badge" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {page.reagentLabel}
       </Text>
-      <AnimatedMechanismStep key={replayCount} frame={page.getFrame()} playback={playback} />
+      <View style={styles.drawing}>
+        <AnimatedMechanismStep key={replayCount} frame={page.getFrame()} playback={playback} />
+      </View>
       <View style={styles.controls}>
         <Chip
           label={isShowingProducts ? startLabel : 'Show result'}
@@ -40,5 +45,6 @@ export function StepFigure({ page }: { page: StepPage }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  drawing: { flexGrow: 1, minHeight: MIN_DRAWING_HEIGHT },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
 });

@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 const ACTIVATION_DISTANCE = 12;
+/** A swipe that starts this close to the left side belongs to the system's back gesture. */
+const BACK_GESTURE_WIDTH = 16;
 const SWIPE_DISTANCE = 56;
 /** How far ahead a flick is projected. */
 const PROJECTION_SECONDS = 0.1;
@@ -22,6 +24,7 @@ interface SwipeAreaProps {
 export function SwipeArea({ onSwipe, style, children }: SwipeAreaProps): ReactElement {
   const offset = useSharedValue(0);
   const pan = Gesture.Pan()
+    .hitSlop({ left: -BACK_GESTURE_WIDTH })
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(DRAG_RESISTANCE * translationX))

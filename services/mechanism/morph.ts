@@ -44,6 +44,12 @@ export interface Morph {
 }
 
 const NO_OFFSET: Point = { x: 0, y: 0 };
+/** In bond lengths. A shorter move is less than a pixel. */
+const POSITION_TOLERANCE = 0.002;
+
+function isSamePosition(first: Point, second: Point): boolean {
+  return getDistance(first, second) < POSITION_TOLERANCE;
+}
 
 /** Carries a point of `bond` from one snapshot to the other, as the bond moves, turns and stretches. */
 function carryPoint(point: Point, { a, b }: BondShape, [source, target]: readonly Snapshot[]): Point {
@@ -181,6 +187,14 @@ function morphSprites({ before, after, electrons }: StepFrame): Sprite[] {
         endOffset: NO_OFFSET,
       })),
   ];
+}
+
+export function isStaticPath({ lifetime, start, end }: MorphingPath): boolean {
+  return lifetime === 'kept' && start.every((point, index) => isSamePosition(point, end[index]));
+}
+
+export function isStationarySprite({ startOffset, endOffset }: Sprite): boolean {
+  return [startOffset, endOffset].every((offset) => isSamePosition(offset, NO_OFFSET));
 }
 
 /** Pairs the shapes of a frame's two snapshots, so that one can turn into the other. */

@@ -47,6 +47,12 @@ test('the page after the last step shows the product', async () => {
   expect(screen.getByRole('img', { name: /C₅H₁₂O, tertiary alcohol/ })).toBeOnTheScreen();
 });
 
+test('a second tap on the last Next does not open Ordering Practice', async () => {
+  const { user } = await openPage(3);
+  await user.press(screen.getByRole('button', { name: 'Practice this' }));
+  expect(screen).toHavePathname('/mechanism');
+});
+
 test('Start over returns from the product to the first step', async () => {
   const { user } = await openPage(3);
   await user.press(screen.getByRole('button', { name: 'Start over' }));
