@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useStored } from '../components/app/useStored';
@@ -10,12 +10,11 @@ import { Screen } from '../components/ui/Screen';
 import { type ToolName, TOOLS_BY_NAME } from '../services/editor/tools';
 import { validateDrawing } from '../services/editor/validateDrawing';
 
-/** A drag to the right on the canvas draws a bond, so only a swipe from the screen's edge goes back. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+const DEFAULT_TOOL_NAME: ToolName = 'Single bond';
 
 export default function EditorScreen(): ReactElement {
   const draft = useStored('draft');
-  const [toolName, setToolName] = useState<ToolName>('Single bond');
+  const [toolName, setToolName] = useState(DEFAULT_TOOL_NAME);
   const isValid = validateDrawing(draft.drawing).length === 0;
   return (
     <Screen
@@ -23,8 +22,11 @@ export default function EditorScreen(): ReactElement {
       header={<EditorHeader draft={draft} canSave={isValid} />}
       footer={<Button label="Next" isDisabled={!isValid} onPress={() => router.push('/reagents')} />}
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      <EditorCanvas drawing={draft.drawing} tool={TOOLS_BY_NAME[toolName]} />
+      <EditorCanvas
+        drawing={draft.drawing}
+        tool={TOOLS_BY_NAME[toolName]}
+        onReplace={() => setToolName(DEFAULT_TOOL_NAME)}
+      />
       <ToolPalette selectedName={toolName} onSelect={setToolName} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Drawing } from '../../database/schemas';
@@ -11,16 +11,20 @@ import { getDraftEditor } from '../../services/editor/draftEditor';
 import { EMPTY_DRAWING } from '../../services/editor/drawingGraph';
 import { drawTemplate } from '../../services/editor/templates';
 import { useServices } from '../app/AppServices';
-import { SPACE } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACE } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { TemplateSheet } from './TemplateSheet';
+
+/** In points at the default text size. Below it the label of Templates does not fit beside the other buttons. */
+const MIN_LABELED_WIDTH = 320;
 
 /** The row at the top of the canvas: templates, clear, undo and redo. */
 export function CanvasActions({ isEmpty, onReplace }: { isEmpty: boolean; onReplace: () => void }): ReactElement {
   const editor = getDraftEditor(useServices().database);
   const { undoStack, redoStack } = useStore(editor.store);
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const replaceDrawing = (drawing: Drawing): void => {
     setIsChoosingTemplate(false);
     editor.replaceDrawing(drawing);
@@ -33,6 +37,7 @@ export function CanvasActions({ isEmpty, onReplace }: { isEmpty: boolean; onRepl
         variant="secondary"
         icon={LayoutGrid}
         isCompact
+        isLabelHidden={width / fontScale < MIN_LABELED_WIDTH}
         onPress={() => setIsChoosingTemplate(true)}
         style={styles.templates}
       />
@@ -56,5 +61,5 @@ export function CanvasActions({ isEmpty, onReplace }: { isEmpty: boolean; onRepl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs, pointerEvents: 'box-none' },
-  templates: { flexShrink: 1, marginRight: 'auto', gap: SPACE.xs, paddingHorizontal: 10 },
+  templates: { minWidth: MIN_TOUCH_SIZE, flexShrink: 1, marginRight: 'auto', gap: SPACE.xs, paddingHorizontal: 10 },
 });

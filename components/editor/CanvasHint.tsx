@@ -18,11 +18,12 @@ interface CanvasHintProps {
 /** Says how to start on an empty canvas, and after that what the tool does. */
 export function CanvasHint({ tool, isEmpty, canvasHeight }: CanvasHintProps): ReactElement {
   const isRoomy = canvasHeight >= MIN_ROOMY_HEIGHT;
+  const maxFontScale = isRoomy ? 1.3 : 1.1;
   if (!isEmpty) {
     return (
       <View style={styles.hint}>
         {isRoomy && (
-          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={maxFontScale}>
             {getToolHint(tool)}
           </Text>
         )}
@@ -32,10 +33,10 @@ export function CanvasHint({ tool, isEmpty, canvasHeight }: CanvasHintProps): Re
   return (
     <View style={[styles.hint, styles.centered]}>
       {isRoomy && <StateIllustration name="empty" />}
-      <Text variant="headline" isCentered maxFontSizeMultiplier={1.3}>
+      <Text variant="headline" isCentered maxFontSizeMultiplier={maxFontScale}>
         Tap anywhere to start
       </Text>
-      <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={maxFontScale}>
         Then tap an atom to add a bond, or drag to aim it. Two fingers move and zoom.
       </Text>
     </View>

@@ -23,7 +23,14 @@ import { DrawingStatus } from './DrawingStatus';
 import { useStrokeGesture } from './useStrokeGesture';
 import { useViewport } from './useViewport';
 
-export function EditorCanvas({ drawing, tool }: { drawing: Drawing; tool: Tool }): ReactElement {
+interface EditorCanvasProps {
+  drawing: Drawing;
+  tool: Tool;
+  /** Called after the drawing was cleared or a template was loaded. */
+  onReplace: () => void;
+}
+
+export function EditorCanvas({ drawing, tool, onReplace }: EditorCanvasProps): ReactElement {
   const editor = getDraftEditor(useServices().database);
   const { notice } = useStore(editor.store);
   const { viewport, size, gesture: viewportGesture, onLayout, fitDrawing } = useViewport();
@@ -38,6 +45,10 @@ export function EditorCanvas({ drawing, tool }: { drawing: Drawing; tool: Tool }
   const isEmpty = drawing.atoms.length === 0;
   const description = ['Drawing canvas', formula, ...groupNames, ...stereoLabels.map(({ text }) => text)];
 
+  const showReplacement = (): void => {
+    fitDrawing();
+    onReplace();
+  };
   const tidyDrawing = (): void => {
     editor.tidy();
     fitDrawing();
@@ -66,7 +77,7 @@ export function EditorCanvas({ drawing, tool }: { drawing: Drawing; tool: Tool }
         </View>
       </GestureDetector>
       <View style={styles.controls}>
-        <CanvasActions isEmpty={isEmpty} onReplace={fitDrawing} />
+        <CanvasActions isEmpty={isEmpty} onReplace={showReplacement} />
         <CanvasHint tool={tool} isEmpty={isEmpty && !preview} canvasHeight={preview || !size ? 0 : size.height} />
         <View style={styles.bottomRow}>
           <DrawingStatus

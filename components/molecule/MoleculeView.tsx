@@ -27,11 +27,14 @@ export const MoleculeView = memo(function MoleculeView({
       accessible
       role="img"
       aria-label={description}
-      style={{ width: width * bondLength, maxWidth: '100%', flexShrink: 1, aspectRatio: width / height }}
+      style={{ width: width * bondLength, maxWidth: '100%', flexShrink: 1 }}
     >
-      <Svg width="100%" height="100%" viewBox={formatViewBox(scene.bounds)}>
-        <SceneShapes scene={scene} {...colorProps} />
-      </Svg>
+      {/* Yoga applies aspectRatio before maxWidth, so one view with both would keep its unshrunk height. */}
+      <View style={{ width: '100%', aspectRatio: width / height }}>
+        <Svg width="100%" height="100%" viewBox={formatViewBox(scene.bounds)}>
+          <SceneShapes scene={scene} {...colorProps} />
+        </Svg>
+      </View>
     </View>
   );
 });

@@ -6,6 +6,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Picture } from '../../services/depiction/picture';
+import type { Point } from '../../utils/geometry';
 import type { ColorRole } from '../theme/colors';
 import { SPACE } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
@@ -22,29 +23,32 @@ interface FigureContent {
   highlightColor?: ColorRole;
 }
 
+/** Keeps the zoomed figure's edges outside the stage. At 1× the figure stays centered. */
+function clampOffset({ x, y }: Point, zoom: number, stageSize: { width: number; height: number }): Point {
+  'worklet';
+  const maxX = ((zoom - 1) * stageSize.width) / 2;
+  const maxY = ((zoom - 1) * stageSize.height) / 2;
+  return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+}
+
 function FullScreenFigure({ panels, highlightColor, onClose }: FigureContent & { onClose: () => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [stageHeight, setStageHeight] = useState(0);
+  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const zoom = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM))),
-    Gesture.Pan().onChange(({ changeX, changeY }) =>
-      offset.set({ x: offset.get().x + changeX, y: offset.get().y + changeY }),
-    ),
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM));
+      offset.set(clampOffset(offset.get(), zoom.get(), stageSize));
+    }),
+    Gesture.Pan().onChange(({ changeX, changeY }) => {
+      offset.set(clampOffset({ x: offset.get().x + changeX, y: offset.get().y + changeY }, zoom.get(), stageSize));
+    }),
   );
-  // At 1× the figure fits the screen, so it stays centered.
-  const zoomStyle = useAnimatedStyle(() => {
-    const limit = ((zoom.get() - 1) * stageHeight) / 2;
-    return {
-      transform: [
-        { translateX: clamp(offset.get().x, -limit, limit) },
-        { translateY: clamp(offset.get().y, -limit, limit) },
-        { scale: zoom.get() },
-      ],
-    };
-  });
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: zoom.get() }],
+  }));
   return (
     <Modal
       aria-label="Enlarged figure"
@@ -54,13 +58,14 @@ function FullScreenFigure({ panels, highlightColor, onClose }: FigureContent & {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
         style={[styles.screen, { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.lg }]}
       >
         <View style={styles.closeButton}>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
         <GestureDetector gesture={gesture}>
-          <View style={styles.stage} onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}>
+          <View style={styles.stage} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
             <Animated.View style={[styles.panels, zoomStyle]}>
               {panels.map(({ picture, caption }, index) => (
                 <View key={index} style={styles.panel}>
@@ -68,7 +73,7 @@ function FullScreenFigure({ panels, highlightColor, onClose }: FigureContent & {
                     picture={picture}
                     highlightColor={highlightColor}
                     maxBondLength={FULL_SCREEN_BOND_LENGTH}
-                    maxHeight={(0.72 * stageHeight) / panels.length}
+                    maxHeight={(0.72 * stageSize.height) / panels.length}
                   />
                   {caption !== undefined && (
                     <Text variant="label" color="textSecondary">

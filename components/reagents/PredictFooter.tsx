@@ -26,7 +26,7 @@ export function PredictFooter({ draft: { drawing, reagentIds } }: { draft: Draft
   return (
     <>
       {!isPro && (
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
           {remainingPredictionCount > 0
             ? `${formatCount(remainingPredictionCount, 'free prediction')} left today`
             : 'No free predictions left today'}

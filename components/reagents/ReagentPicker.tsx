@@ -1,11 +1,13 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
+import type { Reagent } from '../../data/schemas';
 import type { Draft } from '../../database/schemas';
 import { buildPicture } from '../../services/depiction/picture';
 import { readDrawing } from '../../services/depiction/readDrawing';
 import { MAX_REAGENT_COUNT } from '../../services/prediction/limits';
 import { findIntermediates, listReagents, type ReagentFilter } from '../../services/reagents/findReagents';
+import { formatReagents } from '../../services/saved/savedItems';
 import { useServices } from '../app/AppServices';
 import { SPACE } from '../theme/tokens';
 import { FilterChips } from '../ui/FilterChips';
@@ -13,6 +15,7 @@ import { playSelectionHaptic } from '../ui/haptics';
 import { SearchField } from '../ui/SearchField';
 import { StateMessage } from '../ui/StateMessage';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { ReagentRow } from './ReagentRow';
 import { ReagentSequence } from './ReagentSequence';
 
@@ -29,9 +32,19 @@ const FILTER_OPTIONS: readonly { value: ReagentFilter; label: string }[] = [
   { value: 'solvent', label: 'Solvent' },
 ];
 
+function getListNote(
+  stepCount: number,
+  { hasProduct, isFilteredByProduct }: { hasProduct: boolean; isFilteredByProduct: boolean },
+): string | undefined {
+  if (stepCount >= MAX_REAGENT_COUNT) return `That’s the limit of ${MAX_REAGENT_COUNT} steps.`;
+  if (!hasProduct) return 'No product so far. Tap Predict to see why.';
+  return stepCount > 0 && isFilteredByProduct ? `Reagents for the product of step ${stepCount}` : undefined;
+}
+
 /** The draft's reagent sequence above the searchable list that adds to it. */
 export function ReagentPicker({ draft: { drawing, reagentIds } }: { draft: Draft }): ReactElement {
   const { draft } = useServices().database;
+  const listRef = useRef<FlatList<Reagent>>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ReagentFilter>('applicable');
   const reactant = readDrawing(drawing);
@@ -50,21 +63,25 @@ export function ReagentPicker({ draft: { drawing, reagentIds } }: { draft: Draft
       Keyboard.dismiss();
       setQuery('');
       draft.update({ reagentIds: [...draft.get().reagentIds, reagentId].slice(0, MAX_REAGENT_COUNT) });
+      listRef.current?.scrollToOffset({ offset: 0 });
     },
     [draft],
   );
+  const removeReagent = (removedIndex: number): void =>
+    draft.update({ reagentIds: reagentIds.filter((_, index) => index !== removedIndex) });
   const showAll = (): void => {
     setQuery('');
     setFilter('all');
   };
-  const nextStepNote =
-    filter === 'applicable' && !isSearching && reagentIds.length > 0 && intermediates
-      ? `Reagents for the product of step ${reagentIds.length}`
-      : undefined;
-  const note = isFull ? `That’s the limit of ${MAX_REAGENT_COUNT} steps. Remove one to change it.` : nextStepNote;
+  const note = getListNote(reagentIds.length, {
+    hasProduct: intermediates !== undefined,
+    isFilteredByProduct: filter === 'applicable' && !isSearching,
+  });
+  useAnnouncement(reagentIds.length > 0 ? `Chosen: ${formatReagents(reagentIds)}` : undefined);
 
   return (
     <FlatList
+      ref={listRef}
       data={reagents}
       keyExtractor={(reagent) => reagent.id}
       initialNumToRender={8}
@@ -74,13 +91,8 @@ export function ReagentPicker({ draft: { drawing, reagentIds } }: { draft: Draft
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ReagentSequence
-            reactant={picture}
-            reagentIds={reagentIds}
-            onRemove={(removedIndex) =>
-              draft.update({ reagentIds: reagentIds.filter((_, index) => index !== removedIndex) })
-            }
-          />
+          {/* On a phone the keyboard leaves room for either the sequence or the matches. */}
+          {!isSearching && <ReagentSequence reactant={picture} reagentIds={reagentIds} onRemove={removeReagent} />}
           <SearchField
             label="Search reagents"
             placeholder="Search: NaOEt, ethoxide, base…"
@@ -89,7 +101,13 @@ export function ReagentPicker({ draft: { drawing, reagentIds } }: { draft: Draft
           />
           {!isSearching && <FilterChips options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />}
           {note !== undefined && (
-            <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.note}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              aria-live="polite"
+              maxFontSizeMultiplier={1.5}
+              style={styles.note}
+            >
               {note}
             </Text>
           )}

@@ -57,15 +57,15 @@ export function ReagentSequence({ reactant, reagentIds, onRemove }: ReagentSeque
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
-  reactant: { flex: 2, alignItems: 'center' },
-  slots: { flex: 4, gap: SPACE.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, padding: SPACE.md },
+  reactant: { flex: 3, alignItems: 'center' },
+  slots: { flex: 8, gap: SPACE.xs },
   slot: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card + 2,
   },

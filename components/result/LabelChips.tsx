@@ -29,6 +29,6 @@ export function LabelChips({ labelIds }: { labelIds: readonly LabelId[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   definition: { paddingBottom: SPACE.lg },
 });

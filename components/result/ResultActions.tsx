@@ -41,6 +41,6 @@ export function ResultActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   primary: { flex: 1 },
 });

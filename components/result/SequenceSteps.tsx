@@ -38,15 +38,15 @@ export function SequenceSteps({ stages, selectedIndex, onSelect }: SequenceSteps
             >
               {`Step ${index + 1}`}
             </Text>
-            <Text variant="badge" isCentered numberOfLines={2} maxFontSizeMultiplier={1.2}>
-              {getReagent(stage.reagentId).scheme[0].replace(/^1\. /, '')}
+            <Text variant="badge" isCentered numberOfLines={3} maxFontSizeMultiplier={stages.length > 2 ? 1 : 1.3}>
+              {reagentLabel}
             </Text>
             <View style={styles.product}>
               <MoleculeView
                 picture={stage.products[0].picture}
                 highlightColor="successHighlight"
-                maxBondLength={18}
-                maxHeight={64}
+                maxBondLength={20}
+                maxHeight={76}
               />
             </View>
           </Touchable>
@@ -62,12 +62,18 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    padding: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.figure,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selectedTab: { borderWidth: 2, padding: SPACE.sm - 1, borderColor: colors.primary },
+  selectedTab: {
+    borderWidth: 2,
+    paddingVertical: SPACE.sm - 1,
+    paddingHorizontal: SPACE.xs - 1,
+    borderColor: colors.primary,
+  },
   product: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingTop: SPACE.xs },
 }));

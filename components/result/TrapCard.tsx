@@ -10,6 +10,7 @@ import { recordMiss } from '../../services/drill/recordMiss';
 import type { TrapView } from '../../services/result/presentPrediction';
 import { toLocalDate } from '../../utils/localDate';
 import { useServices } from '../app/AppServices';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { getPicturesWidth, MoleculeSum } from '../molecule/MoleculeSum';
 import { ZoomableFigure } from '../molecule/ZoomableFigure';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../theme/tokens';
@@ -68,23 +69,23 @@ export function TrapCard({
   const styles = useStyles();
   const { alternativeReagentId } = trap;
   const pictures = trap.products.map(({ picture }) => picture);
-  const isWide = pictures.length > 1 || getPicturesWidth(pictures) > MAX_THUMBNAIL_WIDTH;
+  const isStacked = useIsNarrow() || pictures.length > 1 || getPicturesWidth(pictures) > MAX_THUMBNAIL_WIDTH;
   return (
     <Card isFlush>
-      <View style={[styles.body, !isWide && styles.row]}>
+      <View style={[styles.body, !isStacked && styles.row]}>
         <ZoomableFigure
           panels={trap.products}
           highlightColor="trapHighlight"
-          style={[styles.figure, !isWide && styles.thumbnail]}
+          style={[styles.figure, !isStacked && styles.thumbnail]}
         >
           <MoleculeSum
             pictures={pictures}
             highlightColor="trapHighlight"
             maxBondLength={28}
-            maxHeight={isWide ? 170 : 110}
+            maxHeight={isStacked ? 170 : 110}
           />
         </ZoomableFigure>
-        <View style={[styles.text, !isWide && styles.fill]}>
+        <View style={[styles.text, !isStacked && styles.fill]}>
           <View style={styles.status}>
             <Badge label="Trap" tone="trap" icon={TriangleAlert} />
             <Text variant="caption" color="textSecondary">

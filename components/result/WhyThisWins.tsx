@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FactorView, StageView } from '../../services/result/presentPrediction';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { FactorFigure } from './FactorFigure';
+
+const NUMBER_SIZE = 24;
 
 function FactorItem({
   factor,
@@ -19,6 +22,7 @@ function FactorItem({
   isLast: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.factor}>
       <View style={styles.rail}>
@@ -37,7 +41,9 @@ function FactorItem({
         <Text color="textSecondary" style={styles.reason}>
           {factor.reason}
         </Text>
-        <FactorFigure figure={factor.figure} />
+        <View style={isNarrow && styles.fullWidthFigure}>
+          <FactorFigure figure={factor.figure} />
+        </View>
       </View>
     </View>
   );
@@ -65,8 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
   factor: { flexDirection: 'row', gap: SPACE.md },
   rail: { alignItems: 'center', gap: SPACE.xs },
   number: {
-    width: 24,
-    height: 24,
+    width: NUMBER_SIZE,
+    height: NUMBER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
@@ -75,5 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   railLine: { flex: 1, width: 2, marginBottom: SPACE.xs, backgroundColor: colors.border },
   factorBody: { flex: 1, gap: 2, paddingTop: 2 },
   factorSpacing: { paddingBottom: SPACE.lg },
+  fullWidthFigure: { marginLeft: -(NUMBER_SIZE + SPACE.md) },
   reason: { marginBottom: SPACE.sm },
 }));

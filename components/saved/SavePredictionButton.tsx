@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import type { Prediction } from '../../database/schemas';
 import { savePrediction, suggestName } from '../../services/saved/savedItems';
 import { useServices } from '../app/AppServices';
+import { useIsNarrow } from '../app/useIsNarrow';
 import { useStored } from '../app/useStored';
 import { Button } from '../ui/Button';
 import { SaveSheet } from './SaveSheet';
@@ -14,12 +15,14 @@ import { SaveSheet } from './SaveSheet';
 export function SavePredictionButton({ prediction }: { prediction: Prediction }): ReactElement {
   const { database } = useServices();
   const isSaved = useStored('predictions').some(({ id, saved }) => id === prediction.id && saved);
+  const isNarrow = useIsNarrow();
   const [isNaming, setIsNaming] = useState(false);
   return (
     <>
       <Button
         label={isSaved ? 'Saved' : 'Save'}
         variant="secondary"
+        isLabelHidden={isNarrow}
         icon={isSaved ? BookmarkCheck : Bookmark}
         onPress={() => (isSaved ? router.push('/saved') : setIsNaming(true))}
       />

@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 const THUMBNAIL_SIZE = 88;
 const BADGES_BY_KIND = {
@@ -31,13 +32,18 @@ interface SavedItemCardProps {
 
 export function SavedItemCard({ item, onOpen, onRename, onDelete }: SavedItemCardProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const placed = readDrawing(item.drawing);
   const picture = useMemo(() => buildPicture(placed), [placed]);
   const detail = item.kind === 'prediction' ? formatReagents(item.reagentIds) : getFormula(placed.molecule);
   return (
     <Card isFlush style={styles.card}>
-      <Touchable aria-label={`${item.name}, ${item.kind}, ${detail}`} onPress={onOpen} style={styles.content}>
-        <View style={styles.thumbnail}>
+      <Touchable
+        aria-label={`${item.name}, ${item.kind}, ${detail}`}
+        onPress={onOpen}
+        style={[styles.content, hasLargeText && styles.stackedContent]}
+      >
+        <View style={[styles.thumbnail, !hasLargeText && { width: THUMBNAIL_SIZE }]}>
           <MoleculeView picture={picture} maxBondLength={24} maxHeight={THUMBNAIL_SIZE - 2 * SPACE.sm} />
         </View>
         <View style={styles.text}>
@@ -63,8 +69,8 @@ export function SavedItemCard({ item, onOpen, onRename, onDelete }: SavedItemCar
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', marginBottom: SPACE.md },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm, paddingRight: 0 },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch', gap: SPACE.xs },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
     minHeight: THUMBNAIL_SIZE,
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -73,6 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.figure,
     backgroundColor: colors.background,
   },
-  text: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
+  text: { flexShrink: 1, gap: 2, paddingVertical: SPACE.xs },
   actions: { justifyContent: 'center', paddingRight: SPACE.xs },
 }));

@@ -24,6 +24,8 @@ interface ButtonProps {
   icon?: IconSource;
   trailingIcon?: IconSource;
   isCompact?: boolean;
+  /** Shows only `icon`. A screen reader still speaks `label`. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function Button({
   icon,
   trailingIcon,
   isCompact,
+  isLabelHidden,
   isDisabled,
   isBusy,
   style,
@@ -52,15 +55,17 @@ export function Button({
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon source={icon} color={color} />}
-      <Text
-        variant={isCompact ? 'strong' : 'headline'}
-        color={color}
-        isCentered
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text
+          variant={isCompact ? 'strong' : 'headline'}
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon source={trailingIcon} color={color} />}
     </Touchable>
   );

@@ -24,7 +24,7 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactElement {
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isOption && styles.option, isSelected && styles.selected]}>
-        <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+        <Text variant={isOption ? 'label' : 'badge'} color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </Text>
       </View>

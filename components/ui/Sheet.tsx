@@ -28,11 +28,12 @@ export function Sheet({ title, onClose, isTall, children }: SheetProps): ReactEl
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
+          onAccessibilityEscape={onClose}
           entering={SlideInDown.duration(SLIDE_DURATION_MS)}
           style={[styles.sheet, isTall ? styles.tall : { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="headline" style={styles.title}>
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />

@@ -11,6 +11,7 @@ const PROBLEMS: Record<string, [reactant: string, ...reagentIds: string[]]> = {
   resonance: ['Cc1ccc([N+](=O)[O-])cc1', 'br2_febr3'],
   bicyclic: ['C1=CCC=C1', 'maleic_anhydride'],
   large: ['CCCCCCCCCCCC(=O)O[C@H]1CC[C@]2(C)[C@H]3CC[C@]4(C)[C@@H](C(C)=O)CC[C@H]4[C@@H]3CC=C2C1', 'nabh4'],
+  byproduct: ['CC(=O)OCCC', 'naoh_heat'],
   sequence: ['C#CCCC', 'nanh2', 'etbr', 'h2_lindlar'],
   noReaction: ['c1ccccc1', 'h2_pdc'],
   unsupportedStep: ['CSCCCC=O', 'wittig_methylene', 'mcpba'],

@@ -1,13 +1,15 @@
 import { GROUP_NAMES } from '../../data/groupKinds';
 import { uniqueBy } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { addIndefiniteArticle } from '../../utils/text';
 import { getFormula } from '../chemistry/formula';
 import { classifyGroups } from '../chemistry/groups/classifyGroups';
 import type { FunctionalGroup } from '../chemistry/groups/functionalGroup';
-import type { Molecule } from '../chemistry/molecule';
+import { getHeavyAtoms, type Molecule, splitFragments } from '../chemistry/molecule';
 import { getRings } from '../chemistry/rings';
 import { getCarbonDegree, getDegreeName } from '../prediction/naming';
 import { describeAlkene } from '../prediction/selectivity/alkeneStability';
+import { describeStructure } from './spoken/describeStructure';
 
 function nameGroup(molecule: Molecule, { kind, atomIds }: FunctionalGroup): string {
   if (kind === 'alkene') return `${describeAlkene(molecule, [atomIds[0], atomIds[1]]).name} alkene`;
@@ -26,8 +28,11 @@ export function getGroupNames(molecule: Molecule): string[] {
   );
 }
 
-/** Returns the text that a screen reader speaks for a molecule. */
-export function describeMolecule(molecule: Molecule): string {
+/** Returns the text that a screen reader speaks for a molecule: its formula and groups, then its structure. */
+export const describeMolecule = memoizeByIdentity((molecule: Molecule): string => {
   const rings = getRings(molecule).map((ring) => addIndefiniteArticle(`${ring.length}-membered ring`));
-  return [getFormula(molecule), ...getGroupNames(molecule), ...rings].join(', ');
-}
+  const structures = splitFragments(molecule)
+    .filter((fragment) => getHeavyAtoms(fragment).length > 0)
+    .map(describeStructure);
+  return [[getFormula(molecule), ...getGroupNames(molecule), ...rings].join(', '), ...structures].join('; ');
+});

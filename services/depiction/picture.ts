@@ -22,10 +22,12 @@ export interface PictureOptions {
 
 export function buildPicture(placed: PlacedMolecule, options: PictureOptions = {}): Picture {
   const depiction = depictMolecule(placed, options);
-  const stereoLetters = (depiction.stereoLabels ?? []).map(({ text }) => text);
   return {
     scene: buildScene(depiction, options),
-    description: [describeMolecule(placed.molecule), ...stereoLetters].join(', '),
+    // Computed on first use, because Result draws the product before its other figures.
+    get description() {
+      return describeMolecule(placed.molecule);
+    },
   };
 }
 

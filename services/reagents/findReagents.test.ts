@@ -1,3 +1,5 @@
+import { COMMON_REAGENTS } from '../../data/commonReagents';
+import { findReagent } from '../../data/reagents';
 import { parseSmiles } from '../chemistry/openChemLib';
 import { findIntermediates, listReagents, searchReagents } from './findReagents';
 
@@ -15,6 +17,7 @@ test.each([
   ['hbr peroxides', 'hbr_peroxide'],
   ['LAH', 'lialh4'],
   ['lialh4', 'lialh4'],
+  ['nbs', 'nbs_light'],
   ['ozone', 'ozone_dms'],
   ['jones', 'jones'],
   ['h3o+', 'h3o'],
@@ -35,6 +38,19 @@ test('the applicable filter leaves out reagents whose patterns do not match', ()
 
 test('the applicable filter follows the product of the chosen steps', () => {
   expect(listIds('', 'applicable', findIntermediates(parseSmiles('C=CC'), ['hydroboration']))).toContain('pcc');
+});
+
+test.each([
+  ['CCC(C)(C)Br', 'naoet_etoh_heat'],
+  ['CCC(C)O', 'pcc'],
+  ['CC(=O)c1ccccc1', 'nabh4'],
+  ['O=[N+]([O-])c1ccccc1', 'fe_hcl'],
+])('the applicable filter for %s starts with %s', (smiles, expectedId) => {
+  expect(listIds('', 'applicable', [parseSmiles(smiles)])[0]).toBe(expectedId);
+});
+
+test('every common reagent is in the catalog', () => {
+  expect(COMMON_REAGENTS.flatMap(({ reagentIds }) => reagentIds).filter((id) => !findReagent(id))).toEqual([]);
 });
 
 test('a search ignores the filter', () => {

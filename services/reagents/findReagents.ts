@@ -1,3 +1,5 @@
+import { COMMON_REAGENTS } from '../../data/commonReagents';
+import type { GroupKind } from '../../data/groupKinds';
 import { REAGENTS } from '../../data/reagents';
 import type { Reagent, ReagentRole } from '../../data/schemas';
 import { sortBy } from '../../utils/collections';
@@ -13,6 +15,7 @@ export type ReagentFilter = 'applicable' | 'all' | ReagentRole;
 /** Finds reagents by label, alias, description or role, best match first. */
 export const searchReagents = createSearch(REAGENTS, (reagent) => [
   reagent.label,
+  reagent.scheme[0],
   ...reagent.aliases,
   reagent.description,
   reagent.role,
@@ -26,9 +29,8 @@ export function findIntermediates(reactant: Molecule, reagentIds: readonly strin
   );
 }
 
-/** Returns the reagents with a reaction whose pattern matches one of `molecules`, in the course order of that reaction. */
-export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[] {
-  const kinds = molecules.flatMap(classifyGroups).map((group) => group.kind);
+/** Returns the reagents with a reaction whose pattern matches one of `kinds`, in the course order of that reaction. */
+function findMatchingReagents(kinds: readonly GroupKind[]): Reagent[] {
   const matches = REAGENTS.flatMap((reagent) => {
     const reaction = getReagentReactions(reagent.id).find(({ reactantPattern }) =>
       reactantPattern.some((kind) => kinds.includes(kind)),
@@ -42,6 +44,17 @@ export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[
     sortBy(matches, ({ index }) => index),
     ({ courseOrder }) => courseOrder,
   ).map(({ reagent }) => reagent);
+}
+
+/** Returns the reagents whose patterns match one of `molecules`, the most common first. */
+export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[] {
+  const kinds = molecules.flatMap(classifyGroups).map((group) => group.kind);
+  const commonIds = COMMON_REAGENTS.filter(({ groupKinds }) => groupKinds.some((kind) => kinds.includes(kind))).flatMap(
+    ({ reagentIds }) => reagentIds,
+  );
+  return sortBy(findMatchingReagents(kinds), ({ id }) =>
+    commonIds.includes(id) ? commonIds.indexOf(id) : commonIds.length,
+  );
 }
 
 /** A search covers every reagent, whatever the filter. */

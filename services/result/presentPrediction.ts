@@ -25,6 +25,7 @@ export interface StageView extends Omit<Stage, 'reactants' | 'products' | 'facto
   /** The first stereoisomer that enters this step. */
   reactant: SpeciesView;
   products: readonly SpeciesView[];
+  byproductViews: readonly SpeciesView[];
   factors: readonly FactorView[];
   traps: readonly TrapView[];
 }
@@ -42,6 +43,7 @@ function presentStage({ reactants: _reactants, ...stage }: Stage, reactant: Spec
     ...stage,
     reactant,
     products: stage.products.map((product) => presentSpecies(product, findProductChanges(product, reactant.molecule))),
+    byproductViews: stage.byproducts.map((byproduct) => presentSpecies(byproduct, [])),
     factors: stage.factors.map((factor) => ({ ...factor, figure: presentFigure(factor.figure, reactant.coordinates) })),
     traps: stage.traps.map((trap) => ({
       ...trap,

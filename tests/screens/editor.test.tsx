@@ -114,6 +114,13 @@ test('clearing the drawing can be undone', async () => {
   expect(screen.getByText('C₅H₁₁Br')).toBeOnTheScreen();
 });
 
+test('clearing the drawing selects the single bond tool', async () => {
+  const { user, drawTouches } = await renderEditor({ scenario: 'editor_drawing' });
+  await drawTouches(['Erase']);
+  await user.press(getButton('Clear drawing'));
+  expect(screen.getByRole('radio', { name: 'Single bond' })).toBeChecked();
+});
+
 test('the drawing survives a restart', async () => {
   const { drawTouches, database, storage } = await renderEditor();
   await drawTouches(PROPENE_TOUCHES);

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { drawSmiles } from '../../dev/scenarios/scenario';
 import { renderApp } from '../support/renderApp';
@@ -28,7 +28,10 @@ test('acceptance 2: a tertiary bromide with hot ethoxide gives the Zaitsev alken
   await predictFromTemplate('2-bromo-2-methylbutane', 'naoet heat', 'NaOEt/EtOH, heat');
   expect(await screen.findByText('The Hofmann alkene')).toBeOnTheScreen();
   const alkeneNames = screen.getAllByRole('img', { name: /^C₅H₁₀/ }).map((image) => image.props['aria-label']);
-  expect([alkeneNames[0], alkeneNames.at(-1)]).toEqual(['C₅H₁₀, trisubstituted alkene', 'C₅H₁₀, disubstituted alkene']);
+  expect([alkeneNames[0], alkeneNames.at(-1)]).toEqual([
+    'C₅H₁₀, trisubstituted alkene; 4-carbon chain, methyl at 2, double bond from 2 to 3',
+    'C₅H₁₀, disubstituted alkene; 4-carbon chain, double bond from 1 to 2, methyl at 2',
+  ]);
   expect(screen.getByRole('button', { name: 'Zaitsev' })).toBeOnTheScreen();
 });
 
@@ -36,8 +39,8 @@ test('acceptance 3: propene with HBr and peroxides gives 1-bromopropane, with 2-
   await predictFromTemplate('propene', 'hbr peroxides', 'HBr, peroxides (ROOR)');
   await screen.findByText('Trap answers');
   const halideNames = screen.getAllByRole('img', { name: /^C₃H₇Br/ }).map((image) => image.props['aria-label']);
-  expect(halideNames[0]).toBe('C₃H₇Br, primary alkyl halide');
-  expect(halideNames).toContain('C₃H₇Br, secondary alkyl halide');
+  expect(halideNames[0]).toBe('C₃H₇Br, primary alkyl halide; 3-carbon chain, bromo at 1');
+  expect(halideNames).toContain('C₃H₇Br, secondary alkyl halide; 3-carbon chain, bromo at 2');
 });
 
 test('acceptance 5: benzene with H₂ and Pd/C shows the unsupported message and no product', async () => {
@@ -81,6 +84,30 @@ test('"Wins with" opens the prediction in which the trap is the major product', 
   expect(await findButton('Hofmann')).toBeOnTheScreen();
 });
 
+test('a double tap on "Wins with" opens one prediction', async () => {
+  const { database } = await renderResult('e2');
+  const button = await findButton(/Wins with KOt-Bu/);
+  const initialCount = database.predictions.getAll().length;
+  fireEvent.press(button);
+  fireEvent.press(button);
+  expect(database.predictions.getAll()).toHaveLength(initialCount + 1);
+});
+
+test('clearing a predicted drawing starts a problem without its reagents', async () => {
+  const { user, database } = await predictFromTemplate('propene', 'hbr', 'HBr');
+  await screen.findByText('Major product');
+  await user.press(await findButton('Back'));
+  await user.press(await findButton('Back'));
+  await user.press(await findButton('Clear drawing'));
+  expect(database.draft.get().reagentIds).toEqual([]);
+});
+
+test('a step without a product is pointed out before Predict', async () => {
+  const { user } = await renderApp({ route: '/reagents', scenario: 'reactant_drawn' });
+  await addReagent(user, 'lindlar', /Lindlar/);
+  expect(screen.getByText('No product so far. Tap Predict to see why.')).toBeOnTheScreen();
+});
+
 test('"I picked this" stores the reaction in box 0, due tomorrow', async () => {
   const { user, database } = await renderResult('e2');
   await user.press((await screen.findAllByRole('button', { name: /I picked this/ }))[0]);
@@ -100,6 +127,13 @@ test('each step of a sequence has its own explanation', async () => {
   await user.press(await screen.findByRole('tab', { name: /^Step 1/ }));
   expect(await screen.findByText('Product of this step')).toBeOnTheScreen();
   expect(screen.getAllByRole('img', { name: /acetylide/ })).not.toHaveLength(0);
+});
+
+test('a byproduct is drawn below the major product', async () => {
+  await renderResult('byproduct');
+  expect(await screen.findByRole('button', { name: /^Also released/ })).toContainElement(
+    screen.getAllByRole('img', { name: /^C₂H₄O₂, carboxylic acid/ })[0],
+  );
 });
 
 test('an unsupported later step is named', async () => {
