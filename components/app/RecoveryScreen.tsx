@@ -3,10 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 
+interface RecoveryScreenProps {
+  onRetry: () => void;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
 /** Replaces a screen that failed to render, or an app that failed to start. */
-export function RecoveryScreen({ onRetry, footer }: { onRetry: () => void; footer?: ReactNode }): ReactElement {
+export function RecoveryScreen({ onRetry, header, footer }: RecoveryScreenProps): ReactElement {
   return (
-    <Screen footer={footer}>
+    <Screen header={header} footer={footer}>
       <StateMessage
         illustration="error"
         message="Something went wrong."

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../ui/Button';
 import { goHome } from '../ui/navigation';
+import { ScreenHeader } from '../ui/ScreenHeader';
 import { useServices } from './AppServices';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -29,5 +30,11 @@ function useExitAction(): { label: string; onPress: () => void } {
 /** Replaces only the failing screen, so the stack and the system's back gesture keep working. */
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   const exitAction = useExitAction();
-  return <RecoveryScreen onRetry={retry} footer={<Button {...exitAction} variant="secondary" />} />;
+  return (
+    <RecoveryScreen
+      onRetry={retry}
+      header={router.canGoBack() && <ScreenHeader />}
+      footer={<Button {...exitAction} variant="secondary" />}
+    />
+  );
 }

@@ -13,6 +13,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const CHOICE_LETTERS = 'ABCD';
+const BORDER_WIDTH = 1.5;
+/** The window height in points, at the default text size. */
+const MIN_HEIGHT_FOR_GRID_AND_FEEDBACK = 760;
 
 type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
 
@@ -46,7 +49,8 @@ interface ChoiceGridProps {
 
 export function ChoiceGrid({ choices, selectedChoice, isChecked, onSelect }: ChoiceGridProps): ReactElement {
   const styles = useStyles();
-  const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg;
+  const { width, height, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg;
   const { columnCount, bondLength } = fitChoices(
     choices.map(({ pictures }) => pictures),
     gridWidth,
@@ -56,8 +60,8 @@ export function ChoiceGrid({ choices, selectedChoice, isChecked, onSelect }: Cho
     if (choice !== selectedChoice) return 'idle';
     return isChecked ? 'wrong' : 'selected';
   };
-  // Four rows and the feedback do not fit one screen, so one column keeps only the marked choices.
-  const isCollapsed = isChecked && columnCount === 1;
+  // Where four choices and the feedback do not fit the screen, only the marked choices stay.
+  const isCollapsed = isChecked && (columnCount === 1 || height / fontScale < MIN_HEIGHT_FOR_GRID_AND_FEEDBACK);
   return (
     <View role="radiogroup" aria-label="Products" style={styles.grid}>
       {choices.map((choice, index) => {
@@ -82,8 +86,6 @@ export function ChoiceGrid({ choices, selectedChoice, isChecked, onSelect }: Cho
     </View>
   );
 }
-
-const BORDER_WIDTH = 1.5;
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },

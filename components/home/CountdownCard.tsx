@@ -26,7 +26,7 @@ export function CountdownCard(): ReactElement {
       <Touchable
         accessibilityHint="Opens the exam date picker"
         onPress={() => setIsPickerOpen(true)}
-        style={styles.card}
+        style={[styles.card, !hasIllustration && styles.compactCard]}
       >
         <View style={styles.header}>
           <Text variant="eyebrow" color="onHeroSecondary" style={styles.exam}>
@@ -65,6 +65,7 @@ export function CountdownCard(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { minHeight: 164, padding: 20, borderRadius: RADIUS.card + SPACE.xs, backgroundColor: colors.hero },
+  compactCard: { minHeight: 128 },
   header: { flexDirection: 'row', gap: SPACE.sm },
   exam: { flex: 1 },
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm, paddingTop: SPACE.xs },

@@ -39,6 +39,6 @@ export const ReactionRow = memo(function ReactionRow({ reaction }: { reaction: R
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, marginBottom: SPACE.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   title: { flex: 1, gap: 2 },
 });

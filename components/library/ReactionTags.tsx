@@ -20,11 +20,11 @@ const TYPE_COLORS: Record<ReactionType, ColorRole> = {
 export function ReactionTags({ reaction: { type, isOnMcatOutline } }: { reaction: Reaction }): ReactElement {
   return (
     <View style={styles.tags}>
-      <Text variant="eyebrow" color={TYPE_COLORS[type]}>
+      <Text variant="eyebrow" maxFontSizeMultiplier={1.4} color={TYPE_COLORS[type]}>
         {REACTION_TYPE_LABELS[type]}
       </Text>
       {isOnMcatOutline && (
-        <Text variant="eyebrow" color="textSecondary">
+        <Text variant="eyebrow" maxFontSizeMultiplier={1.4} color="textSecondary">
           · MCAT
         </Text>
       )}

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { useAccess } from '../access/useAccess';
+import { useHasLargeText } from '../app/useHasLargeText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 
@@ -20,8 +21,10 @@ export function useReactionLock(reactionId: string): ReactionLock {
   const { canOpen, requireAccess } = useAccess();
   const request = { kind: 'reaction', reactionId } as const;
   const isLocked = !canOpen(request);
+  const hasLargeText = useHasLargeText();
+  const icon = <Icon source={isLocked ? Lock : ChevronRight} color="textSecondary" />;
   return {
-    indicator: isLocked ? <Badge label="Pro" icon={Lock} /> : <Icon source={ChevronRight} color="textSecondary" />,
+    indicator: isLocked && !hasLargeText ? <Badge label="Pro" icon={Lock} /> : icon,
     labelParts: isLocked ? ['locked', 'Pro'] : [],
     requireAccess: (action) => requireAccess(request, action),
   };

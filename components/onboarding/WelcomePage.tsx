@@ -18,7 +18,7 @@ export function WelcomePage(): ReactElement {
       name="welcome"
       figure={
         <Card style={styles.figure}>
-          <Text variant="eyebrow" color="accent">
+          <Text variant="eyebrow" maxFontSizeMultiplier={1.2} color="accent">
             SN2 · Backside attack
           </Text>
           <AnimatedMechanismStep frame={frame} playback={isMotionReduced ? 'reactants' : 'loop'} />

@@ -12,6 +12,12 @@ import { OptionList } from './OptionList';
 import { StepCardList } from './StepCardList';
 import type { MechanismExerciseState } from './useMechanismExercise';
 
+const TITLES: Record<Exercise['kind'], string> = {
+  ordering: 'Put the steps in order',
+  arrows: 'Pick the right arrows',
+  bonds: 'Which bonds change?',
+};
+
 const INSTRUCTIONS: Record<Exercise['kind'], string> = {
   ordering: 'Drag each card by its handle.',
   arrows: 'One set leads to the major product.',
@@ -20,7 +26,7 @@ const INSTRUCTIONS: Record<Exercise['kind'], string> = {
 
 /** The heading, the cards and the feedback of an exercise. It scrolls by itself, inside a `Screen` that does not. */
 export function MechanismExercise({ exercise }: { exercise: MechanismExerciseState }): ReactElement {
-  const { title, stage, question, answer, grade, feedback, isChecked } = exercise;
+  const { stage, question, answer, grade, feedback, isChecked } = exercise;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const isNarrow = useIsNarrow();
   const isMotionReduced = useReducedMotion();
@@ -33,7 +39,7 @@ export function MechanismExercise({ exercise }: { exercise: MechanismExerciseSta
     <Animated.ScrollView ref={scrollRef} style={styles.scrollView} contentContainerStyle={styles.content}>
       <View style={styles.heading}>
         <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
-          {title}
+          {TITLES[question.kind]}
         </Text>
         {!feedback && (
           <Text color="textSecondary">{[question.scopeNote, INSTRUCTIONS[question.kind]].join(' ').trim()}</Text>

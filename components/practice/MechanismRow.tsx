@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatInlineLabel, getReagent } from '../../data/reagents';
 import type { Reaction } from '../../data/schemas';
 import type { Attempt } from '../../database/schemas';
+import { useHasLargeText } from '../app/useHasLargeText';
 import { useReactionLock } from '../library/useReactionLock';
 import { SPACE } from '../theme/tokens';
 import { Badge } from '../ui/Badge';
@@ -17,6 +18,7 @@ const MISSED_BADGE = { label: 'Missed', tone: 'error', icon: X } as const;
 
 export function MechanismRow({ reaction, lastAttempt }: { reaction: Reaction; lastAttempt?: Attempt }): ReactElement {
   const lock = useReactionLock(reaction.id);
+  const isResultBelow = useHasLargeText();
   const resultBadge = lastAttempt && (lastAttempt.orderCorrect ? RIGHT_BADGE : MISSED_BADGE);
   const reagents = reaction.examples[0].reagentIds.map((id) => formatInlineLabel(getReagent(id))).join(', then ');
   const label = [reaction.name, resultBadge && `last result: ${resultBadge.label}`, ...lock.labelParts];
@@ -29,12 +31,12 @@ export function MechanismRow({ reaction, lastAttempt }: { reaction: Reaction; la
   return (
     <ListRow
       title={reaction.name}
-      subtitle={reagents}
+      subtitle={resultBadge && isResultBelow ? `${resultBadge.label} · ${reagents}` : reagents}
       label={label.filter(Boolean).join(', ')}
       onPress={() => lock.requireAccess(openPractice)}
       trailing={
         <View style={styles.trailing}>
-          {resultBadge && <Badge {...resultBadge} />}
+          {resultBadge && !isResultBelow && <Badge {...resultBadge} />}
           {lock.indicator}
         </View>
       }

@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import type { Grade, StepCard } from '../../services/practice/exercise';
 import { moveCard } from '../../services/practice/ordering';
+import { useHasLargeText } from '../app/useHasLargeText';
 import { SPACE } from '../theme/tokens';
 import { playSelectionHaptic } from '../ui/haptics';
 import { StepCardView } from './StepCardView';
@@ -18,7 +19,6 @@ const SIDE_TILE_FRACTION = 0.48;
 const MIN_WIDTH_BESIDE_TILE = 148;
 /** In points. Below it, atom labels are too small to read. */
 const MIN_BOND_LENGTH = 18;
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface StepCardListProps {
   cards: readonly StepCard[];
@@ -40,8 +40,7 @@ export function StepCardList({ cards, grade, scrollRef, onOrder }: StepCardListP
   const contentWidth = useCardContentWidth();
   const sideTileWidth = Math.min(SIDE_TILE_FRACTION * contentWidth, contentWidth - MIN_WIDTH_BESIDE_TILE);
   const isStacked =
-    useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ||
-    cards.some(({ frame }) => getTileBondLength(frame, sideTileWidth) < MIN_BOND_LENGTH);
+    useHasLargeText() || cards.some(({ frame }) => getTileBondLength(frame, sideTileWidth) < MIN_BOND_LENGTH);
   const moveCardByAction = (fromPosition: number, toPosition: number): void => {
     onOrder(moveCard(cards, fromPosition, toPosition));
     AccessibilityInfo.announceForAccessibility(`Moved to ${toPosition + 1} of ${cards.length}`);

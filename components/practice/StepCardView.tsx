@@ -5,6 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { getStepKindName } from '../../services/mechanism/describeStep';
 import type { StepCard } from '../../services/practice/exercise';
+import { useHasLargeText } from '../app/useHasLargeText';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACE } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -33,6 +34,8 @@ export function StepCardView({
   onMove,
 }: StepCardViewProps): ReactElement {
   const cardStyles = useAnswerCardStyles();
+  const hasLargeText = useHasLargeText();
+  const isBadgeBeside = isStacked && !hasLargeText;
   const actions = [
     ...(position > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
     ...(position < cardCount - 1 ? [{ name: 'moveDown', label: 'Move down' }] : []),
@@ -51,9 +54,9 @@ export function StepCardView({
     >
       <View style={styles.row}>
         {!isStacked && tile}
-        <View style={[styles.text, isStacked && styles.stackedText]}>
+        <View style={[styles.text, isStacked && styles.stackedText, isBadgeBeside && styles.textBesideBadge]}>
           <VerdictBadge label={String(position + 1)} verdict={verdict} />
-          <View style={isStacked && styles.fill}>
+          <View style={isBadgeBeside && styles.fill}>
             <Text variant="label">{step.title}</Text>
             {step.kind !== 'stage' && (
               <Text variant="caption" color="textSecondary">
@@ -75,7 +78,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   text: { flex: 1, gap: SPACE.xs, paddingLeft: SPACE.md },
-  stackedText: { flexDirection: 'row', gap: SPACE.sm, paddingLeft: SPACE.xs, paddingTop: SPACE.xs },
+  textBesideBadge: { flexDirection: 'row', gap: SPACE.sm },
+  stackedText: { paddingLeft: SPACE.xs, paddingTop: SPACE.xs },
   handle: {
     width: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

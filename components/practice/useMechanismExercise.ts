@@ -13,15 +13,7 @@ import type { StageView } from '../../services/result/presentPrediction';
 import { useServices } from '../app/AppServices';
 import { playGradeHaptic } from '../ui/haptics';
 
-const TITLES: Record<Exercise['kind'], string> = {
-  ordering: 'Put the steps in order',
-  arrows: 'Pick the right arrows',
-  bonds: 'Which bonds change?',
-};
-
 export interface MechanismExerciseState {
-  /** The instruction, which `MechanismExercise` shows as its heading. */
-  title: string;
   stage: StageView;
   question: Exercise;
   answer: Answer;
@@ -44,7 +36,6 @@ export function useMechanismExercise(stage: StageView): MechanismExerciseState {
   const [answer, setAnswer] = useState(() => createInitialAnswer(question));
   const [grade, setGrade] = useState<Grade>();
   return {
-    title: TITLES[question.kind],
     stage,
     question,
     answer,

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../app/useHasLargeText';
 import { Icon, type IconSource } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -14,15 +15,17 @@ interface SettingsRowProps {
 }
 
 export function SettingsRow({ icon, title, value, onPress }: SettingsRowProps): ReactElement {
+  const isValueBelow = useHasLargeText();
   return (
     <ListRow
       title={title}
+      subtitle={isValueBelow ? value : undefined}
       label={value === undefined ? title : `${title}, ${value}`}
       onPress={onPress}
       leading={<Icon source={icon} color="textSecondary" />}
       trailing={
         <>
-          {value !== undefined && (
+          {value !== undefined && !isValueBelow && (
             <Text color="textSecondary" style={styles.value}>
               {value}
             </Text>

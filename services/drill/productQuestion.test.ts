@@ -137,6 +137,13 @@ test('a question that does not test stereochemistry draws no new wedge', () => {
   expect(buildChoices('C=CCC', 'hbr').map(countCenters)).toEqual([0, 0, 0, 0]);
 });
 
+test('another reagent’s product of the same charge is offered before an ion', () => {
+  const atoms = buildChoices('CCCCO', 'pcc').flatMap(({ molecules }) =>
+    molecules.flatMap((molecule) => molecule.atoms),
+  );
+  expect(atoms.filter(({ charge }) => charge !== 0)).toEqual([]);
+});
+
 test('the ortho isomer is not offered against the para product', () => {
   const orthoIsomer = parseSmiles('Cc1ccccc1Br');
   const choices = buildChoices('Cc1ccccc1', 'br2_febr3');

@@ -2,7 +2,7 @@ import type { Database } from '../../database/openDatabase';
 import type { LocalDate } from '../../utils/localDate';
 import { createDrillItem, type DrillResult, scheduleDrillItem } from './schedule';
 
-export interface Miss {
+interface Miss {
   reactionId: string;
   result: Exclude<DrillResult, 'correct'>;
   today: LocalDate;

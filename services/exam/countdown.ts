@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import type { Exam } from '../../database/schemas';
 import { countDaysBetween, type LocalDate, parseLocalDate, toLocalDate } from '../../utils/localDate';
 
-export const MAX_YEARS_AHEAD = 2;
+const MAX_YEARS_AHEAD = 2;
 
 export const EXAM_TYPE_LABELS: Record<Exam['type'], string> = { midterm: 'Midterm', final: 'Final', mcat: 'MCAT' };
 

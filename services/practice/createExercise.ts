@@ -8,7 +8,7 @@ import { type Exercise, OPTION_COUNT } from './exercise';
 import { areLookAlikes, shuffleCards } from './ordering';
 
 /** The length of the longest library mechanism. */
-export const MAX_CARD_COUNT = 10;
+const MAX_CARD_COUNT = 10;
 
 /**
  * Returns the steps before the mechanism starts over on another group, or all steps if it does not. A repeat that other

@@ -12,7 +12,7 @@ export interface StepCard {
   frame: StepFrame;
 }
 
-export interface OrderingExercise {
+interface OrderingExercise {
   kind: 'ordering';
   /** Shuffled, and never in an accepted order. */
   cards: readonly StepCard[];
@@ -27,7 +27,7 @@ export interface ChoiceOption {
   reason: string;
 }
 
-export interface ChoiceExercise {
+interface ChoiceExercise {
   /** `arrows` offers sets of curved arrows. `bonds` offers bond changes, for a stage without arrows. */
   kind: 'arrows' | 'bonds';
   options: readonly ChoiceOption[];

@@ -55,6 +55,14 @@ test('a double tap on Check leaves the feedback on screen', async ({ page }) => 
   await expect(page.getByRole('button', { name: 'Next: the mechanism' })).toBeVisible();
 });
 
+test('a small phone shows the right product and the reason together after a wrong pick', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/drill?scenario=drill_one_due');
+  await checkOption(page, /alkene/);
+  await expect(page.getByText(/^The same cation can lose/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: /the major product/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('the four choices are drawn at one scale on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/drill?scenario=drill_large_molecules');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MAX_ATTEMPT_COUNT } from '../../database/openDatabase';
 import type { Scenario } from '../../dev/scenarios/scenario';
@@ -152,6 +152,14 @@ test('the list never falls back on an older result when attempts expire', async 
   };
   await renderApp({ route: '/practice', scenario });
   expect(await screen.findByRole('button', { name: 'SN1 substitution, last result: Right' })).toBeOnTheScreen();
+});
+
+test('a double tap on a row opens its exercise once', async () => {
+  await renderApp({ route: '/practice' });
+  const row = await screen.findByRole('button', { name: 'SN1 substitution' });
+  act(() => [row, row].forEach((element) => fireEvent.press(element)));
+  await pressGuardedButton('Close');
+  expect(screen).toHavePathnameWithParams('/practice');
 });
 
 test('a locked row opens the Paywall', async () => {
