@@ -12,7 +12,7 @@ import { drawMolecule, placeMolecule } from '../../services/depiction/depictMole
 import { readDrawing } from '../../services/depiction/readDrawing';
 import { predictReaction } from '../../services/prediction/predictReaction';
 import { predictProducts } from '../../services/prediction/runReagent';
-import { scrambleDrawing } from '../support/drawingTransforms';
+import { scrambleDrawing, swapKekuleForm } from '../support/drawingTransforms';
 import { findPropertyViolations } from '../support/engineProperties';
 import { smilesArbitrary } from '../support/moleculeGenerator';
 import { TEXTBOOK_CASES } from '../support/textbookCases';
@@ -100,10 +100,10 @@ test('renumbering atoms and rotating the drawing changes no textbook product', (
   expect(changedCases.map(({ id }) => id)).toEqual([]);
 });
 
-test('renumbering atoms and rotating the drawing changes no product of any reagent', () => {
+test('renumbering atoms, rotating the drawing and swapping the Kekulé form changes no product of any reagent', () => {
   const property = fc.property(smilesArbitrary, fc.nat(), (smiles, seed) => {
     const drawing = drawMolecule(placeMolecule(parseSmiles(smiles)));
-    const [original, scrambled] = [drawing, scrambleDrawing(drawing, seed)].map(
+    const [original, scrambled] = [drawing, scrambleDrawing(swapKekuleForm(drawing), seed)].map(
       (variant) => readDrawing(variant).molecule,
     );
     expect(
