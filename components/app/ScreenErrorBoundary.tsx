@@ -1,6 +1,7 @@
 import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EMPTY_DRAWING } from '../../services/editor/drawingGraph';
 import { Button } from '../ui/Button';
 import { goHome } from '../ui/navigation';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -11,7 +12,7 @@ import { RecoveryScreen } from './RecoveryScreen';
 function useExitAction(): { label: string; onPress: () => void } {
   const { settings, draft } = useServices().database;
   const discardDraft = (): void => {
-    draft.set({ drawing: { atoms: [], bonds: [] }, reagentIds: [] });
+    draft.set({ drawing: EMPTY_DRAWING, reagentIds: [] });
     goHome();
   };
   switch (usePathname()) {
