@@ -8,7 +8,7 @@ const QUERY_DELAY_MS = 20_000;
 const TRIAL_DAY_COUNT = 3;
 const DEFAULT_PRICES = { pro_yearly: '$39.99', pro_weekly: '$4.99' };
 
-export type FakeOutcome = 'success' | 'cancel' | 'pending' | 'unavailable' | 'delayed';
+type FakeOutcome = 'success' | 'cancel' | 'pending' | 'unavailable' | 'delayed';
 
 export interface FakeStoreOptions {
   getNow: () => Date;

@@ -5,7 +5,7 @@ import { type AccessRequest, canAccess, getRemainingPredictionCount, hasPro } fr
 import { useServices } from '../app/AppServices';
 import { useAccessState } from './useAccessState';
 
-export interface Access {
+interface Access {
   isPro: boolean;
   remainingPredictionCount: number;
   canOpen: (request: AccessRequest) => boolean;

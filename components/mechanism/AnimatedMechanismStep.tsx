@@ -9,12 +9,13 @@ import { AnimatedArrow } from './AnimatedArrow';
 import { FigureCanvas } from './FigureCanvas';
 import { MorphingShapes } from './MorphingShapes';
 import { type FigureColorProps, useFigureColors } from './useFigureColors';
+import { useFigureScale } from './useFigureScale';
 import { type Playback, usePlaybackClock } from './usePlaybackClock';
 
 interface AnimatedMechanismStepProps extends FigureColorProps {
   frame: StepFrame;
   playback?: Playback;
-  /** In points. */
+  /** In points, on a phone. */
   maxBondLength?: number;
 }
 
@@ -29,13 +30,14 @@ export const AnimatedMechanismStep = memo(function AnimatedMechanismStep({
   ...colorProps
 }: AnimatedMechanismStepProps): ReactElement {
   const colors = useFigureColors(colorProps);
+  const scale = useFigureScale();
   const timeline = useMemo(() => createTimeline(frame.arrows.length), [frame]);
   const elapsedMs = usePlaybackClock(playback, timeline);
   const progress = useDerivedValue(() => getMorphProgress(timeline, elapsedMs.get()));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: getPictureOpacity(timeline, elapsedMs.get()) }));
   return (
     <Animated.View style={[styles.fill, fadeStyle]}>
-      <FigureCanvas bounds={frame.bounds} description={frame.description} maxBondLength={maxBondLength}>
+      <FigureCanvas bounds={frame.bounds} description={frame.description} maxBondLength={scale * maxBondLength}>
         <MorphingShapes morph={createMorph(frame)} progress={progress} colors={colors} />
         {frame.arrows.map((arrow, index) => (
           <AnimatedArrow

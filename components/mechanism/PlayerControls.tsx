@@ -3,14 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DoubleTapGuard } from '../app/DoubleTapGuard';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/Button';
-
-/** Below this window width, divided by the text scale, a button has no room for an icon beside its label. */
-const MIN_WIDTH_FOR_ICONS = 300;
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 interface PlayerControlsProps {
   pageIndex: number;
@@ -21,8 +19,7 @@ interface PlayerControlsProps {
 
 /** On the last page, practice takes the place of Next. */
 export function PageButtons({ pageIndex, pageCount, onOpenPage, onPractice }: PlayerControlsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useHasLargeText();
   return (
     <View style={styles.row}>
       <View style={styles.half}>

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SpeciesView } from '../../services/result/presentPrediction';
 import { MoleculeSum } from '../molecule/MoleculeSum';
 import { Badge } from '../ui/Badge';
+import { useFigureScale } from './useFigureScale';
 
 export function ProductFigure({ products }: { products: readonly SpeciesView[] }): ReactElement {
   const isSingle = products.length === 1;
+  const scale = useFigureScale();
   return (
     <>
       <Badge label="Major product" tone="success" icon={Check} />
@@ -15,8 +17,8 @@ export function ProductFigure({ products }: { products: readonly SpeciesView[] }
         <MoleculeSum
           pictures={products.map(({ picture }) => picture)}
           highlightColor="successHighlight"
-          maxBondLength={isSingle ? 68 : 46}
-          maxHeight={isSingle ? 240 : 150}
+          maxBondLength={scale * (isSingle ? 68 : 46)}
+          maxHeight={scale * (isSingle ? 240 : 150)}
         />
       </View>
     </>

@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 const MANAGEMENT_URL = Platform.select({
   android: 'https://play.google.com/store/account/subscriptions',
@@ -12,12 +13,13 @@ const MANAGEMENT_URL = Platform.select({
 });
 
 export function ManageSubscriptionRow(): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       title="Manage subscription"
       leading={<Icon source={CreditCard} color="textSecondary" />}
       onPress={() => void Linking.openURL(MANAGEMENT_URL)}
-      trailing={<Icon source={ExternalLink} color="textSecondary" />}
+      trailing={!hasLargeText && <Icon source={ExternalLink} color="textSecondary" />}
     />
   );
 }

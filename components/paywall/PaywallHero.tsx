@@ -49,6 +49,6 @@ export function PaywallHero(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { flexGrow: 1, minHeight: 96, maxHeight: 400, borderRadius: RADIUS.card, backgroundColor: colors.hero },
+  hero: { flexGrow: 1, minHeight: 96, maxHeight: 600, borderRadius: RADIUS.card, backgroundColor: colors.hero },
   drawing: { position: 'absolute', top: '6%', bottom: '6%', left: '10%', right: '10%' },
 }));

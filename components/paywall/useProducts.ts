@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Product } from '../../services/billing/BillingService';
 import { useServices } from '../app/AppServices';
 
-export type ProductQuery = { status: 'loading' | 'unavailable' } | { status: 'loaded'; products: Product[] };
+type ProductQuery = { status: 'loading' | 'unavailable' } | { status: 'loaded'; products: Product[] };
 
 export function useProducts(): { query: ProductQuery; retryQuery: () => void } {
   const { billing } = useServices();

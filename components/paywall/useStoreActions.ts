@@ -13,7 +13,7 @@ const NOTICES_BY_OUTCOME: Record<PurchaseOutcome, StoreNoticeKind | undefined> =
   error: 'unavailable',
 };
 
-export interface StoreActions {
+interface StoreActions {
   runningAction: StoreAction | undefined;
   /** The outcome of the last action, where the user needs to be told. */
   notice: StoreNoticeKind | undefined;

@@ -1,4 +1,4 @@
-export interface PricingPhase {
+interface PricingPhase {
   displayPrice: string;
   isFree: boolean;
   /** An ISO 8601 duration, such as `P3D`. */

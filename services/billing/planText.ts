@@ -10,7 +10,7 @@ const CANCELLATION_TERMS = 'Cancel any time in your store account.';
 
 export const GENERAL_RENEWAL_TERMS = `Subscriptions renew automatically.\n${CANCELLATION_TERMS}`;
 
-export interface PlanText {
+interface PlanText {
   name: string;
   note: string;
   price: string;

@@ -2,7 +2,7 @@ import { getAngle, getAngleDifference, getCrossProduct, getDistance } from '../.
 import { getHydrogenIds } from '../chemistry/molecule';
 import { presentExample } from '../result/presentPrediction';
 import { layOutMechanism } from './layOutMechanism';
-import { createMorph } from './morph';
+import { createMorph, isStaticPath, isStationarySprite } from './morph';
 import type { Snapshot } from './stepFrame';
 
 // The heavy atoms of a reactant have the ids 0, 1, 2, … in SMILES order.
@@ -101,6 +101,19 @@ test('a reversed ionization starts at a lone pair of the leaving group', () => {
 test('an addition removes the π line and the H–Br bond, and adds the C–H bond', () => {
   const lifetimes = createMorph(layOut('CC=C', 'hbr').frame).paths.map(({ lifetime }) => lifetime);
   expect(lifetimes.sort()).toEqual(['added', 'kept', 'kept', 'removed', 'removed']);
+});
+
+describe('when bromide leaves a long chain with a chlorine at its far end', () => {
+  const { paths, sprites } = createMorph(layOut('ClCCCCCCCC(C)(C)Br', 'h2o').frame);
+
+  test('the bonds of the chain need no animation', () => {
+    expect(paths.filter(isStaticPath).length).toBeGreaterThanOrEqual(8);
+  });
+
+  test('bromine is the only label that moves', () => {
+    const movingSprites = sprites.filter((sprite) => !isStationarySprite(sprite));
+    expect(movingSprites.flatMap(({ shape }) => (shape.kind === 'label' ? shape.label.text : []))).toEqual(['Br']);
+  });
 });
 
 test('a step index out of range is rejected', () => {

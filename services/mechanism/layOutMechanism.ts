@@ -6,7 +6,7 @@ import { hideIncidentalStereo } from './layout/incidentalStereo';
 import { layOutStep } from './layout/layOutStep';
 import type { StepFrame } from './stepFrame';
 
-export interface MechanismLayout {
+interface MechanismLayout {
   /** Lays out the steps up to `index` on the first call, because each one starts from where the last has ended. */
   getFrame: (index: number) => StepFrame;
 }

@@ -95,7 +95,7 @@ function placeAtomElectrons(fragment: DrawnFragment, { from: [atomId], electronC
   };
 }
 
-export interface ElectronSlots {
+interface ElectronSlots {
   /** The positions from which the atom's arrow may start. */
   shapes: readonly ElectronShape[];
   /** False when the atom has only the electrons that move, so that the other positions stay empty. */

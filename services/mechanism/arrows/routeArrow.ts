@@ -95,7 +95,7 @@ function listCandidates(tail: Terminal, tip: Terminal, coordinates: Coordinates)
   );
 }
 
-function resample(points: readonly Point[]): Point[] {
+function resamplePolyline(points: readonly Point[]): Point[] {
   const samples = [points[0]];
   points.slice(1).forEach((point, index) => {
     const last = samples[samples.length - 1];
@@ -137,7 +137,7 @@ export function routeArrow(
     const points = trimEnd(trimStart(sampleCurve(curve), tail.getMargin), tip.getMargin);
     let cost = shapeCost + getFitCost(points, tip);
     if (cost >= best.cost) continue;
-    const samples = resample(points);
+    const samples = resamplePolyline(points);
     const others = selectObstacles(nearby, getBounds(samples)).filter(
       (obstacle) => !tail.ownObstacles?.includes(obstacle),
     );

@@ -74,7 +74,10 @@ function findAbbreviations(step: MechanismStep, substrate: Molecule): Abbreviati
   return found.filter(({ parentId }) => !found.some(({ atomIds }) => atomIds.includes(parentId)));
 }
 
-function abbreviate(molecule: Molecule, { symbol, parentId, atomIds: [rootId, ...hiddenIds] }: Abbreviation): Molecule {
+function abbreviateGroup(
+  molecule: Molecule,
+  { symbol, parentId, atomIds: [rootId, ...hiddenIds] }: Abbreviation,
+): Molecule {
   const atoms = molecule.atoms
     .filter(({ id }) => !hiddenIds.includes(id))
     .map((atom) =>
@@ -90,7 +93,7 @@ export function abbreviateStep(step: MechanismStep, substrate: Molecule): Mechan
   const abbreviations = findAbbreviations(step, substrate);
   return {
     ...step,
-    before: abbreviations.reduce(abbreviate, step.before),
-    after: abbreviations.reduce(abbreviate, step.after),
+    before: abbreviations.reduce(abbreviateGroup, step.before),
+    after: abbreviations.reduce(abbreviateGroup, step.after),
   };
 }

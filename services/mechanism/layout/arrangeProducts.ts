@@ -29,7 +29,7 @@ import { type DrawnFragment, drawFragment } from './drawFragment';
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { placeSkeleton } from './layOutFragment';
 import { getPartnerIds, type StepChanges } from './stepChanges';
-import { untangle } from './untangle';
+import { resolveOverlaps } from './resolveOverlaps';
 
 const PRODUCT_GAP = 1.45;
 const DEPARTURE_STEP = 0.3;
@@ -66,7 +66,7 @@ function completeProduct(product: PlacedMolecule, origins: Coordinates, changes:
     const origin = origins.get(hydrogenId);
     return placeHydrogen(current, hydrogenId, { near: origin ? [origin] : [] });
   }, product);
-  return untangle(placed, { brokenBonds: changes.brokenBonds });
+  return resolveOverlaps(placed, { brokenBonds: changes.brokenBonds });
 }
 
 /** Returns the direction in which `product` leaves: along the bond that it has lost, or else away from `fixed`. */

@@ -68,7 +68,7 @@ function turnDonorLabel(
   return { ...scene, labels: [...otherLabels, ...createAtomLabels(donor, [...bondAngles, targetAngle])] };
 }
 
-export interface DrawingOptions {
+interface DrawingOptions {
   /** The point that the fragment reacts with. */
   target?: Point;
   /** Atoms that no condensed group may hide, besides the active ones. */

@@ -65,7 +65,7 @@ function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId:
   return angles.some(isOutsideRing) ? angles.filter(isOutsideRing) : angles;
 }
 
-export interface HydrogenGoals {
+interface HydrogenGoals {
   /** Points that the hydrogen should be near, such as the atom that it moves to. */
   near?: readonly Point[];
   /** Points that it should be far from, such as the leaving group of an anti elimination. */

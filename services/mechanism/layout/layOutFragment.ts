@@ -21,7 +21,7 @@ import { fanOutBranches, findArrowCorners, makeBondsAdjacent, widenGap } from '.
 import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
-import { untangle } from './untangle';
+import { resolveOverlaps } from './resolveOverlaps';
 
 /** A path of this many atoms has a bond to rotate about. */
 const MIN_FOLDED_PATH_LENGTH = 4;
@@ -92,5 +92,5 @@ export function layOutReactant(molecule: Molecule, changes: StepChanges, referen
     placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
   );
   const paths = findPathsToFold(molecule, changes);
-  return untangle(foldChain(makeRoomForArrows(placed, paths, changes), paths), { rigidAtomIds: paths.flat() });
+  return resolveOverlaps(foldChain(makeRoomForArrows(placed, paths, changes), paths), { rigidAtomIds: paths.flat() });
 }

@@ -48,7 +48,7 @@ const WEIGHTS = {
   offDestination: 0.6,
 };
 
-export interface ReagentPlacement {
+interface ReagentPlacement {
   cost: number;
   draw: () => DrawnFragment;
 }

@@ -16,7 +16,7 @@ const MAX_MOVE_COUNT = 5;
 const MAX_BONDS_PER_END = 4;
 const NEGLIGIBLE_OVERLAP = 0.04;
 
-export interface UntangleOptions {
+interface OverlapOptions {
   /** Pairs that were bonded before the step. */
   brokenBonds?: readonly AtomPair[];
   /** A bond between two of these atoms keeps its direction, and is not rotated about. */
@@ -83,9 +83,9 @@ function listMoves(
 }
 
 /** Rotates about single bonds, and bends them a little, until no two atoms or labels are on top of one another. */
-export function untangle(
+export function resolveOverlaps(
   placed: PlacedMolecule,
-  { brokenBonds = [], rigidAtomIds = [] }: UntangleOptions = {},
+  { brokenBonds = [], rigidAtomIds = [] }: OverlapOptions = {},
 ): PlacedMolecule {
   const findOverlaps = createOverlapFinder(placed, brokenBonds);
   const getTotalDepth = (overlaps: readonly Overlap[]): number => sumBy(overlaps, ({ depth }) => depth);
