@@ -20,7 +20,7 @@ import { formatPolygon, formatSegments, SVG_SCALE } from './svgPaths';
 
 const CHARGE_SIGN_RADIUS = 0.55 * CHARGE_RADIUS;
 
-export function BondPaths({ bonds, color }: { bonds: readonly BondShape[]; color: string }): ReactElement {
+function BondPaths({ bonds, color }: { bonds: readonly BondShape[]; color: string }): ReactElement {
   const lines = formatSegments(bonds.flatMap((bond) => bond.segments));
   const wedges = bonds.map(({ polygon }) => (polygon ? formatPolygon(polygon) : '')).join('');
   return (

@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 import { MoleculeView } from './MoleculeView';
 
 const MAX_ZOOM = 5;
-const FULL_SCREEN_BOND_LENGTH = 72;
+const FULL_SCREEN_BOND_LENGTH = 100;
 
 interface FigureContent {
   panels: readonly { picture: Picture; caption?: string }[];

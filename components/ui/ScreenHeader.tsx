@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { Text } from './Text';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   title?: string;
   /** `close` is for a task that covers the screen it came from. */
   dismissal?: 'back' | 'close';

@@ -23,9 +23,7 @@ const DRAWINGS = {
     dashed: '',
     accent: 'M70 40 V52 M60 78 L56 86 M80 78 L84 86 M70 78 V90',
   },
-  locked: { ink: `${HEXAGON} M70 42 V62`, dashed: '', accent: 'M96 52 H126 V76 H96 Z M102 52 V44 a9 9 0 0 1 18 0 V52' },
   done: { ink: `${HEXAGON} M70 42 V62 M50 31 L34 40 M34 64 L50 73`, dashed: '', accent: 'M96 54 L106 64 L126 40' },
-  loading: { ink: `${HEXAGON} M70 42 V62`, dashed: '', accent: 'M86 48 Q112 22 118 62 M110 56 L118 64 L124 54' },
 };
 
 export type IllustrationName = keyof typeof DRAWINGS;

@@ -13,7 +13,7 @@ interface StateMessageProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** An empty, error, loading or locked state: a drawing, one sentence and one action. */
+/** An empty, error or finished state: a drawing, one sentence and one action. */
 export function StateMessage({ illustration, message, detail, action }: StateMessageProps): ReactElement {
   return (
     <View style={styles.container}>

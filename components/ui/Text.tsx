@@ -8,7 +8,7 @@ import { useColors } from '../theme/useTheme';
 /** Headings are already large, so they grow less than body text with the system text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2, title: 1.4, heading: 1.6 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   isCentered?: boolean;

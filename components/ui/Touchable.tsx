@@ -4,7 +4,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../theme/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -28,7 +28,7 @@ export function getBondsAt({ bonds }: Drawing, atomId: AtomId): DrawingBond[] {
   return bonds.filter(({ a, b }) => a === atomId || b === atomId);
 }
 
-export function getOtherAtomId({ a, b }: DrawingBond, atomId: AtomId): AtomId {
+function getOtherAtomId({ a, b }: DrawingBond, atomId: AtomId): AtomId {
   return a === atomId ? b : a;
 }
 

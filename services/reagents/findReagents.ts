@@ -47,7 +47,7 @@ function findMatchingReagents(kinds: readonly GroupKind[]): Reagent[] {
 }
 
 /** Returns the reagents whose patterns match one of `molecules`, the most common first. */
-export function findApplicableReagents(molecules: readonly Molecule[]): Reagent[] {
+function findApplicableReagents(molecules: readonly Molecule[]): Reagent[] {
   const kinds = molecules.flatMap(classifyGroups).map((group) => group.kind);
   const commonIds = COMMON_REAGENTS.filter(({ groupKinds }) => groupKinds.some((kind) => kinds.includes(kind))).flatMap(
     ({ reagentIds }) => reagentIds,

@@ -1,6 +1,5 @@
 import { formatSubscript } from '../../../utils/text';
 import {
-  type AtomId,
   getAtom,
   getBondOrder,
   getConnectedAtomIds,
