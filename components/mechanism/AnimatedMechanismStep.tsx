@@ -8,11 +8,11 @@ import { createTimeline, getMorphProgress, getPictureOpacity } from '../../servi
 import { AnimatedArrow } from './AnimatedArrow';
 import { FigureCanvas } from './FigureCanvas';
 import { MorphingShapes } from './MorphingShapes';
-import { type FigureColorProps, useFigureColors } from './useFigureColors';
+import { useFigureColors } from './useFigureColors';
 import { useFigureScale } from './useFigureScale';
 import { type Playback, usePlaybackClock } from './usePlaybackClock';
 
-interface AnimatedMechanismStepProps extends FigureColorProps {
+interface AnimatedMechanismStepProps {
   frame: StepFrame;
   playback?: Playback;
   /** In points, on a phone. */
@@ -27,9 +27,8 @@ export const AnimatedMechanismStep = memo(function AnimatedMechanismStep({
   frame,
   playback = 'once',
   maxBondLength = 68,
-  ...colorProps
 }: AnimatedMechanismStepProps): ReactElement {
-  const colors = useFigureColors(colorProps);
+  const colors = useFigureColors();
   const scale = useFigureScale();
   const timeline = useMemo(() => createTimeline(frame.arrows.length), [frame]);
   const elapsedMs = usePlaybackClock(playback, timeline);

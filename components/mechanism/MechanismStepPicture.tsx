@@ -6,9 +6,9 @@ import { SceneShapes } from '../molecule/SceneShapes';
 import { formatPolygon } from '../molecule/svgPaths';
 import { ElectronDots, formatPolyline, HEAD_PROPS, SHAFT_PROPS } from './arrowParts';
 import { FigureCanvas } from './FigureCanvas';
-import { type FigureColorProps, useFigureColors } from './useFigureColors';
+import { useFigureColors } from './useFigureColors';
 
-interface MechanismStepPictureProps extends FigureColorProps {
+interface MechanismStepPictureProps {
   frame: StepFrame;
   /** In points. */
   maxBondLength?: number;
@@ -18,12 +18,11 @@ interface MechanismStepPictureProps extends FigureColorProps {
 export const MechanismStepPicture = memo(function MechanismStepPicture({
   frame,
   maxBondLength = 36,
-  ...colorProps
 }: MechanismStepPictureProps): ReactElement {
-  const colors = useFigureColors(colorProps);
+  const colors = useFigureColors();
   return (
     <FigureCanvas bounds={frame.stillBounds} description={frame.description} maxBondLength={maxBondLength}>
-      <SceneShapes scene={frame.before.scene} inkColor={colorProps.inkColor} />
+      <SceneShapes scene={frame.before.scene} />
       {frame.electrons.map((electrons, index) => (
         <ElectronDots key={index} electrons={electrons} colors={colors} />
       ))}

@@ -1,11 +1,5 @@
-import { type ColorRole, getElementColorRole } from '../theme/colors';
+import { getElementColorRole } from '../theme/colors';
 import { useColors } from '../theme/useTheme';
-
-export interface FigureColorProps {
-  /** Draws bonds and labels in one color, for a picture on a colored ground. */
-  inkColor?: ColorRole;
-  arrowColor?: ColorRole;
-}
 
 export interface FigureColors {
   ink: string;
@@ -14,12 +8,12 @@ export interface FigureColors {
   getLabelColor: (element: string) => string;
 }
 
-export function useFigureColors({ inkColor, arrowColor = 'accent' }: FigureColorProps): FigureColors {
+export function useFigureColors(): FigureColors {
   const colors = useColors();
   return {
-    ink: colors[inkColor ?? 'text'],
-    arrow: colors[arrowColor],
-    restingElectron: colors[inkColor ?? 'textSecondary'],
-    getLabelColor: (element) => colors[inkColor ?? getElementColorRole(element)],
+    ink: colors.text,
+    arrow: colors.accent,
+    restingElectron: colors.textSecondary,
+    getLabelColor: (element) => colors[getElementColorRole(element)],
   };
 }

@@ -9,7 +9,6 @@ import {
   getHeavyNeighborIds,
   getHydrogenIds,
   hasAtom,
-  isCarbonylCarbon,
   type Molecule,
 } from '../chemistry/molecule';
 import { type Coordinates, parseBundledSmiles } from '../chemistry/openChemLib';
@@ -18,7 +17,7 @@ import { findCondensedGroups } from './condensedGroups';
 import type { DepictedAtom, Depiction, PlacedMolecule } from './depiction';
 import { getInnerBridges } from './layout/bridges';
 import { layOutMolecule } from './layOutMolecule';
-import { placeHydrogens } from './placeHydrogens';
+import { getAldehydeHydrogenIds, placeHydrogens } from './placeHydrogens';
 import { assignWedges } from './wedges';
 
 export interface DepictionOptions {
@@ -36,12 +35,6 @@ function getRingFusionHydrogenIds(molecule: Molecule): AtomId[] {
         !getInnerBridges(molecule).some(({ bridgeheadIds }) => bridgeheadIds.includes(id)) &&
         getHeavyNeighborIds(molecule, id).every((atomId) => findSmallestRing(molecule, [id, atomId])),
     )
-    .flatMap(({ id }) => getHydrogenIds(molecule, id));
-}
-
-function getAldehydeHydrogenIds(molecule: Molecule): AtomId[] {
-  return molecule.atoms
-    .filter(({ id }) => isCarbonylCarbon(molecule, id))
     .flatMap(({ id }) => getHydrogenIds(molecule, id));
 }
 

@@ -1,10 +1,11 @@
+import { presentProblem } from '../../dev/predict/predictCase';
 import { readDrawnSmiles, toCanonicalSmiles } from '../../dev/predict/rdkit';
 import { TEXTBOOK_CASES } from '../../tests/support/textbookCases';
 import { getAngle, getAngleDifference, getDistance } from '../../utils/geometry';
 import { isCompatibleMolecule } from '../chemistry/isomorphism';
 import { parseSmiles } from '../chemistry/openChemLib';
 import { rewriteMolecule } from '../chemistry/rewriteMolecule';
-import { drawMolecule, placeMolecule } from './depictMolecule';
+import { depictMolecule, drawMolecule, placeMolecule } from './depictMolecule';
 import { findOverlaps } from './layout/layoutDefects';
 import { readDrawing } from './readDrawing';
 
@@ -44,6 +45,12 @@ test('a bond that becomes triple is drawn straight', () => {
     placeMolecule(product, reactant.coordinates).coordinates.get(atomId),
   );
   expect(getAngleDifference(getAngle(center, first), getAngle(center, last))).toBeCloseTo(Math.PI);
+});
+
+test('an opened ring leaves room for its aldehyde hydrogens', () => {
+  const [product] = presentProblem({ reactant: 'OC1CCCC1O', reagentIds: ['naio4'] }).stages[0].products;
+  const coordinates = new Map(depictMolecule(product).atoms.map((atom) => [atom.id, atom]));
+  expect(findOverlaps({ molecule: product.molecule, coordinates })).toEqual([]);
 });
 
 test('two adjacent wedges on one center are contradictory', () => {

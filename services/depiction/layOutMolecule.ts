@@ -11,6 +11,7 @@ import { findOverlaps, showsStoredGeometry } from './layout/layoutDefects';
 import { LayoutGrower } from './layout/LayoutGrower';
 import { orientLayout } from './layout/orientLayout';
 import { resolveOverlaps } from './layout/resolveOverlaps';
+import { getAldehydeHydrogenIds, placeHydrogens } from './placeHydrogens';
 
 /** In square bond lengths. */
 const MAX_MEAN_FIT_ERROR = 0.8;
@@ -20,7 +21,8 @@ function growLayout(molecule: Molecule, reference: Coordinates): Coordinates | u
   // Bending would disturb a reference drawing, for which a fresh layout is the better remedy.
   const coordinates = reference.size === 0 ? resolveOverlaps({ molecule, coordinates: grown }) : grown;
   const placed = { molecule, coordinates };
-  return showsStoredGeometry(placed) && findOverlaps(placed).length === 0 ? coordinates : undefined;
+  const drawn = { molecule, coordinates: placeHydrogens(placed, getAldehydeHydrogenIds(molecule)) };
+  return showsStoredGeometry(placed) && findOverlaps(drawn).length === 0 ? coordinates : undefined;
 }
 
 /** OpenChemLib draws a chain atom with four bonds as a cross. A textbook continues the zigzag and fans out the other two. */

@@ -1,6 +1,6 @@
 import { maxBy } from '../../utils/collections';
 import { getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../utils/geometry';
-import { type AtomId, getNeighborIds } from '../chemistry/molecule';
+import { type AtomId, getHydrogenIds, getNeighborIds, isCarbonylCarbon, type Molecule } from '../chemistry/molecule';
 import type { Coordinates } from '../chemistry/openChemLib';
 import type { PlacedMolecule } from './depiction';
 
@@ -14,6 +14,13 @@ function getCandidateAngles(bondAngles: readonly number[], isLinear: boolean): n
   const gaps = getAngularGaps(bondAngles);
   const usableGaps = gaps.filter(({ width }, index) => index === 0 || (bondAngles.length > 2 && width > MIN_GAP_ANGLE));
   return usableGaps.map(({ startAngle, width }) => startAngle + width / 2);
+}
+
+/** A textbook draws these although the formula is skeletal. */
+export function getAldehydeHydrogenIds(molecule: Molecule): AtomId[] {
+  return molecule.atoms
+    .filter(({ id }) => isCarbonylCarbon(molecule, id))
+    .flatMap(({ id }) => getHydrogenIds(molecule, id));
 }
 
 /** Adds coordinates for each of `hydrogenIds` that has none, in the emptiest direction around its parent atom. */
