@@ -47,6 +47,8 @@ export const GROUP_NAMES = {
   arylEther: 'aryl ether',
   /** [C, O, C] */
   epoxide: 'epoxide',
+  /** [C, O, C] of a four-membered ring. */
+  oxetane: 'oxetane',
   /** [C, O, O] */
   acetal: 'acetal',
   /** [C, O bearing H, O] */

@@ -64,6 +64,18 @@ describe('locked chairs and larger rings', () => {
       'naome_meoh',
       'CO[C@@H]1C[C@@H](C(C)(C)C)CC[C@H]1O',
     ],
-    ['an oxetane is not an inert ether', 'C1COC1', 'phmgbr', 'unsupported'],
+    ['an oxetane is not an inert ether', 'C1COC1', 'naoh_heat', 'unsupported'],
   ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
+});
+
+describe('oxetane opening', () => {
+  test.each([
+    ['a Grignard reagent gains three carbons', 'C1COC1', 'memgbr', 'CCCCO'],
+    ['the spared stereocenter is retained', 'C[C@H]1CCO1', 'memgbr', 'CCC[C@H](C)O'],
+    ['two equivalent CH₂ groups give a racemate', 'CC1COC1', 'memgbr', 'CC[C@H](C)CO CC[C@@H](C)CO'],
+    ['a quaternary neighbor is outside the rules', 'CC1(C)COC1', 'memgbr', 'unsupported'],
+    ['an OH quenches the Grignard reagent', 'OCC1COC1', 'memgbr', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
+    expectOutcome(reactant, reagents, expected);
+  });
 });

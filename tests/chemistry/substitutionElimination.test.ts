@@ -125,3 +125,14 @@ describe('tethered amines and dilute acid', () => {
     ['water does not stop at the hemiacetal of an α-halo ether', 'ClCOC', 'h2o', 'unsupported'],
   ])('%s', (...[, reactant, reagents, expected]) => expectOutcome(reactant, reagents, expected));
 });
+
+describe('α-halo acids with hydroxide', () => {
+  test.each([
+    ['the halide is displaced and the acid returns in the workup', 'CCC(Br)C(=O)O', 'naoh_h2o', 'CCC(O)C(=O)O'],
+    ['heat changes nothing without a β-hydrogen', 'ClCC(=O)O', 'naoh_heat', 'OCC(=O)O'],
+    ['the configuration of a stereocenter is not settled', 'C[C@H](Br)C(=O)O', 'naoh_h2o', 'unsupported'],
+    ['a tertiary α carbon is outside the rules', 'CC(C)(Br)C(=O)O', 'naoh_h2o', 'unsupported'],
+  ])('%s', (_rule, ...[reactant, reagents, expected]) => {
+    expectOutcome(reactant, reagents, expected);
+  });
+});

@@ -154,8 +154,8 @@ export const matchOxygenOrSulfur: GroupMatcher = (molecule, atomId) => {
   if (carbonIds.length === 1) return createFor({ sulfur: 'thiol', aryl: 'phenol', alkyl: 'alcohol' });
   if (findSmallestRing(molecule, [atomId])?.length === 3)
     return element === 'O' ? createMatch('epoxide', atomIds, atomId) : undefined;
-  // A four-membered ring is strained enough to open, but no rule covers it.
-  if (findSmallestRing(molecule, [atomId])?.length === 4) return undefined;
+  if (findSmallestRing(molecule, [atomId])?.length === 4)
+    return element === 'O' ? createMatch('oxetane', atomIds, atomId) : undefined;
   return createFor({ sulfur: 'sulfide', aryl: 'arylEther', alkyl: 'ether' });
 };
 

@@ -140,7 +140,11 @@ export function substituteHydrogen(electrophile: Electrophile, reagent: Reagent,
   const cation = findPiPartnerId(mechanism.molecule, carbon) as AtomId;
   const [hydrogen] = getHydrogenIds(mechanism.molecule, carbon);
   const roles = { ...electrophile.roles, electrophile: electrophile.atomId, carbon, cation, hydrogen };
-  const values = { electrophile: getElectrophileText(electrophile, reagent).name, base: electrophile.baseName };
+  const values = {
+    electrophile: getElectrophileText(electrophile, reagent).name,
+    base: electrophile.baseName,
+    catalystFate: electrophile.kind === 'acylation' ? TEXT.catalystFates.bound : TEXT.catalystFates.released,
+  };
   mechanism.applyStep(electrophile.attackStep, selectRoles(electrophile.attackStep, roles), values);
   const areniumIon = mechanism.molecule;
   mechanism.applyStep(electrophile.deprotonationStep, selectRoles(electrophile.deprotonationStep, roles), values);

@@ -48,10 +48,11 @@ export function substituteWithNeutralNucleophile(
 /** Replaces the leaving group of `site`, without workup. Hydroxide ends at the carboxylate. */
 export function cleaveWithAnion({ context, mechanism }: SiteReaction, site: FunctionalGroup): void {
   const nucleophile = getSpecies(context.reagent, 'nucleophile');
+  const leavingGroup = getLeavingGroupName(mechanism.molecule, site).replace(/^an? /, 'the ');
   const addedId = replaceLeavingGroup(mechanism, nucleophile, site).nucleophile;
   if (getHydrogenIds(mechanism.molecule, addedId).length > 0) {
     const isLeavingGroupBasic = ['ester', 'amide', 'imide'].includes(site.kind);
-    const base = isLeavingGroupBasic ? { atomId: site.atomIds[2], name: 'the leaving group' } : nucleophile;
+    const base = isLeavingGroupBasic ? { atomId: site.atomIds[2], name: leavingGroup } : nucleophile;
     deprotonate(mechanism, addedId, { base, site: 'the acid’s oxygen', purpose: PURPOSES.carboxylate });
   }
 }

@@ -92,7 +92,9 @@ export function getLeavingGroupName(molecule: Molecule, { kind, atomIds: [, , le
   if (kind === 'acidHalide') return getHalideName(getElement(molecule, leavingId));
   if (kind === 'anhydride') return 'a carboxylate';
   if (kind !== 'ester') return 'a nitrogen anion';
-  return getNeighborIds(molecule, leavingId).some((id) => isAromatic(molecule, id)) ? 'a phenoxide' : 'an alkoxide';
+  if (getNeighborIds(molecule, leavingId).some((id) => isAromatic(molecule, id))) return 'a phenoxide';
+  const isMethyl = getNeighborIds(molecule, leavingId).some((id) => getHydrogenIds(molecule, id).length === 3);
+  return isMethyl ? 'methoxide' : 'an alkoxide';
 }
 
 /** Adds `participant` to an acid derivative and expels the leaving group, which restores the C=O. */

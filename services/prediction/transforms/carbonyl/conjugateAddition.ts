@@ -13,6 +13,7 @@ import {
   getHydrogenIds,
   getNeighborIds,
   getSubstituentIds,
+  type Molecule,
 } from '../../../chemistry/molecule';
 import { rewriteMolecule } from '../../../chemistry/rewriteMolecule';
 import { findSmallestRing, isInBridgedRing } from '../../../chemistry/rings';
@@ -22,7 +23,7 @@ import { Mechanism } from '../../mechanism/Mechanism';
 import { deprotonate, HYDRONIUM } from '../../mechanism/protonTransfers';
 import { getCarbonDegree } from '../../naming';
 import { isAldehydeOrKetone } from '../../selectivity/acidity';
-import type { Figure, Transform, TrapCandidate } from '../../types';
+import type { Figure, Panel, Transform, TransformContext, TrapCandidate } from '../../types';
 import { substituteWithNeutralNucleophile } from './acylSteps';
 import {
   attackBetaCarbon,
@@ -111,20 +112,57 @@ function findConjugateAdditionTraps(
   ];
 }
 
-/** Cuprates and amines. */
-export const applyConjugateAddition: Transform = (context) => {
-  const { molecule, groups, sites, reagent } = context;
-  const [site] = sites;
-  const [alphaId, betaId, carbonId] = site.atomIds;
-  const acceptors = filterGroups(groups, ...ACCEPTOR_KINDS).filter(
-    ({ atomIds }) => getBondOrder(molecule, alphaId, atomIds[0]) > 0,
-  );
-  const acceptor = acceptors.find(({ atomIds }) => atomIds[0] === carbonId);
+/** Returns the groups of `kinds` on the α carbon of the first site. */
+export function findAcceptors(
+  { molecule, groups, sites }: TransformContext,
+  kinds: readonly GroupKind[],
+): FunctionalGroup[] {
+  const [alphaId] = sites[0].atomIds;
+  return filterGroups(groups, ...kinds).filter(({ atomIds }) => getBondOrder(molecule, alphaId, atomIds[0]) > 0);
+}
+
+/** Whether one unbridged carbon is electron-poor, with no group on it that extends or reverses the polarization. */
+export function hasSingleBetaCarbon({ molecule, sites }: TransformContext): boolean {
+  const [alphaId, betaId] = sites[0].atomIds;
   const hasCompetingEnd = getSubstituentIds(molecule, betaId, alphaId).some(
     (id) =>
       isAcceptorAtom(molecule, id) || isAlkeneCarbon(molecule, id) || !['C', 'H'].includes(getElement(molecule, id)),
   );
-  if (!acceptor || sites.length > 1 || hasCompetingEnd || isInBridgedRing(molecule, betaId)) return UNSUPPORTED;
+  return sites.length === 1 && !hasCompetingEnd && !isInBridgedRing(molecule, betaId);
+}
+
+function getAnnotations({ atomIds: [alphaId, betaId] }: FunctionalGroup): Panel['annotations'] {
+  return [
+    { atomId: alphaId, text: 'α' },
+    { atomId: betaId, text: 'β' },
+  ];
+}
+
+/** Sets `molecule` beside its resonance form with the positive charge on the β carbon. */
+export function buildResonanceFigure(molecule: Molecule, site: FunctionalGroup, acceptor: FunctionalGroup): Figure {
+  const [alphaId, betaId] = site.atomIds;
+  const [carbonId, heteroatomId] = acceptor.atomIds;
+  const polarized = applyArrows(molecule, [
+    { from: [alphaId, betaId], to: [alphaId, carbonId], electronCount: 2 },
+    { from: [carbonId, heteroatomId], to: [heteroatomId], electronCount: 2 },
+  ]);
+  return {
+    kind: 'resonance',
+    panels: [
+      { molecule, highlightedAtomIds: [betaId], annotations: getAnnotations(site) },
+      { molecule: polarized, highlightedAtomIds: [betaId] },
+    ],
+  };
+}
+
+/** Cuprates and amines. */
+export const applyConjugateAddition: Transform = (context) => {
+  const { molecule, sites, reagent } = context;
+  const [site] = sites;
+  const [, betaId, carbonId] = site.atomIds;
+  const acceptors = findAcceptors(context, ACCEPTOR_KINDS);
+  const acceptor = acceptors.find(({ atomIds }) => atomIds[0] === carbonId);
+  if (!acceptor || !hasSingleBetaCarbon(context)) return UNSUPPORTED;
   const reaction = startReaction(context, site, { acceptor: GROUP_NAMES[acceptor.kind] });
   const addedId = addConjugately(reaction.mechanism, getSpecies(reagent, 'nucleophile'), site);
   const isAmine = getElement(reaction.mechanism.molecule, addedId) === 'N';
@@ -133,24 +171,6 @@ export const applyConjugateAddition: Transform = (context) => {
     getNeighborIds(molecule, betaId).every((id) => findSmallestRing(molecule, [betaId, id]));
   if (isAmine && isRingFusion) return UNSUPPORTED;
   const text = isAmine ? TEXT.amineConjugate : TEXT.cuprateConjugate;
-  const annotations = [
-    { atomId: alphaId, text: 'α' },
-    { atomId: betaId, text: 'β' },
-  ];
-  const buildResonanceFigure = (): Figure => {
-    const heteroatomId = acceptor.atomIds[1];
-    const polarized = applyArrows(molecule, [
-      { from: [alphaId, betaId], to: [alphaId, carbonId], electronCount: 2 },
-      { from: [carbonId, heteroatomId], to: [heteroatomId], electronCount: 2 },
-    ]);
-    return {
-      kind: 'resonance',
-      panels: [
-        { molecule, highlightedAtomIds: [betaId], annotations },
-        { molecule: polarized, highlightedAtomIds: [betaId] },
-      ],
-    };
-  };
   return {
     status: 'reacted',
     reactionId: isAmine ? 'amine_conjugate_addition' : 'cuprate_conjugate_addition',
@@ -161,8 +181,12 @@ export const applyConjugateAddition: Transform = (context) => {
         summary: text.summary,
         labelIds: ['conjugateAddition'],
         factors: [
-          buildFactor(text.factor, reaction.values, buildMoleculeFigure(molecule, [betaId, carbonId], annotations)),
-          buildFactor(TEXT.betaCarbon, reaction.values, buildResonanceFigure()),
+          buildFactor(
+            text.factor,
+            reaction.values,
+            buildMoleculeFigure(molecule, [betaId, carbonId], getAnnotations(site)),
+          ),
+          buildFactor(TEXT.betaCarbon, reaction.values, buildResonanceFigure(molecule, site, acceptor)),
           ...explainFaces(reaction, betaId),
         ],
       }),

@@ -9,6 +9,7 @@ import { applyConjugateAddition } from './conjugateAddition';
 import { applyCuprateAcylation, applyCuprateCoupling } from './cuprateCoupling';
 import { applyCarbanionCapture, applyGrignardFormation } from './grignardReagent';
 import { applyHydrideReduction, applyPartialReduction } from './hydrideReduction';
+import { applyHydrogenHalideAddition } from './hydrogenHalideAddition';
 import { applyImideHydrolysis } from './imideHydrolysis';
 import { applyLactonization } from './lactonization';
 import { applyThionylChloride } from './thionylChloride';
@@ -23,6 +24,7 @@ export const CARBONYL_TRANSFORMS: Record<string, Transform> = {
   acetylideAddition: applyAcetylideAddition,
   cyanohydrinFormation: applyCyanohydrinFormation,
   conjugateAddition: applyConjugateAddition,
+  hydrogenHalideAddition: applyHydrogenHalideAddition,
   cuprateCoupling: applyCuprateCoupling,
   cuprateAcylation: applyCuprateAcylation,
   wittigReaction: applyWittigReaction,

@@ -5,22 +5,18 @@ import { getElement, getNeighborIds } from '../../../chemistry/molecule';
 import type { Transform } from '../../types';
 import { explainOpening, findOpeningTraps } from './explainOpening';
 import { getImpliedStereoisomers } from './fusedEpoxide';
-import { openEpoxide } from './ringOpening';
+import { getEnds, openEpoxide } from './ringOpening';
 import { selectEnd } from './selectEnd';
 
 /** Acid attacks these too, but far more slowly than a strained ring. */
 const SLOWER_IN_ACID: GroupKind[] = ['alkene', 'ether', 'arylEther', 'internalAlkyne', 'terminalAlkyne'];
 /** These protonate a carbanion before it can attack. */
-const PROTON_SOURCES: GroupKind[] = ['alcohol', 'phenol', 'thiol', 'carboxylicAcid', 'amine', 'terminalAlkyne'];
+export const PROTON_SOURCES: GroupKind[] = ['alcohol', 'phenol', 'thiol', 'carboxylicAcid', 'amine', 'terminalAlkyne'];
 
 export const applyEpoxideOpening: Transform = (context) => {
   const { molecule, reagent, sites, groups } = context;
   if (sites.length > 1) return { status: 'unsupported' };
-  const [firstId, oxygen, secondId] = sites[0].atomIds;
-  const ends = [
-    { carbon: firstId, otherCarbon: secondId, oxygen },
-    { carbon: secondId, otherCarbon: firstId, oxygen },
-  ];
+  const ends = getEnds(sites[0]);
   const isAcidic = hasTrait(reagent, 'acidic');
   const choice = selectEnd(molecule, ends, isAcidic);
   if (!choice) return { status: 'unsupported' };

@@ -2,6 +2,7 @@ import { getSpecies, hasTrait } from '../../../../data/reagents';
 import type { Reagent } from '../../../../data/schemas';
 import STEPS from '../../../../data/steps/epoxide.json';
 import TEXT from '../../../../data/text/epoxide.json';
+import type { FunctionalGroup } from '../../../chemistry/groups/functionalGroup';
 import {
   type AtomId,
   getAtom,
@@ -32,6 +33,13 @@ export interface Attacker {
 export interface Opening {
   mechanism: Mechanism;
   nucleophileId: AtomId;
+}
+
+export function getEnds({ atomIds: [firstId, oxygen, secondId] }: FunctionalGroup): EpoxideEnd[] {
+  return [
+    { carbon: firstId, otherCarbon: secondId, oxygen },
+    { carbon: secondId, otherCarbon: firstId, oxygen },
+  ];
 }
 
 export function attackEpoxide(mechanism: Mechanism, { carbon, oxygen }: EpoxideEnd, attacker: Attacker): void {

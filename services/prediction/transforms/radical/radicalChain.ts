@@ -1,7 +1,7 @@
 import { getSpecies, hasTrait } from '../../../../data/reagents';
 import type { Reagent } from '../../../../data/schemas';
 import STEPS from '../../../../data/steps/radical.json';
-import { type AtomId, type AtomPair, getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
+import { type AtomId, type AtomPair, getElement, getHydrogenIds, type Molecule } from '../../../chemistry/molecule';
 import { Mechanism } from '../../mechanism/Mechanism';
 import { retainStableGeometry } from '../../mechanism/stereoFilters';
 import { type AlkeneDescription, describeAlkene } from '../../selectivity/alkeneStability';
@@ -33,7 +33,11 @@ export function brominateSite(molecule: Molecule, reagent: Reagent, site: Radica
   const source = getSpecies(reagent, 'electrophile');
   const mechanism = new Mechanism(molecule);
   const [bromineAtom, initiatorPartner] = mechanism.addSpecies(source.smiles);
-  mechanism.applyStep(STEPS.initiation, { bromine: bromineAtom, partner: initiatorPartner }, { source: source.name });
+  mechanism.applyStep(
+    STEPS.initiation,
+    { bromine: bromineAtom, partner: initiatorPartner },
+    { source: source.name, partnerElement: getElement(mechanism.molecule, initiatorPartner) },
+  );
   const [hydrogen] = getHydrogenIds(molecule, carbon);
   mechanism.applyStep(STEPS.abstraction, { bromine: bromineAtom, hydrogen, carbon }, { radical: radical.name });
   const radicalSpecies = mechanism.molecule;

@@ -5,9 +5,11 @@ import { isHalogen } from '../../../chemistry/elements';
 import { type Atom, getElement, getHeavyAtoms, getNeighborIds } from '../../../chemistry/molecule';
 import { parseBundledSmiles } from '../../../chemistry/openChemLib';
 import { findSmallestRing, isBridgehead } from '../../../chemistry/rings';
+import { HYDROXIDE } from '../../mechanism/protonTransfers';
 import { getCarbonDegree } from '../../naming';
 import { findBetaSites } from './betaSites';
-import { canIonize, isAlphaToCarbonyl, isNeopentyl, type Substrate } from './substrate';
+import { hasConfiguration } from './displacement';
+import { canIonize, isAlphaToCarbonyl, isAlphaToCarboxylicAcid, isNeopentyl, type Substrate } from './substrate';
 
 export type Sn2Cause = keyof typeof TEXT.sn2;
 export type E2Cause = keyof typeof TEXT.e2;
@@ -56,12 +58,27 @@ function chooseAtPrimaryCarbon(substrate: Substrate, reagent: Reagent): Pathway 
   return { kind: 'sn2', cause: 'primaryWithStrongBase' };
 }
 
+/**
+ * A strong base enolizes an α-halo carbonyl compound or adds to it, but a carboxylate resists both. At a stereocenter
+ * the carboxylate can attack first, so inversion or retention depends on the concentration of hydroxide.
+ */
+function chooseBesideCarbonyl(substrate: Substrate, reagent: Reagent): Pathway {
+  const isHydroxide = getSpecies(reagent, 'nucleophile').smiles === HYDROXIDE.smiles;
+  const isDisplaced =
+    isHydroxide &&
+    isAlphaToCarboxylicAcid(substrate) &&
+    substrate.cation.degree < 3 &&
+    !isNeopentyl(substrate) &&
+    !hasConfiguration(substrate);
+  return isDisplaced ? chooseSn2(substrate) : UNSUPPORTED;
+}
+
 function chooseWithStrongBase(substrate: Substrate, reagent: Reagent): Pathway {
   const { degree } = substrate.cation;
   const sites = findBetaSites(substrate);
   const favorsElimination = hasTrait(reagent, 'heated') || hasTrait(reagent, 'bulky');
-  // A strong base enolizes an α-halo carbonyl compound or adds to it, unless the conditions force elimination.
-  if (isAlphaToCarbonyl(substrate) && (sites.length === 0 || !favorsElimination)) return UNSUPPORTED;
+  if (isAlphaToCarbonyl(substrate) && (sites.length === 0 || !favorsElimination))
+    return chooseBesideCarbonyl(substrate, reagent);
   // Between two enones, a bulky base does not reliably follow the Hofmann rule.
   if (isAlphaToCarbonyl(substrate) && hasTrait(reagent, 'bulky') && sites.length > 1) return UNSUPPORTED;
   if (sites.length === 0) {

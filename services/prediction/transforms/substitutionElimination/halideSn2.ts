@@ -20,7 +20,7 @@ import {
 import { planE2 } from './elimination';
 import { getReactiveAtom, isAlkoxide, type Sn2Cause } from './halidePathway';
 import { findCationTraps } from './sn1';
-import { buildSubstrateFigure, type Substrate } from './substrate';
+import { buildSubstrateFigure, isAlphaToCarboxylicAcid, type Substrate } from './substrate';
 
 /** The atom through which students wrongly attach cyanide. */
 const CYANIDE_VIA_NITROGEN = { smiles: 'N#[C-]', name: 'cyanide' };
@@ -30,15 +30,15 @@ function isAmine({ reagent }: TransformContext): boolean {
   return element === 'N' && charge === 0;
 }
 
-/** Returns the COOH that a weakly basic nucleophile turns into its salt. The workup restores it. */
-function findSaltFormingAcids({ reagent, groups }: TransformContext): FunctionalGroup[] {
+/** Returns the COOH that the nucleophile turns into its salt. The workup restores it. */
+function findSaltFormingAcids({ reagent, groups }: TransformContext, substrate: Substrate): FunctionalGroup[] {
   const { element } = getReactiveAtom(getSpecies(reagent, 'nucleophile'));
-  if (hasTrait(reagent, 'strongBase') || isHalogen(element)) return [];
+  if (isHalogen(element) || (hasTrait(reagent, 'strongBase') && !isAlphaToCarboxylicAcid(substrate))) return [];
   return filterGroups(groups, 'carboxylicAcid').slice(0, 1);
 }
 
 function runSn2(context: TransformContext, attack: Attack): Mechanism {
-  const [acid] = findSaltFormingAcids(context);
+  const [acid] = findSaltFormingAcids(context, attack.substrate);
   if (!acid) return displace(attack);
   const start = attack.start.clone();
   deprotonate(start, acid.atomIds[2], { base: attack.nucleophile, site: 'the COOH', purpose: TEXT.acid.salt });
@@ -95,7 +95,7 @@ export function substituteHalide(context: TransformContext, substrate: Substrate
     status: 'reacted',
     reactionId: isAmine(context) ? 'halide_amination' : 'sn2',
     mechanisms: [mechanism],
-    claimedGroups: findSaltFormingAcids(context),
+    claimedGroups: findSaltFormingAcids(context, substrate),
     explain: () => {
       const values = getAttackTextValues(attack);
       const figure = buildSubstrateFigure(substrate);

@@ -1,7 +1,10 @@
 import type { TextValues } from '../../../../utils/text';
 import { isHalogen } from '../../../chemistry/elements';
+import { classifyGroups } from '../../../chemistry/groups/classifyGroups';
+import { filterGroups } from '../../../chemistry/groups/functionalGroup';
 import {
   type AtomId,
+  getBondOrder,
   getConnectedAtomIds,
   getElement,
   getNeighborIds,
@@ -65,6 +68,12 @@ export function countBranchedNeighbors(molecule: Molecule, carbonId: AtomId, exc
 
 export function isAlphaToCarbonyl({ molecule, carbonId }: Substrate): boolean {
   return getNeighborIds(molecule, carbonId, 'C').some((atomId) => isCarbonylCarbon(molecule, atomId));
+}
+
+export function isAlphaToCarboxylicAcid({ molecule, carbonId }: Substrate): boolean {
+  return filterGroups(classifyGroups(molecule), 'carboxylicAcid').some(
+    ({ atomIds }) => getBondOrder(molecule, atomIds[0], carbonId) > 0,
+  );
 }
 
 /** Higher is faster. A π bond on the next atom speeds backside attack, but by less than one alkyl group slows it. */
