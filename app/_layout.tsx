@@ -36,7 +36,8 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={!onboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
+        {/* Not a modal: on iOS, Terms and Privacy would open beneath one. */}
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
       </Stack>
       <UnsavedChangesBanner />
     </GestureHandlerRootView>

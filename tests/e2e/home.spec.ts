@@ -28,7 +28,7 @@ test('the countdown falls at local midnight', async ({ page }) => {
 
 test('a drill that the reminder launched closes to Home', async ({ page }) => {
   await page.goto('/?scenario=reminder_tapped');
-  await page.waitForURL('/drill');
+  await page.waitForURL('/drill?date=*');
   await page.getByRole('button', { name: 'Close' }).tap();
   await expect(page.getByRole('heading', { name: 'Daily Drill' })).toBeVisible();
 });
