@@ -10,7 +10,7 @@ test('a missing value is named in the error', () => {
   expect(() => fillText('{base} attacks')).toThrow('values.base is missing');
 });
 
-test.each(['mCPBA', 'tert-butoxide', 'α-hydrogen'])('%s keeps its case at the start of a sentence', (name) => {
+test.each(['mCPBA', 'α-hydrogen'])('%s keeps its case at the start of a sentence', (name) => {
   expect(capitalize(name)).toBe(name);
 });
 
@@ -34,4 +34,8 @@ test.each([
   [12, '₁₂'],
 ])('the subscript of %i is "%s"', (count, expected) => {
   expect(formatSubscript(count)).toBe(expected);
+});
+
+test('a name with a prefix is capitalized after it', () => {
+  expect(capitalize('tert-butoxide')).toBe('tert-Butoxide');
 });

@@ -2,9 +2,12 @@ export type TextValues = Readonly<Record<string, string | number>>;
 
 const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 
-/** Upper-cases the first letter, except in a name whose case is part of its spelling (mCPBA, tert-butoxide, α). */
+/** Upper-cases the first letter as chemists do: after a prefix (tert-Butoxide), and never in mCPBA or α-hydrogen. */
 export function capitalize(text: string): string {
-  return /^[a-z](?![A-Z]|-|ert-)/.test(text) ? text[0].toUpperCase() + text.slice(1) : text;
+  return text.replace(
+    /^(tert-|[a-z]-)?([a-z])(?![A-Z])/,
+    (_match, prefix: string | undefined, initial: string) => (prefix ?? '') + initial.toUpperCase(),
+  );
 }
 
 /** Replaces each `{name}` with `values.name`. `{Name}` inserts the same value, capitalized. */
