@@ -97,14 +97,12 @@ function Highlights({ segments, color }: { segments: readonly Segment[]; color: 
 export interface SceneShapesProps {
   scene: Scene;
   highlightColor?: ColorRole;
-  /** Draws bonds and labels in one color, for a picture on a colored ground. */
-  inkColor?: ColorRole;
 }
 
 /** Draws a scene inside an `Svg` whose units are `SVG_SCALE` per bond length. */
-export function SceneShapes({ scene, highlightColor = 'highlight', inkColor }: SceneShapesProps): ReactElement {
+export function SceneShapes({ scene, highlightColor = 'highlight' }: SceneShapesProps): ReactElement {
   const colors = useColors();
-  const ink = colors[inkColor ?? 'text'];
+  const ink = colors.text;
   return (
     <G>
       {scene.highlights.length > 0 && <Highlights segments={scene.highlights} color={colors[highlightColor]} />}
@@ -121,7 +119,7 @@ export function SceneShapes({ scene, highlightColor = 'highlight', inkColor }: S
         />
       ))}
       {scene.labels.map((label, index) => (
-        <SceneText key={index} shape={label} color={colors[inkColor ?? getElementColorRole(label.element)]} />
+        <SceneText key={index} shape={label} color={colors[getElementColorRole(label.element)]} />
       ))}
       {scene.charges.map((shape) => (
         <ChargeSymbol key={shape.atomId} shape={shape} color={ink} />
