@@ -3,15 +3,23 @@ import { parseSmiles } from '../chemistry/openChemLib';
 import { predictReaction } from './predictReaction';
 
 test.each([
-  ['an empty structure', '', ['hbr'], 'heavy atoms, received 0'],
-  ['61 heavy atoms', 'C'.repeat(61), ['hbr'], 'heavy atoms, received 61'],
-  ['two fragments', 'CC.CC', ['hbr'], 'received 2 fragments'],
-  ['a carbon with five bonds', 'CC(C)(C)(C)C', ['hbr'], 'illegal valence'],
-  ['no reagent', 'C=CC', [], 'must be 1 to 3, received 0'],
-  ['four reagents', 'C=CC', ['hbr', 'kotbu', 'hbr', 'kotbu'], 'must be 1 to 3, received 4'],
-  ['an unknown reagent', 'C=CC', ['hbr', 'phlogiston'], '"phlogiston"'],
-])('%s is an error that names the value', (_name, smiles, reagentIds, expectedMessage) => {
-  expect(() => predictReaction(parseSmiles(smiles), reagentIds)).toThrow(expectedMessage);
+  { input: 'an empty structure', smiles: '', reagentIds: ['hbr'], message: 'heavy atoms, received 0' },
+  { input: 'a chain of 61 carbons', smiles: 'C'.repeat(61), reagentIds: ['hbr'], message: 'heavy atoms, received 61' },
+  { input: 'a disconnected structure', smiles: 'CC.CC', reagentIds: ['hbr'], message: 'received 2 fragments' },
+  { input: 'a carbon with five bonds', smiles: 'CC(C)(C)(C)C', reagentIds: ['hbr'], message: 'illegal valence' },
+  { input: 'an empty reagent list', smiles: 'C=CC', reagentIds: [], message: 'must be 1 to 3, received 0' },
+  { input: 'a fourth reagent', smiles: 'C=CC', reagentIds: Array(4).fill('hbr'), message: 'received 4' },
+  { input: 'an unknown reagent', smiles: 'C=CC', reagentIds: ['hbr', 'phlogiston'], message: '"phlogiston"' },
+])('$input is an error that names the value', ({ smiles, reagentIds, message }) => {
+  expect(() => predictReaction(parseSmiles(smiles), reagentIds)).toThrow(message);
+});
+
+test('a tert-butyl ester is not shown surviving a strong acid', () => {
+  expectOutcome('C=CCC(=O)OC(C)(C)C', 'hbr', 'unsupported');
+});
+
+test('an acetal in a strained ring is not called inert', () => {
+  expectOutcome('COC1CCO1', 'memgbr', 'unsupported');
 });
 
 test('a group that is neither consumed nor tolerated makes the prediction unsupported', () => {

@@ -18,10 +18,16 @@ export interface SeparatedProducts {
 }
 
 /** Drops the fragments that hold no carbon of `reactant`: spent reagents, solvent and inorganic leaving groups. */
-export function removeReagentFragments(molecule: Molecule, reactant: Molecule): Molecule {
+export function removeReagentFragments(
+  molecule: Molecule,
+  reactant: Molecule,
+  retainedAtomIds: readonly AtomId[] = [],
+): Molecule {
   return joinFragments(
     splitFragments(molecule).filter((fragment) =>
-      fragment.atoms.some(({ id, element }) => element === 'C' && hasAtom(reactant, id)),
+      fragment.atoms.some(
+        ({ id, element }) => (element === 'C' && hasAtom(reactant, id)) || retainedAtomIds.includes(id),
+      ),
     ),
   );
 }

@@ -11,6 +11,7 @@ import {
   collectVerdicts,
   findNoReactionReason,
   getReagentReactions,
+  isCleavedByAcid,
   isRepeating,
   isTolerated,
   selectReaction,
@@ -53,7 +54,7 @@ function includesGroup(groups: readonly FunctionalGroup[], group: FunctionalGrou
 
 /** Redundant stereo stays on a branch, because a later pass can make such a center stereogenic. */
 function getNextBranches(branch: Branch, pass: Pass): Branch[] {
-  const { mechanisms, claimedGroups = [], discardedAtomIds = [], extent } = pass.result;
+  const { mechanisms, claimedGroups = [], discardedAtomIds = [], retainedAtomIds, extent } = pass.result;
   const previousGroups = classifyGroups(branch.molecule);
   const isPending = (group: FunctionalGroup): boolean =>
     includesGroup(previousGroups, group)
@@ -61,7 +62,9 @@ function getNextBranches(branch: Branch, pass: Pass): Branch[] {
       : extent === 'exhaustive';
   return mechanisms
     .flatMap((mechanism) => mechanism.isomers)
-    .map((isomer) => discardFragments(removeReagentFragments(isomer, branch.molecule), discardedAtomIds))
+    .map((isomer) =>
+      discardFragments(removeReagentFragments(isomer, branch.molecule, retainedAtomIds), discardedAtomIds),
+    )
     .flatMap((isomer) => enumerateRevealedCenters(branch.molecule, isomer))
     .map((molecule) => {
       const pendingGroups = isRepeating(pass.result) ? classifyGroups(molecule).filter(isPending) : [];
@@ -82,7 +85,9 @@ function runPass(branch: Branch, reactant: Molecule, { reagentId, isWorkup }: Re
   });
   // A group that an earlier pass has formed is the reagent's own product, so it needs no tolerance.
   const needsRule = (group: FunctionalGroup): boolean =>
-    !isWorkup && includesGroup(classifyGroups(reactant), group) && !isTolerated(group, reagent, verdicts);
+    !isWorkup &&
+    includesGroup(classifyGroups(reactant), group) &&
+    (!isTolerated(group, reagent, verdicts) || isCleavedByAcid(molecule, group, reagent));
 
   const selected = selectReaction(verdicts);
   if (selected) {

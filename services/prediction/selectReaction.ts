@@ -1,9 +1,12 @@
 import { REACTIONS } from '../../data/reactions';
+import { hasTrait } from '../../data/reagents';
 import type { Reaction, Reagent } from '../../data/schemas';
 import type { GroupKind } from '../../data/groupKinds';
 import { uniqueBy } from '../../utils/collections';
 import { memoizeByString } from '../../utils/memoize';
 import type { FunctionalGroup } from '../chemistry/groups/functionalGroup';
+import { getSubstituentIds, type Molecule } from '../chemistry/molecule';
+import { getCarbonDegree } from './naming';
 import { TRANSFORMS_BY_ID } from './transforms';
 import type { ReactedResult, TransformContext, TransformResult } from './types';
 
@@ -73,6 +76,13 @@ function isInert(group: FunctionalGroup, reagent: Reagent, verdicts: readonly Ve
 /** Whether `group` comes through unchanged while another group reacts. */
 export function isTolerated(group: FunctionalGroup, reagent: Reagent, verdicts: readonly Verdict[]): boolean {
   return isInert(group, reagent, verdicts) || reagent.toleratedGroups.includes(group.kind);
+}
+
+/** An ester of a tertiary alcohol loses that group as a cation in strong acid, although other esters survive it. */
+export function isCleavedByAcid(molecule: Molecule, { kind, atomIds }: FunctionalGroup, reagent: Reagent): boolean {
+  if (kind !== 'ester' || !hasTrait(reagent, 'acidic')) return false;
+  const [alkylId] = getSubstituentIds(molecule, atomIds[2], atomIds[0]);
+  return getCarbonDegree(molecule, alkylId) === 3;
 }
 
 /** Returns the reason only where a rule establishes that each of `groups` is inert. */

@@ -80,6 +80,8 @@ export interface ReactedResult {
   extent?: 'once' | 'everyGroup' | 'exhaustive';
   /** The fragments that hold these atoms are degraded further, so they are neither products nor byproducts. */
   discardedAtomIds?: readonly AtomId[];
+  /** The fragments that hold these atoms come from a second molecule of the reactant, so they are products too. */
+  retainedAtomIds?: readonly AtomId[];
   explain: () => Explanation;
   /** Most tempting first. The engine drops duplicates and answers that equal the product. */
   findTraps: () => readonly TrapCandidate[];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** SMILES that hold `(R)` wherever a substituent may go. */
 const SKELETONS = [

@@ -17,6 +17,8 @@ import {
 import { findSmallestRing, isAromatic } from '../rings';
 import type { GroupMatch, GroupMatcher } from './functionalGroup';
 
+const LARGEST_STRAINED_RING_SIZE = 4;
+
 /** Returns a match that covers only `coveredId`, so that the carbons stay available to other groups. */
 function createMatch(kind: GroupKind, atomIds: readonly AtomId[], coveredId: AtomId): GroupMatch {
   return { kind, atomIds, coveredAtomIds: [coveredId] };
@@ -101,6 +103,7 @@ function matchAcetalCarbon(molecule: Molecule, carbonId: AtomId): GroupMatch | u
   );
   const isPlainOxygen = (oxygenId: AtomId): boolean =>
     getAtom(molecule, oxygenId).charge === 0 &&
+    (findSmallestRing(molecule, [oxygenId])?.length ?? Infinity) > LARGEST_STRAINED_RING_SIZE &&
     areSp3OrAromaticCarbons(molecule, getHeavyNeighborIds(molecule, oxygenId));
   if (oxygenIds.length !== 2 || !oxygenIds.every(isPlainOxygen) || getHydrogenIds(molecule, oxygenIds[1]).length > 0)
     return undefined;

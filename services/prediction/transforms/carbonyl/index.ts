@@ -3,6 +3,7 @@ import { applyAcetalFormation } from './acetalFormation';
 import { applyAcetylation } from './acetylation';
 import { applyAcylSubstitution } from './acylSubstitution';
 import { applyAmineCondensation, applyReductiveAmination } from './amineCondensation';
+import { applyCannizzaro } from './cannizzaro';
 import { applyAcetylideAddition, applyCyanohydrinFormation, applyGrignardAddition } from './carbanionAddition';
 import { applyAcetalHydrolysis, applyImineHydrolysis } from './carbonylRelease';
 import { applyConjugateAddition } from './conjugateAddition';
@@ -18,6 +19,7 @@ import { applyWittigReaction } from './wittig';
 export const CARBONYL_TRANSFORMS: Record<string, Transform> = {
   hydrideReduction: applyHydrideReduction,
   partialReduction: applyPartialReduction,
+  cannizzaro: applyCannizzaro,
   grignardFormation: applyGrignardFormation,
   grignardAddition: applyGrignardAddition,
   carbanionCapture: applyCarbanionCapture,
