@@ -11,7 +11,7 @@ export function findShortestPath(
   [startId, endId]: readonly [AtomId, AtomId],
   isBondAllowed: (fromId: AtomId, toId: AtomId) => boolean = () => true,
 ): AtomId[] | undefined {
-  const previousIds = new Int16Array(molecule.nextAtomId).fill(-1);
+  const previousIds = new Array<number>(molecule.nextAtomId).fill(-1);
   const queue = [startId];
   previousIds[startId] = startId;
   for (let index = 0; index < queue.length && previousIds[endId] < 0; index++) {
@@ -29,8 +29,8 @@ export function findShortestPath(
 }
 
 /** Removes terminal atoms until none remains. A degree below 2 marks an atom that is in no ring. */
-function getCoreDegrees(molecule: Molecule): Int8Array {
-  const degrees = new Int8Array(molecule.nextAtomId);
+function getCoreDegrees(molecule: Molecule): number[] {
+  const degrees = new Array<number>(molecule.nextAtomId).fill(0);
   molecule.atoms.forEach((atom) => (degrees[atom.id] = atom.bonds.length));
   const terminalAtoms = molecule.atoms.filter((atom) => atom.bonds.length === 1);
   for (let index = 0; index < terminalAtoms.length; index++) {

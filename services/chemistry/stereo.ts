@@ -67,10 +67,10 @@ export function getMirrorImage(molecule: Molecule): Molecule {
 
 /** Returns each double bond that stores a geometry, lower atom id first. */
 export function getConfiguredDoubleBonds(molecule: Molecule): AtomPair[] {
-  return molecule.atoms.flatMap(({ id, cisReferenceId }): AtomPair[] => {
-    const partnerId = cisReferenceId === undefined ? undefined : findPiPartnerId(molecule, id);
-    return partnerId !== undefined && id < partnerId ? [[id, partnerId]] : [];
-  });
+  return molecule.atoms
+    .filter((atom) => atom.cisReferenceId !== undefined)
+    .map(({ id }): AtomPair => [id, findPiPartnerId(molecule, id) as AtomId])
+    .filter(([id, partnerId]) => id < partnerId);
 }
 
 export function findGeometryFixingRing(molecule: Molecule, doubleBond: AtomPair): Ring | undefined {

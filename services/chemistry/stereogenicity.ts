@@ -35,7 +35,11 @@ function areAllDistinct(molecule: Molecule, atomIds: readonly AtomId[]): boolean
 
 /** True for a carbon with four constitutionally different substituents. */
 export function isChiralityCenter(molecule: Molecule, atomId: AtomId): boolean {
-  return isSp3Carbon(molecule, atomId) && areAllDistinct(molecule, getNeighborIds(molecule, atomId));
+  return (
+    isSp3Carbon(molecule, atomId) &&
+    getHydrogenIds(molecule, atomId).length < 2 &&
+    areAllDistinct(molecule, getNeighborIds(molecule, atomId))
+  );
 }
 
 /** True for a C=C or C=N that has E and Z forms. */
@@ -49,12 +53,11 @@ export function isStereogenicDoubleBond(molecule: Molecule, [firstId, secondId]:
 }
 
 export function getCarbonDoubleBonds(molecule: Molecule): AtomPair[] {
-  return molecule.atoms.flatMap(({ id, element, bonds }) =>
+  // A carbon with four neighbors has no double bond, which excludes most atoms at once.
+  const unsaturatedCarbons = molecule.atoms.filter(({ element, bonds }) => element === 'C' && bonds.length < 4);
+  return unsaturatedCarbons.flatMap(({ id, bonds }) =>
     bonds
-      .filter(
-        ({ neighborId, order }) =>
-          order === 2 && id < neighborId && element === 'C' && getElement(molecule, neighborId) === 'C',
-      )
+      .filter(({ neighborId, order }) => order === 2 && id < neighborId && getElement(molecule, neighborId) === 'C')
       .map(({ neighborId }): AtomPair => [id, neighborId]),
   );
 }
@@ -111,13 +114,7 @@ function countRings(molecule: Molecule, atomId: AtomId): number {
 
 const getUnspecifiedCenterIds = memoizeByIdentity((molecule: Molecule): AtomId[] => {
   const chiralityCenterIds = molecule.atoms
-    .filter(
-      (atom) =>
-        atom.bonds.length === 4 &&
-        !atom.configuration &&
-        getHydrogenIds(molecule, atom.id).length < 2 &&
-        isChiralityCenter(molecule, atom.id),
-    )
+    .filter((atom) => !atom.configuration && isChiralityCenter(molecule, atom.id))
     .map((atom) => atom.id);
   return Array.from(new Set([...chiralityCenterIds, ...getUnspecifiedRingCenterIds(molecule)]));
 });

@@ -2,9 +2,10 @@ import { memoizeByIdentity } from '../../utils/memoize';
 import { type Atom, type AtomId, getElement, getHeavyAtoms, type Molecule } from './molecule';
 import { findSmallestRing } from './rings';
 
+/** Returns 31 bits, which JavaScript engines store as a small integer. */
 function mixHash(value: number): number {
   const mixed = Math.imul(value ^ (value >>> 16), 0x45d9f3b);
-  return Math.imul(mixed ^ (mixed >>> 15), 0x2c1b3c6d) ^ (mixed >>> 13);
+  return (Math.imul(mixed ^ (mixed >>> 15), 0x2c1b3c6d) ^ (mixed >>> 13)) >> 1;
 }
 
 /** Ring membership is included because refinement alone cannot tell decalin from bicyclopentyl. */
@@ -19,14 +20,14 @@ function getInitialHash(molecule: Molecule, { id, element, charge, bonds }: Atom
  * Returns a hash per atom id that is equal for constitutionally equivalent atoms, within one molecule and between
  * isomorphic molecules. Hydrogen counts stand in for bond orders, so both Kekulé forms give the same classes.
  */
-export const getSymmetryClasses = memoizeByIdentity((molecule: Molecule): Int32Array => {
+export const getSymmetryClasses = memoizeByIdentity((molecule: Molecule): readonly number[] => {
   const heavyAtoms = getHeavyAtoms(molecule);
-  let hashes = new Int32Array(molecule.nextAtomId);
+  let hashes = new Array<number>(molecule.nextAtomId).fill(0);
   heavyAtoms.forEach((atom) => (hashes[atom.id] = getInitialHash(molecule, atom)));
   let classCount = 0;
   for (;;) {
     const previousHashes = hashes;
-    const nextHashes = new Int32Array(molecule.nextAtomId);
+    const nextHashes = new Array<number>(molecule.nextAtomId).fill(0);
     const distinctHashes = new Set<number>();
     heavyAtoms.forEach(({ id, bonds }) => {
       let hash = Math.imul(previousHashes[id], 31);

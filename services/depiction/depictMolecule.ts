@@ -95,11 +95,11 @@ export function depictMolecule(
   const stereoLabels = hasStereoLabels ? getCipLabels(molecule) : [];
   const radicalIds = molecule.atoms.filter(isRadical).map(({ id }) => id);
   return {
-    atoms: atoms.map((atom): DepictedAtom => ({
-      ...atom,
-      isRadical: radicalIds.includes(atom.id),
-      group: groupsByRootId.get(atom.id),
-    })),
+    atoms: atoms.map((atom): DepictedAtom => {
+      const group = groupsByRootId.get(atom.id);
+      if (group) return { ...atom, group };
+      return radicalIds.includes(atom.id) ? { ...atom, isRadical: true } : atom;
+    }),
     bonds,
     stereoLabels,
   };

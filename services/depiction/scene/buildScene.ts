@@ -115,7 +115,8 @@ export function buildScene(
   const highlights = createHighlights(depiction, highlightedAtomIds);
   const extremePoints = [
     ...(atoms.length > 0 ? atoms : [{ x: 0, y: 0 }]),
-    ...obstacles.segments.flatMap(({ from, to }) => [from, to]),
+    ...obstacles.segments.map(({ from }) => from),
+    ...obstacles.segments.map(({ to }) => to),
     ...obstacles.boxes.flatMap(getCorners),
     ...highlights.flatMap(({ from }) => getCorners(getBounds([from], HIGHLIGHT_RADIUS))),
   ];
