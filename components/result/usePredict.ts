@@ -7,13 +7,15 @@ import { getPredictionKey } from '../../services/result/predictionKey';
 import { presentPrediction } from '../../services/result/presentPrediction';
 import { useAccess } from '../access/useAccess';
 import { useServices } from '../app/AppServices';
+import { useErrorRelay } from '../app/useErrorRelay';
 
 /** Returns a function that predicts, spends the free allowance on a matched result, and opens Result. */
 export function usePredict(): (reactant: Drawing, reagentIds: readonly string[]) => void {
   const { database, createId, getNow } = useServices();
   const { requireAccess } = useAccess();
+  const relayErrors = useErrorRelay();
 
-  return (reactant, reagentIds) => {
+  const predict = (reactant: Drawing, reagentIds: readonly string[]): void => {
     const drawn = readDrawing(reactant);
     const view = presentPrediction(drawn, reagentIds);
     const openResult = (): void => {
@@ -45,4 +47,5 @@ export function usePredict(): (reactant: Drawing, reagentIds: readonly string[])
       openResult();
     });
   };
+  return (reactant, reagentIds) => relayErrors(() => predict(reactant, reagentIds));
 }

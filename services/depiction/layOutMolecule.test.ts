@@ -53,6 +53,11 @@ test('an opened ring leaves room for its aldehyde hydrogens', () => {
   expect(findOverlaps({ molecule: product.molecule, coordinates })).toEqual([]);
 });
 
+test('the wedge goes to a nitrile rather than to a methyl group', () => {
+  const wedges = drawMolecule(placeSmiles('CC[C@H](C)C#N')).bonds.filter(({ stereo }) => stereo !== 'none');
+  expect(wedges).toMatchObject([{ a: 2, b: 4 }]);
+});
+
 test('two adjacent wedges on one center are contradictory', () => {
   const atom = (id, el, angle) => ({
     id,

@@ -1,7 +1,7 @@
 import type { DrawingBond } from '../../database/schemas';
 import { maxBy, sortBy } from '../../utils/collections';
 import { getAngle, getAngleDifference, getCrossProduct, movePoint, type Point } from '../../utils/geometry';
-import { type AtomId, getAtom, getElement, getHeavyNeighborIds, getNeighborIds } from '../chemistry/molecule';
+import { type AtomId, getAtom, getHeavyNeighborIds, getNeighborIds } from '../chemistry/molecule';
 import { findSmallestRing } from '../chemistry/rings';
 import { getConfiguredCenterIds, invertConfiguration, isClockwise } from '../chemistry/stereo';
 import type { PlacedMolecule } from './depiction';
@@ -37,16 +37,21 @@ function createWedge(placed: PlacedMolecule, centerId: AtomId, neighborId: AtomI
   return isClockwise(placed.molecule, centerId, readWedge(placed, wedge)) ? wedge : { ...wedge, stereo: 'dash' };
 }
 
-/** Prefers, in this order: a bond outside rings or onto an inner bridge, to an atom that is no stereocenter, to a terminal atom, to a heteroatom. */
+/**
+ * Prefers, in this order: a bond outside rings or onto an inner bridge, to an atom that is no stereocenter, to a
+ * functional group, to a terminal atom. A substitution then shows its inversion on the group that changed.
+ */
 function scoreWedgeBond({ molecule }: PlacedMolecule, centerId: AtomId, neighborId: AtomId): number {
   const isOntoBridge = getInnerBridges(molecule).some(
     ({ bridgeheadIds, atomIds }) => bridgeheadIds.includes(centerId) && atomIds.includes(neighborId),
   );
+  const { element, bonds } = getAtom(molecule, neighborId);
+  const isFunctional = element !== 'C' || bonds.some((bond) => bond.order === 3);
   return (
     8 * Number(isOntoBridge || !findSmallestRing(molecule, [centerId, neighborId])) +
     4 * Number(!getAtom(molecule, neighborId).configuration) +
-    2 * Number(getHeavyNeighborIds(molecule, neighborId).length === 1) +
-    Number(getElement(molecule, neighborId) !== 'C')
+    2 * Number(isFunctional) +
+    Number(getHeavyNeighborIds(molecule, neighborId).length === 1)
   );
 }
 
