@@ -104,7 +104,7 @@ export const stepTemplateSchema = z.strictObject({
   /** What happens, in a few words that do not reveal the step's position. */
   title: text,
   caption: text,
-  /** Why the step cannot come earlier. Ordering Practice shows it when the step is placed too soon. */
+  /** Why the step cannot come earlier. Ordering Practice shows it when the step is positioned too soon. */
   hint: text,
   /**
    * In the order of electron flow. One role is an atom's unshared electrons; two roles are the bond between those atoms,

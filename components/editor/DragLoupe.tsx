@@ -9,7 +9,7 @@ import { SceneShapes } from '../molecule/SceneShapes';
 import { formatViewBox } from '../molecule/svgPaths';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
-import type { PlacedPreview } from './useStrokeGesture';
+import type { PositionedPreview } from './useStrokeGesture';
 
 const LOUPE_SIZE = 96;
 /** The distance that the loupe keeps from the aimed bond, in points. */
@@ -18,7 +18,7 @@ const FINGER_CLEARANCE = 48;
 const VIEW_RADIUS = 1.4;
 
 /** Shows the result of a drag above the finger that hides it, or in the far top corner where there is no room above. */
-export function DragLoupe({ preview, size }: { preview: PlacedPreview; size: CanvasSize }): ReactElement {
+export function DragLoupe({ preview, size }: { preview: PositionedPreview; size: CanvasSize }): ReactElement {
   const styles = useStyles();
   const [{ from, to }] = preview.segments;
   const [start, end] = [from, to].map((point) => toCanvasPoint(preview.viewport, point));

@@ -11,7 +11,7 @@ import { useServices } from '../app/AppServices';
 import { playSelectionHaptic } from '../ui/haptics';
 import { createStrokeGesture } from './strokeGesture';
 
-export interface PlacedPreview extends StrokePreview {
+export interface PositionedPreview extends StrokePreview {
   viewport: Viewport;
 }
 
@@ -19,9 +19,9 @@ export interface PlacedPreview extends StrokePreview {
 export function useStrokeGesture(
   tool: Tool,
   viewport: SharedValue<Viewport>,
-): { gesture: ComposedGesture; preview: PlacedPreview | undefined } {
+): { gesture: ComposedGesture; preview: PositionedPreview | undefined } {
   const { database } = useServices();
-  const [preview, setPreview] = useState<PlacedPreview>();
+  const [preview, setPreview] = useState<PositionedPreview>();
 
   useEffect(() => {
     if (preview) playSelectionHaptic();
@@ -33,9 +33,9 @@ export function useStrokeGesture(
         getViewport: () => viewport.get(),
         onMove(stroke) {
           const next = stroke && previewStroke(database.draft.get().drawing, tool, stroke);
-          const placed = next && { ...next, viewport: viewport.get() };
+          const positioned = next && { ...next, viewport: viewport.get() };
           setPreview((current) =>
-            current && next && areDrawingsEqual(current.drawing, next.drawing) ? current : placed,
+            current && next && areDrawingsEqual(current.drawing, next.drawing) ? current : positioned,
           );
         },
         onFinish(stroke) {

@@ -33,9 +33,9 @@ interface SavedItemCardProps {
 export function SavedItemCard({ item, onOpen, onRename, onDelete }: SavedItemCardProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const placed = readDrawing(item.drawing);
-  const picture = useMemo(() => buildPicture(placed), [placed]);
-  const detail = item.kind === 'prediction' ? formatReagents(item.reagentIds) : getFormula(placed.molecule);
+  const positioned = readDrawing(item.drawing);
+  const picture = useMemo(() => buildPicture(positioned), [positioned]);
+  const detail = item.kind === 'prediction' ? formatReagents(item.reagentIds) : getFormula(positioned.molecule);
   return (
     <Card isFlush style={styles.card}>
       <Touchable

@@ -1,6 +1,6 @@
 import { GLOSSARY } from '../../data/glossary';
 import { parseSmiles } from '../../services/chemistry/openChemLib';
-import { placeMolecule } from '../../services/depiction/depictMolecule';
+import { positionMolecule } from '../../services/depiction/depictMolecule';
 import { type PredictionView, presentPrediction } from '../../services/result/presentPrediction';
 import { readDrawnSmiles } from './rdkit';
 
@@ -22,7 +22,7 @@ export interface MatchedReport {
 export type Report = MatchedReport | { status: 'unsupported'; noReactionReason?: string };
 
 export function presentProblem({ reactant, reagentIds }: Problem): PredictionView {
-  return presentPrediction(placeMolecule(parseSmiles(reactant)), reagentIds);
+  return presentPrediction(positionMolecule(parseSmiles(reactant)), reagentIds);
 }
 
 export function createReport(view: PredictionView): Report {
@@ -37,7 +37,7 @@ export function createReport(view: PredictionView): Report {
   return {
     status: 'matched',
     products: lastStage.products.map(readDrawnSmiles),
-    byproducts: lastStage.byproducts.map((byproduct) => readDrawnSmiles(placeMolecule(byproduct))),
+    byproducts: lastStage.byproducts.map((byproduct) => readDrawnSmiles(positionMolecule(byproduct))),
     labels: lastStage.labelIds.map((labelId) => GLOSSARY[labelId].term),
     explanation: {
       summary: stages.map(({ summary }) => summary).join(' '),

@@ -2,7 +2,7 @@ import initRDKitModule from '@rdkit/rdkit';
 
 import type { Drawing } from '../../database/schemas';
 import { getAtom, getElement } from '../../services/chemistry/molecule';
-import type { PlacedMolecule } from '../../services/depiction/depiction';
+import type { PositionedMolecule } from '../../services/depiction/depiction';
 import { drawMolecule } from '../../services/depiction/depictMolecule';
 
 type Rdkit = Awaited<ReturnType<typeof initRDKitModule>>;
@@ -20,7 +20,7 @@ function padFields(fields: readonly number[], width: number): string {
   return fields.map((field) => String(field).padStart(width)).join('');
 }
 
-function writeMolfile({ molecule }: PlacedMolecule, { atoms, bonds }: Drawing): string {
+function writeMolfile({ molecule }: PositionedMolecule, { atoms, bonds }: Drawing): string {
   const getIndex = (atomId: number): number => atoms.findIndex((atom) => atom.id === atomId) + 1;
   // A molfile's y axis points up.
   const atomLines = atoms.map(
@@ -61,18 +61,18 @@ export function toCanonicalSmiles(smiles: string): string {
 }
 
 /** Returns the SMILES that RDKit reads from the coordinates and wedges of the drawn molecule. */
-export function readDrawnSmiles(placed: PlacedMolecule): string {
+export function readDrawnSmiles(positioned: PositionedMolecule): string {
   return toCanonicalSmiles(
-    readWithRdkit(writeMolfile(placed, drawMolecule(placed)), (molecule) => molecule.get_smiles()),
+    readWithRdkit(writeMolfile(positioned, drawMolecule(positioned)), (molecule) => molecule.get_smiles()),
   );
 }
 
 /** Returns RDKit's CIP letters for the drawn molecule, keyed by its atom ids in ascending order, joined with a comma. */
-export function readDrawnCipLetters(placed: PlacedMolecule): Map<string, string> {
-  const drawing = drawMolecule(placed);
+export function readDrawnCipLetters(positioned: PositionedMolecule): Map<string, string> {
+  const drawing = drawMolecule(positioned);
   const heavyAtoms = drawing.atoms.filter((atom) => atom.el !== 'H');
   const tags: Record<'CIP_atoms' | 'CIP_bonds', (number | string)[][]> = JSON.parse(
-    readWithRdkit(writeMolfile(placed, drawing), (molecule) => molecule.get_stereo_tags()),
+    readWithRdkit(writeMolfile(positioned, drawing), (molecule) => molecule.get_stereo_tags()),
   );
   const entries = [...tags.CIP_atoms, ...tags.CIP_bonds].map((tag): [string, string] => {
     const atomIds = tag.slice(0, -1).map((index) => heavyAtoms[Number(index)].id);

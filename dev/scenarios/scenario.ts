@@ -1,6 +1,6 @@
 import type { Database } from '../../database/openDatabase';
 import type { Drawing } from '../../database/schemas';
-import { drawMolecule, placeBundledSmiles } from '../../services/depiction/depictMolecule';
+import { drawMolecule, positionBundledSmiles } from '../../services/depiction/depictMolecule';
 import type { FakeBillingOptions } from '../fakeBilling';
 import type { FakeReminderOptions } from '../fakeReminders';
 
@@ -16,5 +16,5 @@ export interface Scenario {
 }
 
 export function drawSmiles(smiles: string): Drawing {
-  return drawMolecule(placeBundledSmiles(smiles));
+  return drawMolecule(positionBundledSmiles(smiles));
 }

@@ -14,10 +14,10 @@ import {
 import { type Coordinates, parseBundledSmiles } from '../chemistry/openChemLib';
 import { findSmallestRing } from '../chemistry/rings';
 import { findCondensedGroups } from './condensedGroups';
-import type { DepictedAtom, Depiction, PlacedMolecule } from './depiction';
+import type { DepictedAtom, Depiction, PositionedMolecule } from './depiction';
 import { getInnerBridges } from './layout/bridges';
 import { layOutMolecule } from './layOutMolecule';
-import { getAldehydeHydrogenIds, placeHydrogens } from './placeHydrogens';
+import { getAldehydeHydrogenIds, positionHydrogens } from './positionHydrogens';
 import { assignWedges } from './wedges';
 
 export interface DepictionOptions {
@@ -39,9 +39,9 @@ function getRingFusionHydrogenIds(molecule: Molecule): AtomId[] {
 }
 
 /** Draws exactly the atoms that have coordinates. */
-function drawPlacedAtoms(placed: PlacedMolecule): Drawing {
-  const { molecule, coordinates } = placed;
-  const wedges = assignWedges(placed);
+function drawPositionedAtoms(positioned: PositionedMolecule): Drawing {
+  const { molecule, coordinates } = positioned;
+  const wedges = assignWedges(positioned);
   const drawnAtoms = molecule.atoms.filter(({ id }) => coordinates.has(id));
   return {
     atoms: drawnAtoms.map(({ id, element, charge }) => {
@@ -67,19 +67,19 @@ function drawPlacedAtoms(placed: PlacedMolecule): Drawing {
 }
 
 /** Returns the full drawing, without condensed groups, as the editor holds it. */
-export function drawMolecule(placed: PlacedMolecule): Drawing {
-  return drawPlacedAtoms({
-    molecule: placed.molecule,
-    coordinates: placeHydrogens(placed, getRingFusionHydrogenIds(placed.molecule)),
+export function drawMolecule(positioned: PositionedMolecule): Drawing {
+  return drawPositionedAtoms({
+    molecule: positioned.molecule,
+    coordinates: positionHydrogens(positioned, getRingFusionHydrogenIds(positioned.molecule)),
   });
 }
 
 /** Returns the drawing as a textbook prints it. The molecule may hold several fragments if all have coordinates. */
 export function depictMolecule(
-  placed: PlacedMolecule,
+  positioned: PositionedMolecule,
   { expandedAtomIds = [], hasStereoLabels = false }: DepictionOptions = {},
 ): Depiction {
-  const { molecule } = placed;
+  const { molecule } = positioned;
   const hydrogenIds = [
     ...getRingFusionHydrogenIds(molecule),
     ...getAldehydeHydrogenIds(molecule),
@@ -87,10 +87,12 @@ export function depictMolecule(
   ];
   const groupsByRootId = findCondensedGroups(molecule, expandedAtomIds);
   const hiddenIds = Array.from(groupsByRootId.values()).flatMap((group) => group.hiddenAtomIds);
-  const visibleCoordinates = new Map(Array.from(placed.coordinates).filter(([atomId]) => !hiddenIds.includes(atomId)));
-  const { atoms, bonds } = drawPlacedAtoms({
+  const visibleCoordinates = new Map(
+    Array.from(positioned.coordinates).filter(([atomId]) => !hiddenIds.includes(atomId)),
+  );
+  const { atoms, bonds } = drawPositionedAtoms({
     molecule,
-    coordinates: placeHydrogens({ molecule, coordinates: visibleCoordinates }, hydrogenIds),
+    coordinates: positionHydrogens({ molecule, coordinates: visibleCoordinates }, hydrogenIds),
   });
   const stereoLabels = hasStereoLabels ? getCipLabels(molecule) : [];
   const radicalIds = molecule.atoms.filter(isRadical).map(({ id }) => id);
@@ -105,8 +107,8 @@ export function depictMolecule(
   };
 }
 
-export function placeMolecule(molecule: Molecule, reference?: Coordinates): PlacedMolecule {
+export function positionMolecule(molecule: Molecule, reference?: Coordinates): PositionedMolecule {
   return { molecule, coordinates: layOutMolecule(molecule, reference) };
 }
 
-export const placeBundledSmiles = memoizeByString((smiles) => placeMolecule(parseBundledSmiles(smiles)));
+export const positionBundledSmiles = memoizeByString((smiles) => positionMolecule(parseBundledSmiles(smiles)));

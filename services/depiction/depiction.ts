@@ -18,7 +18,7 @@ export interface Depiction {
   stereoLabels?: readonly CipLabel[];
 }
 
-export interface PlacedMolecule {
+export interface PositionedMolecule {
   molecule: Molecule;
   /** Covers the heavy atoms, and the hydrogens that are drawn. */
   coordinates: Coordinates;

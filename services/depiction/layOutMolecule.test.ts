@@ -5,44 +5,47 @@ import { getAngle, getAngleDifference, getDistance } from '../../utils/geometry'
 import { isCompatibleMolecule } from '../chemistry/isomorphism';
 import { parseSmiles } from '../chemistry/openChemLib';
 import { rewriteMolecule } from '../chemistry/rewriteMolecule';
-import { depictMolecule, drawMolecule, placeMolecule } from './depictMolecule';
+import { depictMolecule, drawMolecule, positionMolecule } from './depictMolecule';
 import { findOverlaps } from './layout/layoutDefects';
 import { readDrawing } from './readDrawing';
 
 const STRUCTURES = [
   ...new Set(TEXTBOOK_CASES.flatMap(({ reactant, expectedProducts }) => [reactant, ...expectedProducts])),
 ];
-const placeSmiles = (smiles) => placeMolecule(parseSmiles(smiles));
+const positionSmiles = (smiles) => positionMolecule(parseSmiles(smiles));
 
 test('RDKit reads every textbook structure back from its coordinates and wedges', () => {
-  expect(STRUCTURES.filter((smiles) => readDrawnSmiles(placeSmiles(smiles)) !== toCanonicalSmiles(smiles))).toEqual([]);
+  expect(STRUCTURES.filter((smiles) => readDrawnSmiles(positionSmiles(smiles)) !== toCanonicalSmiles(smiles))).toEqual(
+    [],
+  );
 });
 
 test('readDrawing reads every textbook structure back from its coordinates and wedges', () => {
   expect(
     STRUCTURES.filter(
-      (smiles) => !isCompatibleMolecule(readDrawing(drawMolecule(placeSmiles(smiles))).molecule, parseSmiles(smiles)),
+      (smiles) =>
+        !isCompatibleMolecule(readDrawing(drawMolecule(positionSmiles(smiles))).molecule, parseSmiles(smiles)),
     ),
   ).toEqual([]);
 });
 
 test('no textbook structure has overlapping atoms', () => {
-  expect(STRUCTURES.filter((smiles) => findOverlaps(placeSmiles(smiles)).length > 0)).toEqual([]);
+  expect(STRUCTURES.filter((smiles) => findOverlaps(positionSmiles(smiles)).length > 0)).toEqual([]);
 });
 
 test('atoms away from a substitution keep their positions', () => {
-  const reactant = placeSmiles('CCCc1ccccc1');
+  const reactant = positionSmiles('CCCc1ccccc1');
   const [product] = rewriteMolecule(reactant.molecule, { substituents: [[6, 'Br']] });
-  const { coordinates } = placeMolecule(product, reactant.coordinates);
+  const { coordinates } = positionMolecule(product, reactant.coordinates);
   const displacements = [...reactant.coordinates].map(([atomId, point]) => getDistance(point, coordinates.get(atomId)));
   expect(Math.max(...displacements)).toBeCloseTo(0);
 });
 
 test('a bond that becomes triple is drawn straight', () => {
-  const reactant = placeSmiles('C/C=C/C');
+  const reactant = positionSmiles('C/C=C/C');
   const [product] = rewriteMolecule(reactant.molecule, { bonds: [[1, 2, 3]] });
   const [first, center, last] = [0, 1, 2].map((atomId) =>
-    placeMolecule(product, reactant.coordinates).coordinates.get(atomId),
+    positionMolecule(product, reactant.coordinates).coordinates.get(atomId),
   );
   expect(getAngleDifference(getAngle(center, first), getAngle(center, last))).toBeCloseTo(Math.PI);
 });
@@ -54,7 +57,7 @@ test('an opened ring leaves room for its aldehyde hydrogens', () => {
 });
 
 test('the wedge goes to a nitrile rather than to a methyl group', () => {
-  const wedges = drawMolecule(placeSmiles('CC[C@H](C)C#N')).bonds.filter(({ stereo }) => stereo !== 'none');
+  const wedges = drawMolecule(positionSmiles('CC[C@H](C)C#N')).bonds.filter(({ stereo }) => stereo !== 'none');
   expect(wedges).toMatchObject([{ a: 2, b: 4 }]);
 });
 

@@ -4,14 +4,14 @@ import { getHeavyAtoms, getHeavyNeighborIds, type Molecule } from '../chemistry/
 import { type Coordinates, inventCoordinates } from '../chemistry/openChemLib';
 import { findSmallestRing } from '../chemistry/rings';
 import { alignCoordinates, getRigidFits } from './alignCoordinates';
-import type { PlacedMolecule } from './depiction';
+import type { PositionedMolecule } from './depiction';
 import { GRID_ANGLE } from './layout/bondAngles';
 import { getInnerBridges } from './layout/bridges';
 import { findOverlaps, showsStoredGeometry } from './layout/layoutDefects';
 import { LayoutGrower } from './layout/LayoutGrower';
 import { orientLayout } from './layout/orientLayout';
 import { resolveOverlaps } from './layout/resolveOverlaps';
-import { getAldehydeHydrogenIds, placeHydrogens } from './placeHydrogens';
+import { getAldehydeHydrogenIds, positionHydrogens } from './positionHydrogens';
 
 /** In square bond lengths. */
 const MAX_MEAN_FIT_ERROR = 0.8;
@@ -20,13 +20,13 @@ function growLayout(molecule: Molecule, reference: Coordinates): Coordinates | u
   const grown = new LayoutGrower(molecule, reference).grow();
   // Bending would disturb a reference drawing, for which a fresh layout is the better remedy.
   const coordinates = reference.size === 0 ? resolveOverlaps({ molecule, coordinates: grown }) : grown;
-  const placed = { molecule, coordinates };
-  const drawn = { molecule, coordinates: placeHydrogens(placed, getAldehydeHydrogenIds(molecule)) };
-  return showsStoredGeometry(placed) && findOverlaps(drawn).length === 0 ? coordinates : undefined;
+  const positioned = { molecule, coordinates };
+  const drawn = { molecule, coordinates: positionHydrogens(positioned, getAldehydeHydrogenIds(molecule)) };
+  return showsStoredGeometry(positioned) && findOverlaps(drawn).length === 0 ? coordinates : undefined;
 }
 
 /** OpenChemLib draws a chain atom with four bonds as a cross. A textbook continues the zigzag and fans out the other two. */
-function fanOutCrosses({ molecule, coordinates }: PlacedMolecule): Coordinates {
+function fanOutCrosses({ molecule, coordinates }: PositionedMolecule): Coordinates {
   const terminalIds = getHeavyAtoms(molecule)
     .filter(({ id }) => getHeavyNeighborIds(molecule, id).length === 4 && !findSmallestRing(molecule, [id]))
     .flatMap(({ id }) => getHeavyNeighborIds(molecule, id))

@@ -1,7 +1,7 @@
 import { memoizeByString } from '../../utils/memoize';
 import type { AtomId } from '../chemistry/molecule';
-import { depictMolecule, placeBundledSmiles } from './depictMolecule';
-import type { PlacedMolecule } from './depiction';
+import { depictMolecule, positionBundledSmiles } from './depictMolecule';
+import type { PositionedMolecule } from './depiction';
 import { describeMolecule } from './describeMolecule';
 import { buildScene } from './scene/buildScene';
 import type { Scene } from './scene/scene';
@@ -20,15 +20,15 @@ export interface PictureOptions {
   hasStereoLabels?: boolean;
 }
 
-export function buildPicture(placed: PlacedMolecule, options: PictureOptions = {}): Picture {
-  const depiction = depictMolecule(placed, options);
+export function buildPicture(positioned: PositionedMolecule, options: PictureOptions = {}): Picture {
+  const depiction = depictMolecule(positioned, options);
   return {
     scene: buildScene(depiction, options),
     // Computed on first use, because Result draws the product before its other figures.
     get description() {
-      return describeMolecule(placed.molecule);
+      return describeMolecule(positioned.molecule);
     },
   };
 }
 
-export const buildBundledPicture = memoizeByString((smiles) => buildPicture(placeBundledSmiles(smiles)));
+export const buildBundledPicture = memoizeByString((smiles) => buildPicture(positionBundledSmiles(smiles)));

@@ -14,20 +14,20 @@ import {
 } from '../chemistry/molecule';
 import { findGeometryFixingRing, isEvenPermutation, setDoubleBondGeometry, type Torsion } from '../chemistry/stereo';
 import { getCarbonDoubleBonds, removeRedundantStereo } from '../chemistry/stereogenicity';
-import type { PlacedMolecule } from './depiction';
+import type { PositionedMolecule } from './depiction';
 import { readWedge } from './wedges';
 
 /** A substituent within about 6° of the double bond's axis is on neither side. */
 const MIN_SIDE_SINE = 0.1;
 
-export interface DrawnMolecule extends PlacedMolecule {
+export interface DrawnMolecule extends PositionedMolecule {
   /** The centers whose wedges and dashes state both configurations. They are left unspecified. */
   contradictoryAtomIds: readonly AtomId[];
 }
 
 /** Returns the geometry that the coordinates show for a C=C, or undefined where they are ambiguous. */
 export function readDrawnGeometry(
-  { molecule, coordinates }: PlacedMolecule,
+  { molecule, coordinates }: PositionedMolecule,
   [firstId, secondId]: AtomPair,
 ): { torsion: Torsion; geometry: 'cis' | 'trans' } | undefined {
   const getPoint = (atomId: AtomId): Point => coordinates.get(atomId) as Point;
@@ -52,15 +52,15 @@ export function readDrawnGeometry(
   };
 }
 
-function readDoubleBonds(placed: PlacedMolecule): Molecule {
-  const { molecule } = placed;
+function readDoubleBonds(positioned: PositionedMolecule): Molecule {
+  const { molecule } = positioned;
   return getCarbonDoubleBonds(molecule)
     .filter((doubleBond) =>
       doubleBond.every((id) => getAtom(molecule, id).bonds.length === 3 && getHydrogenIds(molecule, id).length < 2),
     )
     .filter((doubleBond) => !findGeometryFixingRing(molecule, doubleBond))
     .reduce((result, doubleBond) => {
-      const drawn = readDrawnGeometry(placed, doubleBond);
+      const drawn = readDrawnGeometry(positioned, doubleBond);
       return drawn ? setDoubleBondGeometry(result, drawn.torsion, drawn.geometry) : result;
     }, molecule);
 }

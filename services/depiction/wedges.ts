@@ -4,7 +4,7 @@ import { getAngle, getAngleDifference, getCrossProduct, movePoint, type Point } 
 import { type AtomId, getAtom, getHeavyNeighborIds, getNeighborIds } from '../chemistry/molecule';
 import { findSmallestRing } from '../chemistry/rings';
 import { getConfiguredCenterIds, invertConfiguration, isClockwise } from '../chemistry/stereo';
-import type { PlacedMolecule } from './depiction';
+import type { PositionedMolecule } from './depiction';
 import { getInnerBridges } from './layout/bridges';
 
 const ORIGIN: Point = { x: 0, y: 0 };
@@ -15,7 +15,7 @@ export type Wedge = Pick<DrawingBond, 'a' | 'b' | 'stereo'>;
 
 /** Returns the configuration that one wedge or dash gives to the four-bonded atom at its narrow end. */
 export function readWedge(
-  { molecule, coordinates }: PlacedMolecule,
+  { molecule, coordinates }: PositionedMolecule,
   { a: centerId, b: raisedId, stereo }: Wedge,
 ): AtomId[] {
   const getDirection = (atomId: AtomId): number =>
@@ -32,16 +32,18 @@ export function readWedge(
     : invertConfiguration(neighborIds);
 }
 
-function createWedge(placed: PlacedMolecule, centerId: AtomId, neighborId: AtomId): Wedge {
+function createWedge(positioned: PositionedMolecule, centerId: AtomId, neighborId: AtomId): Wedge {
   const wedge: Wedge = { a: centerId, b: neighborId, stereo: 'wedge' };
-  return isClockwise(placed.molecule, centerId, readWedge(placed, wedge)) ? wedge : { ...wedge, stereo: 'dash' };
+  return isClockwise(positioned.molecule, centerId, readWedge(positioned, wedge))
+    ? wedge
+    : { ...wedge, stereo: 'dash' };
 }
 
 /**
  * Prefers, in this order: a bond outside rings or onto an inner bridge, to an atom that is no stereocenter, to a
  * functional group, to a terminal atom. A substitution then shows its inversion on the group that changed.
  */
-function scoreWedgeBond({ molecule }: PlacedMolecule, centerId: AtomId, neighborId: AtomId): number {
+function scoreWedgeBond({ molecule }: PositionedMolecule, centerId: AtomId, neighborId: AtomId): number {
   const isOntoBridge = getInnerBridges(molecule).some(
     ({ bridgeheadIds, atomIds }) => bridgeheadIds.includes(centerId) && atomIds.includes(neighborId),
   );
@@ -56,8 +58,8 @@ function scoreWedgeBond({ molecule }: PlacedMolecule, centerId: AtomId, neighbor
 }
 
 /** Returns the wedges and dashes that show each configuration: one per center, or a pair where four bonds are drawn. */
-export function assignWedges(placed: PlacedMolecule): Wedge[] {
-  const { molecule, coordinates } = placed;
+export function assignWedges(positioned: PositionedMolecule): Wedge[] {
+  const { molecule, coordinates } = positioned;
   const wedges: Wedge[] = [];
   const getFreeNeighborIds = (centerId: AtomId): AtomId[] =>
     getNeighborIds(molecule, centerId).filter(
@@ -65,25 +67,25 @@ export function assignWedges(placed: PlacedMolecule): Wedge[] {
     );
   const centerIds = getConfiguredCenterIds(molecule).filter((centerId) => coordinates.has(centerId));
   const getBestScore = (centerId: AtomId): number =>
-    Math.max(...getFreeNeighborIds(centerId).map((atomId) => scoreWedgeBond(placed, centerId, atomId)));
+    Math.max(...getFreeNeighborIds(centerId).map((atomId) => scoreWedgeBond(positioned, centerId, atomId)));
 
   // A center with poor options chooses first, so that its neighbors do not take its only bond.
   sortBy(centerIds, getBestScore).forEach((centerId) => {
     const neighborIds = getFreeNeighborIds(centerId);
     const wedge = createWedge(
-      placed,
+      positioned,
       centerId,
-      maxBy(neighborIds, (atomId) => scoreWedgeBond(placed, centerId, atomId)),
+      maxBy(neighborIds, (atomId) => scoreWedgeBond(positioned, centerId, atomId)),
     );
     wedges.push(wedge);
     if (neighborIds.length < 4) return;
     const getDirection = (atomId: AtomId): number =>
       getAngle(coordinates.get(centerId) as Point, coordinates.get(atomId) as Point);
     const [partner] = sortBy(
-      neighborIds.filter((atomId) => atomId !== wedge.b && scoreWedgeBond(placed, centerId, atomId) >= 12),
+      neighborIds.filter((atomId) => atomId !== wedge.b && scoreWedgeBond(positioned, centerId, atomId) >= 12),
       (atomId) => getAngleDifference(getDirection(atomId), getDirection(wedge.b)),
     )
-      .map((atomId) => createWedge(placed, centerId, atomId))
+      .map((atomId) => createWedge(positioned, centerId, atomId))
       .filter(({ stereo }) => stereo !== wedge.stereo);
     if (partner) wedges.push(partner);
   });

@@ -3,7 +3,7 @@ import { type RandomSource, shuffle } from '../../utils/random';
 import { hasSameConstitution } from '../chemistry/isomorphism';
 import type { Molecule } from '../chemistry/molecule';
 import { getConfiguredCenterIds } from '../chemistry/stereo';
-import { placeMolecule } from '../depiction/depictMolecule';
+import { positionMolecule } from '../depiction/depictMolecule';
 import { buildPicture, type Picture } from '../depiction/picture';
 import { presentExample, type StageView } from '../result/presentPrediction';
 import { clearNewCenters, simplifyAnswer } from './simplifyAnswer';
@@ -43,7 +43,7 @@ function simplifyAnswers(answers: readonly (readonly Molecule[])[], reactant: Mo
 }
 
 function presentChoice(molecules: readonly Molecule[], { reactant }: StageView): ProductChoice {
-  const pictures = molecules.map((molecule) => buildPicture(placeMolecule(molecule, reactant.coordinates)));
+  const pictures = molecules.map((molecule) => buildPicture(positionMolecule(molecule, reactant.coordinates)));
   return { molecules, pictures, description: pictures.map(({ description }) => description).join(' plus ') };
 }
 

@@ -5,7 +5,7 @@ import { adjustLinearAtoms, snapAngle } from './bondAngles';
 import { attachAtom, changeBond, connectAtoms, growBond, type Substituent } from './bondEdits';
 import { addAtom, MERGE_DISTANCE, normalizeDrawing } from './drawingGraph';
 import { findAtomNear, findTarget } from './hitTesting';
-import { attachRing, fuseRing, placeRing } from './ringEdits';
+import { attachRing, fuseRing, positionRing } from './ringEdits';
 import { SINGLE_BOND, type Tool } from './tools';
 
 /** A finger that moves less than this part of `hitRadius` has tapped. */
@@ -32,7 +32,7 @@ function applyTap(drawing: Drawing, tool: Tool, { start: point, hitRadius }: Str
     }
     case 'ring':
       if (target.kind === 'bond') return fuseRing(drawing, target.bond, tool);
-      return target.kind === 'atom' ? attachRing(drawing, target.atom, { tool }) : placeRing(drawing, point, tool);
+      return target.kind === 'atom' ? attachRing(drawing, target.atom, { tool }) : positionRing(drawing, point, tool);
     case 'element':
       if (nearestAtom) return applyElement(drawing, nearestAtom, tool.element);
       return target.kind === 'canvas' ? addAtom(drawing, point, tool.element).drawing : drawing;

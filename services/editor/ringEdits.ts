@@ -51,7 +51,7 @@ function drawRing(drawing: Drawing, tool: RingTool, { center, vertex }: { center
 }
 
 /** Draws a ring with a corner at the top, except for a square, which stands on a side. */
-export function placeRing(drawing: Drawing, center: Point, tool: RingTool): Drawing {
+export function positionRing(drawing: Drawing, center: Point, tool: RingTool): Drawing {
   const vertex = movePoint(center, tool.size === 4 ? -Math.PI / 4 : -Math.PI / 2, getRingRadius(tool.size));
   return drawRing(drawing, tool, { center, vertex });
 }

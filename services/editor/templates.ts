@@ -2,7 +2,7 @@ import templateGroups from '../../data/templates.json';
 import type { Template, TemplateGroup } from '../../data/templatesSchema';
 import type { Drawing } from '../../database/schemas';
 import { createSearch } from '../../utils/search';
-import { drawMolecule, placeBundledSmiles } from '../depiction/depictMolecule';
+import { drawMolecule, positionBundledSmiles } from '../depiction/depictMolecule';
 
 export const TEMPLATE_GROUPS: readonly TemplateGroup[] = templateGroups;
 
@@ -13,5 +13,5 @@ export const searchTemplates = createSearch<Template & { groupName: string }>(
 );
 
 export function drawTemplate({ smiles }: Template): Drawing {
-  return drawMolecule(placeBundledSmiles(smiles));
+  return drawMolecule(positionBundledSmiles(smiles));
 }

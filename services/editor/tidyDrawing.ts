@@ -1,7 +1,7 @@
 import type { Drawing } from '../../database/schemas';
 import { isSameMolecule } from '../chemistry/isomorphism';
 import { alignCoordinates } from '../depiction/alignCoordinates';
-import { drawMolecule, placeMolecule } from '../depiction/depictMolecule';
+import { drawMolecule, positionMolecule } from '../depiction/depictMolecule';
 import { readDrawing } from '../depiction/readDrawing';
 import { ANGLE_STEP } from './bondAngles';
 import { normalizeDrawing } from './drawingGraph';
@@ -12,7 +12,7 @@ import { normalizeDrawing } from './drawingGraph';
  */
 export function tidyDrawing(drawing: Drawing): Drawing | undefined {
   const { molecule, coordinates: drawnCoordinates } = readDrawing(drawing);
-  const coordinates = alignCoordinates(placeMolecule(molecule).coordinates, drawnCoordinates, ANGLE_STEP);
+  const coordinates = alignCoordinates(positionMolecule(molecule).coordinates, drawnCoordinates, ANGLE_STEP);
   const tidied = normalizeDrawing(drawMolecule({ molecule, coordinates }));
   return isSameMolecule(readDrawing(tidied).molecule, molecule) ? tidied : undefined;
 }

@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../../utils/memoize';
 import { hasSameConstitution, isSameMolecule } from '../chemistry/isomorphism';
 import type { Molecule } from '../chemistry/molecule';
 import { getMirrorImage } from '../chemistry/stereo';
-import { placeBundledSmiles, placeMolecule } from '../depiction/depictMolecule';
+import { positionBundledSmiles, positionMolecule } from '../depiction/depictMolecule';
 import { buildPicture, type Picture } from '../depiction/picture';
 import { getReagentUses } from '../prediction/predictReaction';
 import { predictProducts } from '../prediction/runReagent';
@@ -30,7 +30,7 @@ function describeOmittedIsomers(products: readonly Molecule[], drawnProducts: re
 /** Returns the molecules before and after the last reagent. It skips explanations and traps, which keeps a list fast. */
 function predictLastStep({ reactant, reagentIds }: ReactionExample): { reactants: Molecule[]; products: Molecule[] } {
   let reactants: Molecule[] = [];
-  let products: Molecule[] | undefined = [placeBundledSmiles(reactant).molecule];
+  let products: Molecule[] | undefined = [positionBundledSmiles(reactant).molecule];
   for (const use of getReagentUses(reagentIds)) {
     reactants = products;
     products = predictProducts(reactants, use);
@@ -43,13 +43,13 @@ function predictLastStep({ reactant, reagentIds }: ReactionExample): { reactants
 export const buildExampleScheme = memoizeByIdentity((example: ReactionExample): ExampleScheme => {
   const { reagentIds } = example;
   const { reactants, products } = predictLastStep(example);
-  const start = placeBundledSmiles(example.reactant);
-  const reactant = reagentIds.length === 1 ? start : placeMolecule(reactants[0], start.coordinates);
+  const start = positionBundledSmiles(example.reactant);
+  const reactant = reagentIds.length === 1 ? start : positionMolecule(reactants[0], start.coordinates);
   const drawnProducts = uniqueWith(products, hasSameConstitution);
   return {
     reactant: buildPicture(reactant),
     reagentId: reagentIds[reagentIds.length - 1],
-    products: drawnProducts.map((product) => buildPicture(placeMolecule(product, reactant.coordinates))),
+    products: drawnProducts.map((product) => buildPicture(positionMolecule(product, reactant.coordinates))),
     stereoNote: describeOmittedIsomers(products, drawnProducts),
   };
 });

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '../../utils/memoize';
 import type { Coordinates } from '../chemistry/openChemLib';
-import type { PlacedMolecule } from '../depiction/depiction';
+import type { PositionedMolecule } from '../depiction/depiction';
 import type { MechanismStep } from '../prediction/mechanism/Mechanism';
 import { hideIncidentalStereo } from './layout/incidentalStereo';
 import { layOutStep } from './layout/layOutStep';
@@ -11,7 +11,7 @@ interface MechanismLayout {
   getFrame: (index: number) => StepFrame;
 }
 
-function createLayout(steps: readonly MechanismStep[], reactant: PlacedMolecule): MechanismLayout {
+function createLayout(steps: readonly MechanismStep[], reactant: PositionedMolecule): MechanismLayout {
   const frames: StepFrame[] = [];
   let reference: Coordinates = reactant.coordinates;
   return {
@@ -27,7 +27,7 @@ function createLayout(steps: readonly MechanismStep[], reactant: PlacedMolecule)
   };
 }
 
-const getLayout = memoizeByIdentity((reactant: PlacedMolecule) =>
+const getLayout = memoizeByIdentity((reactant: PositionedMolecule) =>
   memoizeByIdentity((steps: readonly MechanismStep[]) => createLayout(steps, reactant)),
 );
 
@@ -37,7 +37,7 @@ export function layOutMechanism({
   reactant,
 }: {
   steps: readonly MechanismStep[];
-  reactant: PlacedMolecule;
+  reactant: PositionedMolecule;
 }): MechanismLayout {
   return getLayout(reactant)(steps);
 }

@@ -1,7 +1,7 @@
 import { getFragment, hasAtom } from '../chemistry/molecule';
 import type { Coordinates } from '../chemistry/openChemLib';
 import { removeRedundantStereo } from '../chemistry/stereogenicity';
-import { placeMolecule } from '../depiction/depictMolecule';
+import { positionMolecule } from '../depiction/depictMolecule';
 import { buildPicture, type Picture } from '../depiction/picture';
 import { buildChairPicture } from '../depiction/projections/chairProjection';
 import { buildNewmanPicture } from '../depiction/projections/newmanProjection';
@@ -23,9 +23,9 @@ function presentPanel(
   reference: Coordinates,
 ): PanelView {
   const anchorId = highlightedAtomIds.find((atomId) => hasAtom(molecule, atomId)) ?? molecule.atoms[0].id;
-  const placed = placeMolecule(removeRedundantStereo(getFragment(molecule, anchorId)), reference);
+  const positioned = positionMolecule(removeRedundantStereo(getFragment(molecule, anchorId)), reference);
   return {
-    picture: buildPicture(placed, { highlightedAtomIds, annotations, expandedAtomIds: highlightedAtomIds }),
+    picture: buildPicture(positioned, { highlightedAtomIds, annotations, expandedAtomIds: highlightedAtomIds }),
     caption,
   };
 }

@@ -1,15 +1,15 @@
 import type { ReactionExample } from '../../data/schemas';
 import { memoizeByIdentity } from '../../utils/memoize';
 import type { Molecule } from '../chemistry/molecule';
-import { placeBundledSmiles, placeMolecule } from '../depiction/depictMolecule';
-import type { PlacedMolecule } from '../depiction/depiction';
+import { positionBundledSmiles, positionMolecule } from '../depiction/depictMolecule';
+import type { PositionedMolecule } from '../depiction/depiction';
 import { buildPicture, type Picture } from '../depiction/picture';
 import { predictReaction } from '../prediction/predictReaction';
 import type { Factor, PredictionResult, Stage, Trap } from '../prediction/types';
 import { findProductChanges, findTrapDifferences } from './differences';
 import { type FigureView, presentFigure } from './presentFigure';
 
-export interface SpeciesView extends PlacedMolecule {
+export interface SpeciesView extends PositionedMolecule {
   picture: Picture;
 }
 
@@ -36,8 +36,8 @@ export type PredictionView = { reactant: SpeciesView; reagentIds: readonly strin
 
 function presentStage({ reactants: _reactants, ...stage }: Stage, reactant: SpeciesView): StageView {
   const presentSpecies = (molecule: Molecule, highlightedAtomIds: readonly number[]): SpeciesView => {
-    const placed = placeMolecule(molecule, reactant.coordinates);
-    return { ...placed, picture: buildPicture(placed, { highlightedAtomIds, hasStereoLabels: true }) };
+    const positioned = positionMolecule(molecule, reactant.coordinates);
+    return { ...positioned, picture: buildPicture(positioned, { highlightedAtomIds, hasStereoLabels: true }) };
   };
   return {
     ...stage,
@@ -54,15 +54,15 @@ function presentStage({ reactants: _reactants, ...stage }: Stage, reactant: Spec
   };
 }
 
-function presentReactant({ molecule, coordinates }: PlacedMolecule): SpeciesView {
+function presentReactant({ molecule, coordinates }: PositionedMolecule): SpeciesView {
   return { molecule, coordinates, picture: buildPicture({ molecule, coordinates }, { hasStereoLabels: true }) };
 }
 
-const getViewCache = memoizeByIdentity((_reactant: PlacedMolecule) => new Map<string, PredictionView>());
+const getViewCache = memoizeByIdentity((_reactant: PositionedMolecule) => new Map<string, PredictionView>());
 
-function buildPredictionView(placed: PlacedMolecule, reagentIds: readonly string[]): PredictionView {
-  const result = predictReaction(placed.molecule, reagentIds);
-  const reactant = presentReactant(placed);
+function buildPredictionView(positioned: PositionedMolecule, reagentIds: readonly string[]): PredictionView {
+  const result = predictReaction(positioned.molecule, reagentIds);
+  const reactant = presentReactant(positioned);
   if (result.status === 'unsupported') return { ...result, reactant, reagentIds };
   const stages: StageView[] = [];
   result.stages.forEach((stage, index) =>
@@ -72,7 +72,7 @@ function buildPredictionView(placed: PlacedMolecule, reagentIds: readonly string
 }
 
 /** Predicts, and lays out everything that Result shows in the orientation of the reactant. */
-export function presentPrediction(reactant: PlacedMolecule, reagentIds: readonly string[]): PredictionView {
+export function presentPrediction(reactant: PositionedMolecule, reagentIds: readonly string[]): PredictionView {
   const cache = getViewCache(reactant);
   const view = cache.get(reagentIds.join()) ?? buildPredictionView(reactant, reagentIds);
   cache.set(reagentIds.join(), view);
@@ -81,7 +81,7 @@ export function presentPrediction(reactant: PlacedMolecule, reagentIds: readonly
 
 /** Returns the stages of a library example. The last one is the library reaction. */
 export function presentExample({ reactant, reagentIds }: ReactionExample): readonly StageView[] {
-  const view = presentPrediction(placeBundledSmiles(reactant), reagentIds);
+  const view = presentPrediction(positionBundledSmiles(reactant), reagentIds);
   if (view.status !== 'matched') throw new Error(`library example ${reactant} with [${reagentIds}] is unsupported`);
   return view.stages;
 }

@@ -8,7 +8,7 @@ import { isCompatibleMolecule, isSameMoleculeSet } from '../../services/chemistr
 import { getNeighborIds, hasAtom } from '../../services/chemistry/molecule';
 import { parseSmiles } from '../../services/chemistry/openChemLib';
 import { getConfiguredCenterIds, getMirrorImage, isClockwise } from '../../services/chemistry/stereo';
-import { drawMolecule, placeMolecule } from '../../services/depiction/depictMolecule';
+import { drawMolecule, positionMolecule } from '../../services/depiction/depictMolecule';
 import { readDrawing } from '../../services/depiction/readDrawing';
 import { predictReaction } from '../../services/prediction/predictReaction';
 import { predictProducts } from '../../services/prediction/runReagent';
@@ -91,7 +91,7 @@ function describeOutcome(drawing, reagentIds) {
 
 test('renumbering atoms and rotating the drawing changes no textbook product', () => {
   const changedCases = TEXTBOOK_CASES.filter(({ reactant, reagentIds }, index) => {
-    const drawing = drawMolecule(placeMolecule(parseSmiles(reactant)));
+    const drawing = drawMolecule(positionMolecule(parseSmiles(reactant)));
     return !isSameMoleculeSet(
       describeOutcome(drawing, reagentIds),
       describeOutcome(scrambleDrawing(drawing, index), reagentIds),
@@ -102,7 +102,7 @@ test('renumbering atoms and rotating the drawing changes no textbook product', (
 
 test('renumbering atoms, rotating the drawing and swapping the Kekulé form changes no product of any reagent', () => {
   const property = fc.property(smilesArbitrary, fc.nat(), (smiles, seed) => {
-    const drawing = drawMolecule(placeMolecule(parseSmiles(smiles)));
+    const drawing = drawMolecule(positionMolecule(parseSmiles(smiles)));
     const [original, scrambled] = [drawing, scrambleDrawing(swapKekuleForm(drawing), seed)].map(
       (variant) => readDrawing(variant).molecule,
     );

@@ -57,9 +57,9 @@ export class LayoutGrower {
   }
 
   grow(): Coordinates {
-    this.placeCore();
+    this.positionCore();
     // A Map iterates over the entries that are added on the way, which makes this a breadth-first traversal.
-    this.points.forEach((_point, atomId) => this.placeNeighbors(atomId));
+    this.points.forEach((_point, atomId) => this.positionNeighbors(atomId));
     return this.points;
   }
 
@@ -67,7 +67,7 @@ export class LayoutGrower {
     return this.points.get(atomId) as Point;
   }
 
-  private getPlacedNeighborIds(atomId: AtomId): AtomId[] {
+  private getPositionedNeighborIds(atomId: AtomId): AtomId[] {
     return getHeavyNeighborIds(this.molecule, atomId).filter((neighborId) => this.points.has(neighborId));
   }
 
@@ -78,7 +78,7 @@ export class LayoutGrower {
     return size;
   }
 
-  /** Measures how near `point` is to the atoms placed so far, other than the one that it is bonded to. */
+  /** Measures how near `point` is to the atoms positioned so far, other than the one that it is bonded to. */
   private getCrowding(point: Point, bondedId: AtomId): number {
     let crowding = 0;
     this.points.forEach((other, atomId) => {
@@ -95,7 +95,7 @@ export class LayoutGrower {
       : createRingShape(this.molecule, system);
   }
 
-  private placeCore(): void {
+  private positionCore(): void {
     const { coordinates } = this.reference;
     const countReferenced = (atomIds: readonly AtomId[]): number =>
       atomIds.filter((atomId) => coordinates.has(atomId)).length;
@@ -103,14 +103,14 @@ export class LayoutGrower {
       (system) => countReferenced(system) > 1 || coordinates.size === 0,
     );
     if (systems.length > 0)
-      return this.placeCoreRings(maxBy(systems, (system) => countReferenced(system) + system.length / 100));
+      return this.positionCoreRings(maxBy(systems, (system) => countReferenced(system) + system.length / 100));
 
     const isChainAtom = (atomId: AtomId): boolean =>
       !getRingSystems(this.molecule).some((system) => system.includes(atomId));
     const chainIds = getHeavyAtoms(this.molecule)
       .map(({ id }) => id)
       .filter(isChainAtom);
-    if (chainIds.length === 0) return this.placeCoreRings(getRingSystems(this.molecule)[0]);
+    if (chainIds.length === 0) return this.positionCoreRings(getRingSystems(this.molecule)[0]);
     const bonds = chainIds.flatMap((atomId) =>
       getHeavyNeighborIds(this.molecule, atomId)
         .filter((otherId) => atomId < otherId && isChainAtom(otherId) && this.reference.hasBond(atomId, otherId))
@@ -136,7 +136,7 @@ export class LayoutGrower {
     return exactFits.length > 0 ? exactFits : getRigidFits(shape, this.reference.coordinates, GRID_ANGLE);
   }
 
-  private placeCoreRings(system: readonly AtomId[]): void {
+  private positionCoreRings(system: readonly AtomId[]): void {
     const shape = this.getShape(system);
     const fits = this.reference.hasRingSystem(system) ? [{ coordinates: shape, error: 0 }] : this.fitNewShape(shape);
     const substituentPoints = system
@@ -154,16 +154,16 @@ export class LayoutGrower {
 
   /** Returns the angle by which the drawing around `atomId` has turned from the reference. */
   private getRotation(atomId: AtomId): number {
-    const neighborId = this.getPlacedNeighborIds(atomId).find((id) => this.reference.hasBond(atomId, id));
+    const neighborId = this.getPositionedNeighborIds(atomId).find((id) => this.reference.hasBond(atomId, id));
     return neighborId === undefined
       ? 0
       : getAngle(this.getPoint(atomId), this.getPoint(neighborId)) - this.reference.getBondAngle(atomId, neighborId);
   }
 
   private breaksGeometry(atomId: AtomId, childId: AtomId, childPoint: Point): boolean {
-    const partnerId = this.getPlacedNeighborIds(atomId).find((id) => getBondOrder(this.molecule, atomId, id) === 2);
+    const partnerId = this.getPositionedNeighborIds(atomId).find((id) => getBondOrder(this.molecule, atomId, id) === 2);
     const substituentId =
-      partnerId === undefined ? undefined : this.getPlacedNeighborIds(partnerId).find((id) => id !== atomId);
+      partnerId === undefined ? undefined : this.getPositionedNeighborIds(partnerId).find((id) => id !== atomId);
     if (partnerId === undefined || substituentId === undefined) return false;
     const getSide = (point: Point): number =>
       Math.sign(getCrossProduct(this.getPoint(atomId), this.getPoint(partnerId), point));
@@ -185,9 +185,9 @@ export class LayoutGrower {
       );
     }
     // A new bond points away from the rest of the molecule, which extends a chain as a zigzag.
-    const [parentId] = this.getPlacedNeighborIds(atomId);
+    const [parentId] = this.getPositionedNeighborIds(atomId);
     const [ancestorId] =
-      parentId === undefined ? [] : this.getPlacedNeighborIds(parentId).filter((id) => id !== atomId);
+      parentId === undefined ? [] : this.getPositionedNeighborIds(parentId).filter((id) => id !== atomId);
     const zigzagAngle = ancestorId === undefined ? 0 : getAngle(this.getPoint(ancestorId), this.getPoint(parentId));
     const farCrowding =
       getHeavyNeighborIds(this.molecule, childId).length > 1
@@ -199,7 +199,7 @@ export class LayoutGrower {
   }
 
   private chooseAngles(atomId: AtomId, childIds: readonly AtomId[]): number[] {
-    const existingAngles = this.getPlacedNeighborIds(atomId).map((id) =>
+    const existingAngles = this.getPositionedNeighborIds(atomId).map((id) =>
       getAngle(this.getPoint(atomId), this.getPoint(id)),
     );
     if (this.reference.fitsAtom(atomId)) {
@@ -224,7 +224,7 @@ export class LayoutGrower {
     );
   }
 
-  private placeNeighbors(atomId: AtomId): void {
+  private positionNeighbors(atomId: AtomId): void {
     const childIds = getHeavyNeighborIds(this.molecule, atomId).filter((neighborId) => !this.points.has(neighborId));
     if (childIds.length === 0) return;
     const angles = this.chooseAngles(atomId, childIds);

@@ -1,22 +1,22 @@
 import { getDistance, type Point } from '../../../utils/geometry';
 import { type AtomPair, getBondOrder } from '../../chemistry/molecule';
 import { areCis, getConfiguredDoubleBonds } from '../../chemistry/stereo';
-import type { PlacedMolecule } from '../depiction';
+import type { PositionedMolecule } from '../depiction';
 import { readDrawnGeometry } from '../readDrawing';
 import { getInnerBridges } from './bridges';
 
 export const MIN_ATOM_DISTANCE = 0.75;
 
 /** Whether the coordinates show each double bond with the geometry that the molecule stores. */
-export function showsStoredGeometry(placed: PlacedMolecule): boolean {
-  return getConfiguredDoubleBonds(placed.molecule).every((doubleBond) => {
-    const drawn = readDrawnGeometry(placed, doubleBond);
-    return drawn !== undefined && areCis(placed.molecule, drawn.torsion) === (drawn.geometry === 'cis');
+export function showsStoredGeometry(positioned: PositionedMolecule): boolean {
+  return getConfiguredDoubleBonds(positioned.molecule).every((doubleBond) => {
+    const drawn = readDrawnGeometry(positioned, doubleBond);
+    return drawn !== undefined && areCis(positioned.molecule, drawn.torsion) === (drawn.geometry === 'cis');
   });
 }
 
 /** Returns the pairs of unbonded atoms that are too close to read. An inner bridge is close to its ring by design. */
-export function findOverlaps({ molecule, coordinates }: PlacedMolecule): AtomPair[] {
+export function findOverlaps({ molecule, coordinates }: PositionedMolecule): AtomPair[] {
   const bridgeIds = getInnerBridges(molecule).flatMap(({ atomIds }) => atomIds);
   const atomIds = Array.from(coordinates.keys()).filter((atomId) => !bridgeIds.includes(atomId));
   const points = atomIds.map((atomId) => coordinates.get(atomId) as Point);

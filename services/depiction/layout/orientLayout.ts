@@ -4,7 +4,7 @@ import { getElement, getHeavyAtoms } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findSmallestRing, getRings } from '../../chemistry/rings';
 import { mapCoordinates } from '../alignCoordinates';
-import type { PlacedMolecule } from '../depiction';
+import type { PositionedMolecule } from '../depiction';
 import { GRID_ANGLE } from './bondAngles';
 
 const ROTATION_COUNT = 12;
@@ -22,7 +22,7 @@ function orientPoint({ x, y }: Point, { xScale, index }: { xScale: number; index
  * Turns a layout the way a textbook prints it: low and wide, with an alkyne horizontal, C=O pointing up and functional
  * groups toward the upper right.
  */
-export function orientLayout({ molecule, coordinates }: PlacedMolecule): Coordinates {
+export function orientLayout({ molecule, coordinates }: PositionedMolecule): Coordinates {
   const atoms = getHeavyAtoms(molecule);
   const center = getCentroid(Array.from(coordinates.values()));
   const getOffset = (atomId: number): Point => subtractPoints(coordinates.get(atomId) as Point, center);

@@ -3,7 +3,7 @@ import { addPoints, getAngle, getDistance, type Point, rotatePoint, subtractPoin
 import { type AtomId, type AtomPair, getBondOrder, getConnectedAtomIds } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath, findSmallestRing } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../depiction';
+import type { PositionedMolecule } from '../depiction';
 import { GRID_ANGLE, isLinearAtom } from './bondAngles';
 import { findOverlaps, MIN_ATOM_DISTANCE } from './layoutDefects';
 
@@ -12,7 +12,7 @@ const MAX_OVERLAPS_PER_MOVE = 2;
 const BEND_ANGLES = [0.5, -0.5, 1, -1, 2, -2].map((fraction) => fraction * GRID_ANGLE);
 
 /** Returns the layouts in which the branch beyond the bond is flipped about it, or bent at its first atom. */
-function getBranchMoves({ molecule, coordinates }: PlacedMolecule, [pivotId, rootId]: AtomPair): Coordinates[] {
+function getBranchMoves({ molecule, coordinates }: PositionedMolecule, [pivotId, rootId]: AtomPair): Coordinates[] {
   const pivot = coordinates.get(pivotId) as Point;
   const axisAngle = getAngle(pivot, coordinates.get(rootId) as Point);
   const branchIds = new Set<AtomId>(getConnectedAtomIds(molecule, rootId, pivotId));
@@ -34,27 +34,27 @@ function getBranchMoves({ molecule, coordinates }: PlacedMolecule, [pivotId, roo
   );
 }
 
-function getOverlapDepth(placed: PlacedMolecule): number {
-  const getPoint = (atomId: AtomId): Point => placed.coordinates.get(atomId) as Point;
+function getOverlapDepth(positioned: PositionedMolecule): number {
+  const getPoint = (atomId: AtomId): Point => positioned.coordinates.get(atomId) as Point;
   return sumBy(
-    findOverlaps(placed),
+    findOverlaps(positioned),
     ([firstId, secondId]) => MIN_ATOM_DISTANCE - getDistance(getPoint(firstId), getPoint(secondId)),
   );
 }
 
 /** Flips or bends the single bonds between overlapping atoms for as long as that helps. */
-export function resolveOverlaps({ molecule, coordinates: initialCoordinates }: PlacedMolecule): Coordinates {
+export function resolveOverlaps({ molecule, coordinates: initialCoordinates }: PositionedMolecule): Coordinates {
   let coordinates = initialCoordinates;
   for (let moveCount = 0; moveCount < MAX_MOVE_COUNT; moveCount++) {
-    const placed = { molecule, coordinates };
-    const moves = findOverlaps(placed)
+    const positioned = { molecule, coordinates };
+    const moves = findOverlaps(positioned)
       .slice(0, MAX_OVERLAPS_PER_MOVE)
       .map((overlap) => findShortestPath(molecule, overlap) as AtomId[])
       .flatMap((path) => path.slice(1).map((atomId, index): AtomPair => [path[index], atomId]))
       .filter((bond) => getBondOrder(molecule, ...bond) === 1 && !findSmallestRing(molecule, bond))
       .flatMap(([firstId, secondId]) => [
-        ...getBranchMoves(placed, [firstId, secondId]),
-        ...getBranchMoves(placed, [secondId, firstId]),
+        ...getBranchMoves(positioned, [firstId, secondId]),
+        ...getBranchMoves(positioned, [secondId, firstId]),
       ]);
     const best =
       moves.length > 0

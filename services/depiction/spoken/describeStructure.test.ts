@@ -1,7 +1,7 @@
 import { REACTIONS } from '../../../data/reactions';
 import { scrambleDrawing } from '../../../tests/support/drawingTransforms';
 import { parseSmiles } from '../../chemistry/openChemLib';
-import { drawMolecule, placeBundledSmiles } from '../depictMolecule';
+import { drawMolecule, positionBundledSmiles } from '../depictMolecule';
 import { readDrawing } from '../readDrawing';
 import { describeStructure } from './describeStructure';
 
@@ -33,14 +33,14 @@ test('ortho, meta and para isomers sound different', () => {
 test('no library reactant sounds different when it is drawn in another order', () => {
   const reactants = REACTIONS.flatMap(({ examples }) => examples.map(({ reactant }) => reactant));
   const changedReactants = reactants.filter((smiles) => {
-    const scrambled = scrambleDrawing(drawMolecule(placeBundledSmiles(smiles)), 1);
+    const scrambled = scrambleDrawing(drawMolecule(positionBundledSmiles(smiles)), 1);
     return describeStructure(readDrawing(scrambled).molecule) !== describeSmiles(smiles);
   });
   expect(changedReactants).toEqual([]);
 });
 
 test('a meso compound sounds the same from either end', () => {
-  const drawing = drawMolecule(placeBundledSmiles('O=C1OC(=O)[C@H]2[C@@H]1[C@H]1C=C[C@@H]2C1'));
+  const drawing = drawMolecule(positionBundledSmiles('O=C1OC(=O)[C@H]2[C@@H]1[C@H]1C=C[C@@H]2C1'));
   const descriptions = [1, 2, 3, 4, 5, 6].map((seed) =>
     describeStructure(readDrawing(scrambleDrawing(drawing, seed)).molecule),
   );

@@ -9,6 +9,7 @@ import {
   getHeavyNeighborIds,
   type Molecule,
 } from '../../chemistry/molecule';
+import { getAtomicNumber } from '../../chemistry/openChemLib';
 import { findShortestPath, findSmallestRing, getRings, isAromatic, type Ring } from '../../chemistry/rings';
 import { getSymmetryClasses } from '../../chemistry/symmetry';
 import { findSubstituentName } from './substituentNames';
@@ -45,6 +46,7 @@ const ATOM_SCORES: readonly ((molecule: Molecule, atomId: AtomId) => number)[] =
     ),
   (molecule, atomId) => Number(findPiPartnerId(molecule, atomId) !== undefined && !isAromatic(molecule, atomId)),
   (molecule, atomId) => getHeavyNeighborIds(molecule, atomId).length,
+  (molecule, atomId) => sumBy(getHeavyNeighborIds(molecule, atomId), (id) => getAtomicNumber(getElement(molecule, id))),
   (molecule, atomId) => getSymmetryClasses(molecule)[atomId],
   getStereoScore,
 ];

@@ -11,7 +11,7 @@ import { type DrawnFragment, mergeFragments } from '../layout/drawFragment';
 import type { StepChanges } from '../layout/stepChanges';
 import type { ArrowShape, ElectronShape, Snapshot } from '../stepFrame';
 import { createArrowShape } from './curves';
-import { placeElectrons } from './electrons';
+import { positionElectrons } from './electrons';
 import {
   createBondObstacle,
   createDotObstacle,
@@ -74,7 +74,7 @@ function routeInBestOrder(arrows: readonly Arrow[], route: RouteArrow): Route[] 
 }
 
 /** Moves the charges and the resting radical dots out of the way of the arrows and the lone pairs. */
-function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omit<ArrowDrawing, 'cost'>): {
+function positionMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omit<ArrowDrawing, 'cost'>): {
   scene: Scene;
   cost: number;
 } {
@@ -93,7 +93,7 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
     boxes,
   };
   let cost = 0;
-  const placeMark = <Mark extends { atomId: AtomId; center: Point }>(mark: Mark, radius: number): Mark => {
+  const positionMark = <Mark extends { atomId: AtomId; center: Point }>(mark: Mark, radius: number): Mark => {
     const atom = getPoint(coordinates, mark.atomId);
     // The scene has put the mark where a textbook does, which is kept unless something has come in the way.
     const isInPlace =
@@ -106,8 +106,8 @@ function placeMarks({ snapshot: { scene, coordinates }, electrons, arrows }: Omi
   };
   const radicals = scene.radicals
     .filter(({ atomId }) => !electrons.some((shape) => shape.atomId === atomId && shape.dots.length === 1))
-    .map((radical) => placeMark(radical, ELECTRON_RADIUS));
-  const charges = scene.charges.map((charge) => placeMark(charge, CHARGE_RADIUS));
+    .map((radical) => positionMark(radical, ELECTRON_RADIUS));
+  const charges = scene.charges.map((charge) => positionMark(charge, CHARGE_RADIUS));
   const extremePoints = [...obstacles.segments.flatMap(({ from, to }) => [from, to]), ...boxes.flatMap(getCorners)];
   return { scene: { ...scene, charges, radicals, bounds: getBounds(extremePoints, MARGIN) }, cost };
 }
@@ -117,7 +117,7 @@ export function drawArrows(fragments: readonly DrawnFragment[], changes: StepCha
   const { arrows } = changes;
   const snapshot = mergeFragments(fragments);
   const { scene, coordinates } = snapshot;
-  const slotsByAtomId = placeElectrons(fragments, arrows);
+  const slotsByAtomId = positionElectrons(fragments, arrows);
   const tailsByAtomId = new Map(
     Array.from(slotsByAtomId, ([atomId, { shapes }]) => [atomId, shapes.map(createElectronTerminal)]),
   );
@@ -158,7 +158,7 @@ export function drawArrows(fragments: readonly DrawnFragment[], changes: StepCha
     ],
     arrows: routes.map(({ points }, index) => createArrowShape(points, arrows[index].electronCount === 1)),
   };
-  const marks = placeMarks(drawing);
+  const marks = positionMarks(drawing);
   return {
     ...drawing,
     snapshot: { scene: marks.scene, coordinates },

@@ -84,7 +84,7 @@ function listFreeAngles(occupiedAngles: readonly number[]): number[] {
 }
 
 /** An atom that gives one of several lone pairs shows them all. Any other shows only the electrons that it gives. */
-function placeAtomElectrons(fragment: DrawnFragment, { from: [atomId], electronCount }: Arrow): ElectronSlots {
+function positionAtomElectrons(fragment: DrawnFragment, { from: [atomId], electronCount }: Arrow): ElectronSlots {
   const occupiedAngles = getOccupiedAngles(fragment, atomId);
   const pairCount = Math.floor(getUnsharedElectronCount(getAtom(fragment.molecule, atomId)) / 2);
   const areAllDrawn = electronCount === 2 && pairCount > 1;
@@ -103,7 +103,7 @@ interface ElectronSlots {
 }
 
 /** Returns the unshared electrons of each atom at which an arrow starts. */
-export function placeElectrons(
+export function positionElectrons(
   fragments: readonly DrawnFragment[],
   arrows: readonly Arrow[],
 ): Map<AtomId, ElectronSlots> {
@@ -115,7 +115,7 @@ export function placeElectrons(
     unsharedArrows.map((arrow) => {
       const [atomId] = arrow.from;
       const fragment = fragments.find(({ molecule }) => hasAtom(molecule, atomId)) as DrawnFragment;
-      return [atomId, placeAtomElectrons(fragment, arrow)];
+      return [atomId, positionAtomElectrons(fragment, arrow)];
     }),
   );
 }

@@ -11,7 +11,7 @@ import {
   type Molecule,
 } from '../../chemistry/molecule';
 import { findSmallestRing } from '../../chemistry/rings';
-import type { Depiction, PlacedMolecule } from '../../depiction/depiction';
+import type { Depiction, PositionedMolecule } from '../../depiction/depiction';
 import { exchangeBranches, listOtherBonds } from './bondDirections';
 import { getBondAngle, getBranchSize } from './conformation';
 import { getPartnerIds, type StepChanges } from './stepChanges';
@@ -47,26 +47,26 @@ function findElimination(molecule: Molecule, { brokenBonds }: StepChanges): Elim
 }
 
 /** Draws the leaving group of an open-chain E2 opposite its hydrogen. */
-export function turnLeavingGroupAnti(placed: PlacedMolecule, changes: StepChanges): PlacedMolecule {
-  const { molecule } = placed;
+export function turnLeavingGroupAnti(positioned: PositionedMolecule, changes: StepChanges): PositionedMolecule {
+  const { molecule } = positioned;
   const elimination = findElimination(molecule, changes);
-  if (!elimination || findSmallestRing(molecule, [elimination.alphaId])) return placed;
+  if (!elimination || findSmallestRing(molecule, [elimination.alphaId])) return positioned;
   const { hydrogenId, betaId, alphaId, leavingId } = elimination;
   const leavingBond: AtomPair = [alphaId, leavingId];
-  const otherBonds = listOtherBonds(placed, leavingBond).filter(
+  const otherBonds = listOtherBonds(positioned, leavingBond).filter(
     (bond) => bond[1] !== betaId && getBranchSize(molecule, bond) <= MAX_EXCHANGED_BRANCH_SIZE,
   );
-  const antiAngle = getBondAngle(placed, [hydrogenId, betaId]);
+  const antiAngle = getBondAngle(positioned, [hydrogenId, betaId]);
   const antiBond = minBy([leavingBond, ...otherBonds], (bond) =>
-    getAngleDifference(getBondAngle(placed, bond), antiAngle),
+    getAngleDifference(getBondAngle(positioned, bond), antiAngle),
   );
-  return exchangeBranches(placed, [leavingBond, antiBond]);
+  return exchangeBranches(positioned, [leavingBond, antiBond]);
 }
 
 /** Of the two hydrogens of a ring CH₂, shows that an E2 takes the one on the face opposite the leaving group. */
 export function redrawAntiHydrogen(
   depiction: Depiction,
-  { molecule }: PlacedMolecule,
+  { molecule }: PositionedMolecule,
   changes: StepChanges,
 ): Depiction {
   const elimination = findElimination(molecule, changes);

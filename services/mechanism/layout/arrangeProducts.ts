@@ -21,13 +21,13 @@ import {
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { mapCoordinates } from '../../depiction/alignCoordinates';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { invertUmbrella, turnNucleophileToBack } from './backsideAttack';
 import { getPoint } from './conformation';
 import { getFigureWidth } from './crowding';
 import { type DrawnFragment, drawFragment } from './drawFragment';
-import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
-import { placeSkeleton } from './layOutFragment';
+import { getDrawnHydrogenIds, positionHydrogen } from './hydrogens';
+import { positionSkeleton } from './layOutFragment';
 import { getPartnerIds, type StepChanges } from './stepChanges';
 import { resolveOverlaps } from './resolveOverlaps';
 
@@ -42,11 +42,15 @@ export function countSharedAtoms(product: Molecule, reactant: Molecule): number 
 }
 
 /** Lays out `product` on the atoms that it takes from `source`. A hydrogen that stays on its atom stays drawn. */
-export function placeProduct(product: Molecule, source: PlacedMolecule, changes: StepChanges): PlacedMolecule {
+export function positionProduct(
+  product: Molecule,
+  source: PositionedMolecule,
+  changes: StepChanges,
+): PositionedMolecule {
   const centerId = changes.backsideAttack?.centerId;
   const isInverted = centerId !== undefined && hasAtom(product, centerId);
   const reference = isInverted ? invertUmbrella(source.coordinates, changes) : source.coordinates;
-  const skeleton = turnNucleophileToBack(placeSkeleton(product, reference), source.coordinates, changes);
+  const skeleton = turnNucleophileToBack(positionSkeleton(product, reference), source.coordinates, changes);
   const coordinates = new Map(skeleton.coordinates);
   const isUnmoved = (atomId: AtomId): boolean =>
     reference.has(atomId) && getDistance(getPoint(reference, atomId), getPoint(coordinates, atomId)) < 0.05;
@@ -61,12 +65,12 @@ export function placeProduct(product: Molecule, source: PlacedMolecule, changes:
 }
 
 /** Adds the hydrogens that have moved, on the side that they came from, and opens a ring that has broken. */
-function completeProduct(product: PlacedMolecule, origins: Coordinates, changes: StepChanges): PlacedMolecule {
-  const placed = getDrawnHydrogenIds(product.molecule, changes.activeAtomIds).reduce((current, hydrogenId) => {
+function completeProduct(product: PositionedMolecule, origins: Coordinates, changes: StepChanges): PositionedMolecule {
+  const positioned = getDrawnHydrogenIds(product.molecule, changes.activeAtomIds).reduce((current, hydrogenId) => {
     const origin = origins.get(hydrogenId);
-    return placeHydrogen(current, hydrogenId, { near: origin ? [origin] : [] });
+    return positionHydrogen(current, hydrogenId, { near: origin ? [origin] : [] });
   }, product);
-  return resolveOverlaps(placed, { brokenBonds: changes.brokenBonds });
+  return resolveOverlaps(positioned, { brokenBonds: changes.brokenBonds });
 }
 
 /** Returns the direction in which `product` leaves: along the bond that it has lost, or else away from `fixed`. */
@@ -112,7 +116,7 @@ function findDeparture(outline: readonly Point[], fixed: readonly Point[], prefe
 
 /** Keeps `mainProduct` where it is, and moves each other product out from where its atoms stood. */
 export function arrangeProducts(
-  mainProduct: PlacedMolecule,
+  mainProduct: PositionedMolecule,
   reactants: readonly DrawnFragment[],
   changes: StepChanges,
 ): DrawnFragment[] {
@@ -121,7 +125,7 @@ export function arrangeProducts(
   const expandedAtomIds = reactants.flatMap(({ depiction }) =>
     depiction.atoms.flatMap(({ id, el }) => (el === 'H' ? [] : [id])),
   );
-  const draw = (product: PlacedMolecule): DrawnFragment => drawFragment(product, changes, { expandedAtomIds });
+  const draw = (product: PositionedMolecule): DrawnFragment => drawFragment(product, changes, { expandedAtomIds });
   const otherProducts = sortBy(
     changes.products.filter((product) => product !== mainProduct.molecule),
     ({ atoms }) => -atoms.length,
@@ -130,7 +134,7 @@ export function arrangeProducts(
       reactants,
       ({ molecule }) => countSharedAtoms(product, molecule) + Number(hasAtom(molecule, product.atoms[0].id)) / 2,
     );
-    return placeProduct(product, source, changes);
+    return positionProduct(product, source, changes);
   });
   return otherProducts.reduce(
     (fixed, product) => {

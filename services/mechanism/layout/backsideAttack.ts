@@ -14,7 +14,7 @@ import type { Coordinates } from '../../chemistry/openChemLib';
 import { findSmallestRing } from '../../chemistry/rings';
 import { isClockwise } from '../../chemistry/stereo';
 import { mapCoordinates } from '../../depiction/alignCoordinates';
-import type { Depiction, PlacedMolecule } from '../../depiction/depiction';
+import type { Depiction, PositionedMolecule } from '../../depiction/depiction';
 import { readWedge, type Wedge } from '../../depiction/wedges';
 import { flipBranch, getBranchSize, getPoint, reflectPoint } from './conformation';
 import { HYDROGEN_BOND_LENGTH } from './hydrogens';
@@ -61,10 +61,10 @@ function findUmbrella(changes: StepChanges): Umbrella | undefined {
 }
 
 /** Draws the hydrogen of an inverting stereocenter, beside the smaller substituent and out of the nucleophile's way. */
-export function placeUmbrellaHydrogen(placed: PlacedMolecule, changes: StepChanges): PlacedMolecule {
-  const { molecule, coordinates } = placed;
+export function positionUmbrellaHydrogen(positioned: PositionedMolecule, changes: StepChanges): PositionedMolecule {
+  const { molecule, coordinates } = positioned;
   const umbrella = findUmbrella(changes);
-  if (!umbrella || !molecule.atomsById[umbrella.centerId]?.configuration) return placed;
+  if (!umbrella || !molecule.atomsById[umbrella.centerId]?.configuration) return positioned;
   const [center, small, large] = [umbrella.centerId, umbrella.smallId, umbrella.largeId].map((atomId) =>
     getPoint(coordinates, atomId),
   );
@@ -83,10 +83,10 @@ export function invertUmbrella(coordinates: Coordinates, changes: StepChanges): 
 
 /** At a primary carbon, puts the new bond on the side that the nucleophile comes from. */
 export function turnNucleophileToBack(
-  product: PlacedMolecule,
+  product: PositionedMolecule,
   reactantCoordinates: Coordinates,
   changes: StepChanges,
-): PlacedMolecule {
+): PositionedMolecule {
   const attack = findOpenChainAttack(changes);
   if (!attack || !reactantCoordinates.has(attack.centerId)) return product;
   const { centerId, leavingId, nucleophileId } = attack;
@@ -106,17 +106,21 @@ export function turnNucleophileToBack(
 }
 
 /** Moves the wedge and the dash of an inverting stereocenter to the smaller substituent and the hydrogen. */
-export function redrawBacksideWedges(depiction: Depiction, placed: PlacedMolecule, changes: StepChanges): Depiction {
+export function redrawBacksideWedges(
+  depiction: Depiction,
+  positioned: PositionedMolecule,
+  changes: StepChanges,
+): Depiction {
   const umbrella = findUmbrella(changes);
-  if (!umbrella || !placed.coordinates.has(umbrella.hydrogenId)) return depiction;
+  if (!umbrella || !positioned.coordinates.has(umbrella.hydrogenId)) return depiction;
   const { centerId, smallId, hydrogenId } = umbrella;
   const isSharedWedge = ({ a, b, stereo }: DrawingBond): boolean =>
     a === smallId && b === centerId && stereo !== 'none';
-  if (!getAtom(placed.molecule, centerId).configuration || depiction.bonds.some(isSharedWedge)) return depiction;
+  if (!getAtom(positioned.molecule, centerId).configuration || depiction.bonds.some(isSharedWedge)) return depiction;
   const isSmallInFront = isClockwise(
-    placed.molecule,
+    positioned.molecule,
     centerId,
-    readWedge(placed, { a: centerId, b: smallId, stereo: 'wedge' }),
+    readWedge(positioned, { a: centerId, b: smallId, stereo: 'wedge' }),
   );
   const wedges: Wedge[] = [
     { a: centerId, b: smallId, stereo: isSmallInFront ? 'wedge' : 'dash' },

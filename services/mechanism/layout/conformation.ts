@@ -21,7 +21,7 @@ import {
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findSmallestRing } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { getCrowding } from './crowding';
 
 /** Two atoms that are about to bond stand this far apart, which leaves room for an arrow. */
@@ -47,10 +47,10 @@ export function reflectPoint(point: Point, from: Point, to: Point): Point {
 
 /** Applies `mapPoint` to the second atom of an acyclic bond and to everything beyond it. */
 function moveBranch(
-  { molecule, coordinates }: PlacedMolecule,
+  { molecule, coordinates }: PositionedMolecule,
   [parentId, rootId]: AtomPair,
   mapPoint: (point: Point) => Point,
-): PlacedMolecule {
+): PositionedMolecule {
   const moved = new Map(coordinates);
   getConnectedAtomIds(molecule, rootId, parentId).forEach((atomId) => {
     const point = coordinates.get(atomId);
@@ -60,19 +60,19 @@ function moveBranch(
 }
 
 /** Rotates the branch beyond an acyclic single bond by half a turn about that bond. */
-export function flipBranch(placed: PlacedMolecule, bond: AtomPair): PlacedMolecule {
-  const [from, to] = bond.map((atomId) => getPoint(placed.coordinates, atomId));
-  return moveBranch(placed, bond, (point) => reflectPoint(point, from, to));
+export function flipBranch(positioned: PositionedMolecule, bond: AtomPair): PositionedMolecule {
+  const [from, to] = bond.map((atomId) => getPoint(positioned.coordinates, atomId));
+  return moveBranch(positioned, bond, (point) => reflectPoint(point, from, to));
 }
 
 /** Swings the branch beyond an acyclic bond about the bond's first atom. */
-export function swingBranch(placed: PlacedMolecule, bond: AtomPair, angle: number): PlacedMolecule {
-  const pivot = getPoint(placed.coordinates, bond[0]);
-  return moveBranch(placed, bond, (point) => addPoints(pivot, rotatePoint(subtractPoints(point, pivot), angle)));
+export function swingBranch(positioned: PositionedMolecule, bond: AtomPair, angle: number): PositionedMolecule {
+  const pivot = getPoint(positioned.coordinates, bond[0]);
+  return moveBranch(positioned, bond, (point) => addPoints(pivot, rotatePoint(subtractPoints(point, pivot), angle)));
 }
 
 /** Measures how much the rest of the drawing crowds `atomIds`. */
-function getSelfCrowding({ coordinates }: PlacedMolecule, atomIds: readonly AtomId[]): number {
+function getSelfCrowding({ coordinates }: PositionedMolecule, atomIds: readonly AtomId[]): number {
   const points = Array.from(coordinates.values());
   return sumBy(atomIds, (atomId) => {
     const point = getPoint(coordinates, atomId);
@@ -87,19 +87,19 @@ function getSelfCrowding({ coordinates }: PlacedMolecule, atomIds: readonly Atom
 }
 
 /** Returns the acyclic bonds along `path`, in its direction. */
-export function getPathBonds({ molecule }: PlacedMolecule, path: readonly AtomId[]): AtomPair[] {
+export function getPathBonds({ molecule }: PositionedMolecule, path: readonly AtomId[]): AtomPair[] {
   return path
     .slice(1)
     .map((atomId, index): AtomPair => [path[index], atomId])
     .filter((bond) => !findSmallestRing(molecule, bond));
 }
 
-function getEndDistance({ coordinates }: PlacedMolecule, path: readonly AtomId[]): number {
+function getEndDistance({ coordinates }: PositionedMolecule, path: readonly AtomId[]): number {
   return getDistance(getPoint(coordinates, path[0]), getPoint(coordinates, path[path.length - 1]));
 }
 
 /** Counts the atoms that stand in the way of an arrow between the ends of `path`. */
-function countObstructions({ coordinates }: PlacedMolecule, path: readonly AtomId[]): number {
+function countObstructions({ coordinates }: PositionedMolecule, path: readonly AtomId[]): number {
   const [from, to] = [path[0], path[path.length - 1]].map((atomId) => getPoint(coordinates, atomId));
   return Array.from(coordinates.values()).filter(
     (point) => point !== from && point !== to && getDistanceToSegment(point, from, to) < PASSAGE_HALF_WIDTH,
@@ -107,10 +107,10 @@ function countObstructions({ coordinates }: PlacedMolecule, path: readonly AtomI
 }
 
 /** Widens the angles along `path` until its ends are far enough apart for an arrow. */
-function openPath(placed: PlacedMolecule, path: readonly AtomId[]): PlacedMolecule {
-  let opened = placed;
+function openPath(positioned: PositionedMolecule, path: readonly AtomId[]): PositionedMolecule {
+  let opened = positioned;
   for (let count = 0; count < MAX_OPENING_COUNT && getEndDistance(opened, path) < 0.9 * CONTACT_DISTANCE; count++) {
-    opened = getPathBonds(placed, path.slice(1)).reduce((current, bond) => {
+    opened = getPathBonds(positioned, path.slice(1)).reduce((current, bond) => {
       const [previous, pivot, next] = [path[path.indexOf(bond[0]) - 1], ...bond].map((atomId) =>
         getPoint(current.coordinates, atomId),
       );
@@ -129,14 +129,14 @@ function isRotatable(molecule: Molecule, bond: AtomPair): boolean {
 }
 
 /** Rotates about single bonds to bring the ends of each of `paths` together, as for a ring closure or an s-cis diene. */
-export function foldChain(placed: PlacedMolecule, paths: readonly (readonly AtomId[])[]): PlacedMolecule {
-  const { molecule } = placed;
+export function foldChain(positioned: PositionedMolecule, paths: readonly (readonly AtomId[])[]): PositionedMolecule {
+  const { molecule } = positioned;
   const getDrawnNeighborIds = (atomId: AtomId): AtomId[] =>
-    getNeighborIds(molecule, atomId).filter((id) => placed.coordinates.has(id));
+    getNeighborIds(molecule, atomId).filter((id) => positioned.coordinates.has(id));
   const rotatableBonds = uniqueBy(
     // The inner bonds come first. An end bond only turns the groups on its end atom out of the way.
     [...paths.map((path) => path.slice(1, -1)), ...paths]
-      .flatMap((path) => getPathBonds(placed, path))
+      .flatMap((path) => getPathBonds(positioned, path))
       .map((bond) => orientBond(molecule, bond)),
     String,
   )
@@ -144,7 +144,7 @@ export function foldChain(placed: PlacedMolecule, paths: readonly (readonly Atom
     .slice(0, MAX_ROTATABLE_BOND_COUNT);
   const conformers = rotatableBonds.reduce(
     (current, bond) => current.flatMap((conformer) => [conformer, flipBranch(conformer, bond)]),
-    [placed],
+    [positioned],
   );
   const nearbyIds = uniqueBy(paths.flat().flatMap(getDrawnNeighborIds), Number);
   return minBy(
@@ -156,13 +156,13 @@ export function foldChain(placed: PlacedMolecule, paths: readonly (readonly Atom
 }
 
 /** Moves the branch beyond an acyclic bond along that bond, until the bond has `length`. */
-export function setBondLength(placed: PlacedMolecule, bond: AtomPair, length: number): PlacedMolecule {
-  const [from, to] = bond.map((atomId) => getPoint(placed.coordinates, atomId));
+export function setBondLength(positioned: PositionedMolecule, bond: AtomPair, length: number): PositionedMolecule {
+  const [from, to] = bond.map((atomId) => getPoint(positioned.coordinates, atomId));
   const offset = subtractPoints(movePoint(from, getAngle(from, to), length), to);
-  return moveBranch(placed, bond, (point) => addPoints(point, offset));
+  return moveBranch(positioned, bond, (point) => addPoints(point, offset));
 }
 
-export function getBondAngle({ coordinates }: PlacedMolecule, [fromId, toId]: AtomPair): number {
+export function getBondAngle({ coordinates }: PositionedMolecule, [fromId, toId]: AtomPair): number {
   return getAngle(getPoint(coordinates, fromId), getPoint(coordinates, toId));
 }
 

@@ -9,7 +9,7 @@ import {
   type Molecule,
 } from '../../chemistry/molecule';
 import { depictMolecule } from '../../depiction/depictMolecule';
-import type { DepictedAtom, Depiction, PlacedMolecule } from '../../depiction/depiction';
+import type { DepictedAtom, Depiction, PositionedMolecule } from '../../depiction/depiction';
 import { createAtomLabels } from '../../depiction/scene/atomLabels';
 import { buildScene } from '../../depiction/scene/buildScene';
 import type { Scene } from '../../depiction/scene/scene';
@@ -22,7 +22,7 @@ import { getPartnerIds, type StepChanges } from './stepChanges';
 /** A letter this close to its atom is the atom's own symbol. */
 const SYMBOL_RADIUS = 0.2;
 
-export interface DrawnFragment extends PlacedMolecule {
+export interface DrawnFragment extends PositionedMolecule {
   depiction: Depiction;
   scene: Scene;
   /** The visible atoms and the far ends of their labels. Other fragments keep away from these. */
@@ -76,14 +76,14 @@ interface DrawingOptions {
 }
 
 export function drawFragment(
-  placed: PlacedMolecule,
+  positioned: PositionedMolecule,
   changes: StepChanges,
   { target, expandedAtomIds = [] }: DrawingOptions = {},
 ): DrawnFragment {
-  const { molecule } = placed;
+  const { molecule } = positioned;
   const plain = [redrawBacksideWedges, redrawAntiHydrogen].reduce(
-    (current, redraw) => redraw(current, placed, changes),
-    depictMolecule(placed, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
+    (current, redraw) => redraw(current, positioned, changes),
+    depictMolecule(positioned, { expandedAtomIds: [...changes.activeAtomIds, ...expandedAtomIds] }),
   );
   const depiction = { ...plain, atoms: plain.atoms.map((atom) => labelAtom(molecule, atom, changes)) };
   const plainScene = buildScene(depiction);
@@ -94,7 +94,7 @@ export function drawFragment(
   );
   return {
     molecule,
-    coordinates: new Map([...placed.coordinates, ...atomPoints]),
+    coordinates: new Map([...positioned.coordinates, ...atomPoints]),
     depiction,
     scene,
     outline: [...atomPoints.values(), ...letterCenters],

@@ -20,7 +20,7 @@ import {
   type Molecule,
 } from '../../chemistry/molecule';
 import { findSmallestRing } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { isLinearAtom } from '../../depiction/layout/bondAngles';
 import { getPoint } from './conformation';
 import { getCrowding } from './crowding';
@@ -45,7 +45,7 @@ export function getDrawnHydrogenIds(molecule: Molecule, activeAtomIds: readonly 
   return [...activeIds, ...parentIds.flatMap((parentId) => getHydrogenIds(molecule, parentId))];
 }
 
-function getCandidateAngles({ molecule, coordinates }: PlacedMolecule, parentId: AtomId): number[] {
+function getCandidateAngles({ molecule, coordinates }: PositionedMolecule, parentId: AtomId): number[] {
   const bondAngles = getNeighborIds(molecule, parentId)
     .filter((atomId) => coordinates.has(atomId))
     .map((atomId) => getAngle(getPoint(coordinates, parentId), getPoint(coordinates, atomId)));
@@ -73,13 +73,13 @@ interface HydrogenGoals {
 }
 
 /** Gives `hydrogenId` coordinates, unless it has them, in a free direction that suits `goals`. */
-export function placeHydrogen(
-  placed: PlacedMolecule,
+export function positionHydrogen(
+  positioned: PositionedMolecule,
   hydrogenId: AtomId,
   { near = [], far = [] }: HydrogenGoals = {},
-): PlacedMolecule {
-  const { molecule, coordinates } = placed;
-  if (coordinates.has(hydrogenId)) return placed;
+): PositionedMolecule {
+  const { molecule, coordinates } = positioned;
+  if (coordinates.has(hydrogenId)) return positioned;
   const [parentId] = getNeighborIds(molecule, hydrogenId);
   const carbonBondLength = isCarbonylCarbon(molecule, parentId) ? ALDEHYDE_BOND_LENGTH : HYDROGEN_BOND_LENGTH;
   const length = getLabelledBondLength(molecule, [parentId, hydrogenId]) ?? carbonBondLength;
@@ -87,7 +87,7 @@ export function placeHydrogen(
   const getTotalDistance = (point: Point, others: readonly Point[]): number =>
     others.reduce((total, other) => total + getDistance(point, other), 0);
   const point = minBy(
-    getCandidateAngles(placed, parentId).map((angle) => movePoint(getPoint(coordinates, parentId), angle, length)),
+    getCandidateAngles(positioned, parentId).map((angle) => movePoint(getPoint(coordinates, parentId), angle, length)),
     (candidate) =>
       getCrowding(candidate, points) + 1.5 * (getTotalDistance(candidate, near) - getTotalDistance(candidate, far)),
   );

@@ -11,14 +11,14 @@ import {
 } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { findShortestPath } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { layOutMolecule } from '../../depiction/layOutMolecule';
 
 import { turnLeavingGroupAnti } from './antiElimination';
-import { placeUmbrellaHydrogen } from './backsideAttack';
+import { positionUmbrellaHydrogen } from './backsideAttack';
 import { foldChain, getPoint } from './conformation';
 import { fanOutBranches, findArrowCorners, makeBondsAdjacent, widenGap } from './bondDirections';
-import { getDrawnHydrogenIds, placeHydrogen } from './hydrogens';
+import { getDrawnHydrogenIds, positionHydrogen } from './hydrogens';
 import { spreadLabels } from './spreadLabels';
 import { getPartnerIds, type StepChanges } from './stepChanges';
 import { resolveOverlaps } from './resolveOverlaps';
@@ -27,7 +27,7 @@ import { resolveOverlaps } from './resolveOverlaps';
 const MIN_FOLDED_PATH_LENGTH = 4;
 
 /** Places the heavy atoms, as `reference` has them where possible. A fragment without any gets its first hydrogen. */
-export function placeSkeleton(molecule: Molecule, reference: Coordinates): PlacedMolecule {
+export function positionSkeleton(molecule: Molecule, reference: Coordinates): PositionedMolecule {
   const heavyAtoms = getHeavyAtoms(molecule);
   if (heavyAtoms.length < 2) {
     const { id } = heavyAtoms[0] ?? molecule.atoms[0];
@@ -54,8 +54,12 @@ function findPathsToFold(molecule: Molecule, { formedBonds }: StepChanges): Atom
 }
 
 /** Orders and spreads the bonds at the reacting atoms, so that no arrow has to cross one. */
-function makeRoomForArrows(placed: PlacedMolecule, paths: readonly AtomId[][], changes: StepChanges): PlacedMolecule {
-  const { molecule } = placed;
+function makeRoomForArrows(
+  positioned: PositionedMolecule,
+  paths: readonly AtomId[][],
+  changes: StepChanges,
+): PositionedMolecule {
+  const { molecule } = positioned;
   const corners = [
     ...findArrowCorners(molecule, changes.arrows),
     ...paths.flatMap((path) => path.slice(2).map((_, index) => path.slice(index, index + 3))),
@@ -69,12 +73,16 @@ function makeRoomForArrows(placed: PlacedMolecule, paths: readonly AtomId[][], c
   const hookedBonds = breakingBonds.filter((bond) =>
     changes.arrows.some(({ from, to }) => to.length === 1 && to[0] === bond[0] && from.includes(bond[1])),
   );
-  const ordered = turnLeavingGroupAnti(corners.reduce(makeBondsAdjacent, placed), changes);
+  const ordered = turnLeavingGroupAnti(corners.reduce(makeBondsAdjacent, positioned), changes);
   return hookedBonds.reduce(widenGap, breakingBonds.reduce(fanOutBranches, ordered));
 }
 
-function placeReactingHydrogen(placed: PlacedMolecule, hydrogenId: AtomId, changes: StepChanges): PlacedMolecule {
-  const { molecule, coordinates } = placed;
+function positionReactingHydrogen(
+  positioned: PositionedMolecule,
+  hydrogenId: AtomId,
+  changes: StepChanges,
+): PositionedMolecule {
+  const { molecule, coordinates } = positioned;
   const getPoints = (atomIds: readonly AtomId[]): Point[] =>
     atomIds.filter((atomId) => coordinates.has(atomId)).map((atomId) => getPoint(coordinates, atomId));
   const near = getPoints(getPartnerIds(changes.formedBonds, hydrogenId));
@@ -82,15 +90,17 @@ function placeReactingHydrogen(placed: PlacedMolecule, hydrogenId: AtomId, chang
     .flatMap((parentId) => getNeighborIds(molecule, parentId, 'C'))
     .flatMap((atomId) => getPartnerIds(changes.brokenBonds, atomId))
     .filter((atomId) => getElement(molecule, atomId) !== 'H');
-  return placeHydrogen(placed, hydrogenId, near.length > 0 ? { near } : { far: getPoints(leavingIds) });
+  return positionHydrogen(positioned, hydrogenId, near.length > 0 ? { near } : { far: getPoints(leavingIds) });
 }
 
 /** Lays out one reactant in the conformation that the step needs, with the hydrogens that move. */
-export function layOutReactant(molecule: Molecule, changes: StepChanges, reference: Coordinates): PlacedMolecule {
-  const placed = getDrawnHydrogenIds(molecule, changes.activeAtomIds).reduce(
-    (current, hydrogenId) => placeReactingHydrogen(current, hydrogenId, changes),
-    placeUmbrellaHydrogen(placeSkeleton(molecule, reference), changes),
+export function layOutReactant(molecule: Molecule, changes: StepChanges, reference: Coordinates): PositionedMolecule {
+  const positioned = getDrawnHydrogenIds(molecule, changes.activeAtomIds).reduce(
+    (current, hydrogenId) => positionReactingHydrogen(current, hydrogenId, changes),
+    positionUmbrellaHydrogen(positionSkeleton(molecule, reference), changes),
   );
   const paths = findPathsToFold(molecule, changes);
-  return resolveOverlaps(foldChain(makeRoomForArrows(placed, paths, changes), paths), { rigidAtomIds: paths.flat() });
+  return resolveOverlaps(foldChain(makeRoomForArrows(positioned, paths, changes), paths), {
+    rigidAtomIds: paths.flat(),
+  });
 }

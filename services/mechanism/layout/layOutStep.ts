@@ -2,16 +2,16 @@ import { maxBy, minBy } from '../../../utils/collections';
 import { getBounds, getCorners } from '../../../utils/geometry';
 import { getHeavyAtoms, type Molecule } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import type { MechanismStep } from '../../prediction/mechanism/Mechanism';
 import { type ArrowDrawing, drawArrows } from '../arrows/drawArrows';
 import { describeStep } from '../describeStep';
 import type { StepFrame } from '../stepFrame';
 import { abbreviateStep } from './abbreviations';
-import { arrangeProducts, countSharedAtoms, placeProduct } from './arrangeProducts';
+import { arrangeProducts, countSharedAtoms, positionProduct } from './arrangeProducts';
 import { type DrawnFragment, drawFragment, mergeFragments } from './drawFragment';
 import { layOutReactant } from './layOutFragment';
-import { findContacts, listReagentPlacements, type PlacementContext } from './placeReagent';
+import { findContacts, listReagentPlacements, type PlacementContext } from './positionReagent';
 import { findStepChanges } from './stepChanges';
 
 /** Arrows that cost less than this on average are clean, so no further position is tried. */
@@ -28,7 +28,7 @@ interface Arrangement {
 }
 
 /** Places each reagent beside the fixed fragments. The last one is moved until the arrows have room. */
-function arrangeReactants(reagents: readonly PlacedMolecule[], context: PlacementContext): Arrangement {
+function arrangeReactants(reagents: readonly PositionedMolecule[], context: PlacementContext): Arrangement {
   const { fixed, changes } = context;
   if (reagents.length === 0) {
     const drawing = drawArrows(fixed, changes);
@@ -50,7 +50,7 @@ function arrangeReactants(reagents: readonly PlacedMolecule[], context: Placemen
 }
 
 /**
- * Lays out one step. The fragment that holds most of `substrate` stays as `reference` has it, and the others are placed
+ * Lays out one step. The fragment that holds most of `substrate` stays as `reference` has it, and the others are positioned
  * around it.
  */
 export function layOutStep(step: MechanismStep, substrate: Molecule, reference: Coordinates): StepFrame {
@@ -60,7 +60,7 @@ export function layOutStep(step: MechanismStep, substrate: Molecule, reference: 
     reactants,
     ({ molecule }) => SUBSTRATE_ATOM_WEIGHT * countSharedAtoms(molecule, substrate) + getHeavyAtoms(molecule).length,
   );
-  const mainProduct = placeProduct(
+  const mainProduct = positionProduct(
     maxBy(
       changes.products,
       (product) =>

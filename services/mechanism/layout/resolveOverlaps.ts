@@ -2,7 +2,7 @@ import { maxBy, minBy, sumBy } from '../../../utils/collections';
 import { getDistance, type Point } from '../../../utils/geometry';
 import { type AtomId, type AtomPair, getAtom, getBondOrder, getHydrogenIds } from '../../chemistry/molecule';
 import { findShortestPath } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { isLinearAtom } from '../../depiction/layout/bondAngles';
 import { flipBranch, getPathBonds, orientBond, swingBranch } from './conformation';
 
@@ -28,21 +28,21 @@ interface Overlap {
   depth: number;
 }
 
-function getRadius({ molecule, coordinates }: PlacedMolecule, atomId: AtomId): number {
+function getRadius({ molecule, coordinates }: PositionedMolecule, atomId: AtomId): number {
   const { element } = getAtom(molecule, atomId);
   if (element === 'C') return RADII.vertex;
   const hasWrittenHydrogens = getHydrogenIds(molecule, atomId).some((hydrogenId) => !coordinates.has(hydrogenId));
   return hasWrittenHydrogens || element.length > 1 ? RADII.symbolWithHydrogens : RADII.symbol;
 }
 
-/** Returns a function that lists the unbonded pairs that are too close in any conformation of `placed`. */
+/** Returns a function that lists the unbonded pairs that are too close in any conformation of `positioned`. */
 function createOverlapFinder(
-  placed: PlacedMolecule,
+  positioned: PositionedMolecule,
   brokenBonds: readonly AtomPair[],
-): (conformer: PlacedMolecule) => Overlap[] {
-  const atomIds = Array.from(placed.coordinates.keys());
-  const radii = atomIds.map((atomId) => getRadius(placed, atomId));
-  const ownBrokenBonds = brokenBonds.filter((bond) => bond.every((atomId) => placed.coordinates.has(atomId)));
+): (conformer: PositionedMolecule) => Overlap[] {
+  const atomIds = Array.from(positioned.coordinates.keys());
+  const radii = atomIds.map((atomId) => getRadius(positioned, atomId));
+  const ownBrokenBonds = brokenBonds.filter((bond) => bond.every((atomId) => positioned.coordinates.has(atomId)));
   return ({ molecule, coordinates }) => {
     const points = atomIds.map((atomId) => coordinates.get(atomId) as Point);
     const overlaps: Overlap[] = ownBrokenBonds.map((bond) => ({
@@ -64,32 +64,35 @@ function createOverlapFinder(
 
 /** Returns the conformers that are one flip or one swing away, along the path between two atoms. */
 function listMoves(
-  placed: PlacedMolecule,
+  positioned: PositionedMolecule,
   ends: AtomPair,
   rigidAtomIds: readonly AtomId[],
-): { conformer: PlacedMolecule; cost: number }[] {
-  const { molecule } = placed;
-  return getPathBonds(placed, findShortestPath(molecule, ends) as AtomId[])
+): { conformer: PositionedMolecule; cost: number }[] {
+  const { molecule } = positioned;
+  return getPathBonds(positioned, findShortestPath(molecule, ends) as AtomId[])
     .filter((_, index, bonds) => index < MAX_BONDS_PER_END || index >= bonds.length - MAX_BONDS_PER_END)
     .filter((bond) => !bond.every((atomId) => rigidAtomIds.includes(atomId)))
     .map((bond) => orientBond(molecule, bond))
     .flatMap((bond) => {
       const swingAngles = isLinearAtom(molecule, bond[0]) ? [] : SWING_ANGLES;
       return [
-        ...(getBondOrder(molecule, ...bond) === 1 ? [{ conformer: flipBranch(placed, bond), cost: 0.02 }] : []),
-        ...swingAngles.map((angle) => ({ conformer: swingBranch(placed, bond, angle), cost: 0.12 * Math.abs(angle) })),
+        ...(getBondOrder(molecule, ...bond) === 1 ? [{ conformer: flipBranch(positioned, bond), cost: 0.02 }] : []),
+        ...swingAngles.map((angle) => ({
+          conformer: swingBranch(positioned, bond, angle),
+          cost: 0.12 * Math.abs(angle),
+        })),
       ];
     });
 }
 
 /** Rotates about single bonds, and bends them a little, until no two atoms or labels are on top of one another. */
 export function resolveOverlaps(
-  placed: PlacedMolecule,
+  positioned: PositionedMolecule,
   { brokenBonds = [], rigidAtomIds = [] }: OverlapOptions = {},
-): PlacedMolecule {
-  const findOverlaps = createOverlapFinder(placed, brokenBonds);
+): PositionedMolecule {
+  const findOverlaps = createOverlapFinder(positioned, brokenBonds);
   const getTotalDepth = (overlaps: readonly Overlap[]): number => sumBy(overlaps, ({ depth }) => depth);
-  let current = placed;
+  let current = positioned;
   let overlaps = findOverlaps(current);
   const stuckKeys: string[] = [];
   for (let count = 0; count < MAX_MOVE_COUNT; count++) {

@@ -9,7 +9,7 @@ import {
   type Molecule,
 } from '../../chemistry/molecule';
 import { findSmallestRing } from '../../chemistry/rings';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { LABEL_FONT_SIZE } from '../../depiction/scene/scene';
 import { measureText } from '../../depiction/scene/textShapes';
 import { getBondAngle, getBranchSize, orientBond, setBondLength, swingBranch } from './conformation';
@@ -26,24 +26,24 @@ export function getLabelledBondLength(molecule: Molecule, bond: AtomPair): numbe
 }
 
 /** Puts the four bonds of an open-chain atom at right angles, in their present order. The largest branch stays. */
-function formCross(placed: PlacedMolecule, centerId: AtomId): PlacedMolecule {
-  const bonds = getHeavyNeighborIds(placed.molecule, centerId).map((atomId): AtomPair => [centerId, atomId]);
-  const [largestBond] = sortBy(bonds, (bond) => -getBranchSize(placed.molecule, bond));
-  const baseAngle = getBondAngle(placed, largestBond);
-  const getTurn = (bond: AtomPair): number => (getBondAngle(placed, bond) - baseAngle + FULL_TURN) % FULL_TURN;
+function formCross(positioned: PositionedMolecule, centerId: AtomId): PositionedMolecule {
+  const bonds = getHeavyNeighborIds(positioned.molecule, centerId).map((atomId): AtomPair => [centerId, atomId]);
+  const [largestBond] = sortBy(bonds, (bond) => -getBranchSize(positioned.molecule, bond));
+  const baseAngle = getBondAngle(positioned, largestBond);
+  const getTurn = (bond: AtomPair): number => (getBondAngle(positioned, bond) - baseAngle + FULL_TURN) % FULL_TURN;
   return sortBy(bonds, getTurn).reduce(
     (current, bond, index) => swingBranch(current, bond, (index * FULL_TURN) / 4 - getTurn(bond)),
-    placed,
+    positioned,
   );
 }
 
 /** Makes room where element symbols are bonded to one another, as in AlCl₄⁻ or Br–Br. */
-export function spreadLabels(placed: PlacedMolecule): PlacedMolecule {
-  const { molecule } = placed;
+export function spreadLabels(positioned: PositionedMolecule): PositionedMolecule {
+  const { molecule } = positioned;
   const heteroatomIds = getHeavyAtoms(molecule).flatMap(({ id, element }) => (element === 'C' ? [] : [id]));
   const crossed = heteroatomIds
     .filter((atomId) => getHeavyNeighborIds(molecule, atomId).length === 4 && !findSmallestRing(molecule, [atomId]))
-    .reduce(formCross, placed);
+    .reduce(formCross, positioned);
   return getHeavyAtoms(molecule)
     .flatMap(({ id: atomId }) =>
       getHeavyNeighborIds(molecule, atomId).map((neighborId): AtomPair => [atomId, neighborId]),

@@ -2,14 +2,14 @@ import { readDrawnSmiles } from '../../../dev/predict/rdkit';
 import { isRadical } from '../../chemistry/elements';
 import { getAtom, getBondOrder, splitFragments } from '../../chemistry/molecule';
 import { parseSmiles } from '../../chemistry/openChemLib';
-import { placeMolecule } from '../../depiction/depictMolecule';
+import { positionMolecule } from '../../depiction/depictMolecule';
 import { applyArrows } from './applyArrows';
 
 const createArrow = (from, to, electronCount = 2) => ({ from, to, electronCount });
 
 test('a bond that moves onto one of its atoms leaves a cation and an anion', () => {
   const ionized = applyArrows(parseSmiles('CC(C)(C)Br'), [createArrow([1, 4], [4])]);
-  expect(splitFragments(ionized).map((fragment) => readDrawnSmiles(placeMolecule(fragment)))).toEqual([
+  expect(splitFragments(ionized).map((fragment) => readDrawnSmiles(positionMolecule(fragment)))).toEqual([
     'C[C+](C)C',
     '[Br-]',
   ]);

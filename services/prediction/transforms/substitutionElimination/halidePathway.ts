@@ -44,7 +44,7 @@ function chooseWithWeakBase(substrate: Substrate, reagent: Reagent): Pathway {
   const { element } = getReactiveAtom(getSpecies(reagent, 'nucleophile'));
   if (isHalogen(element) && element === getElement(substrate.molecule, substrate.leavingId)) return UNSUPPORTED;
   if (substrate.cation.degree < 3) return chooseSn2(substrate);
-  // Courses disagree on a tertiary halide with a nucleophile that has any basicity: E2, SN1 or no reaction.
+  // Courses disagree on a tertiary halide with a weakly basic nucleophile: E2, SN1 or no reaction.
   return isHalogen(element) && !substrate.cation.resonance ? { kind: 'inert', cause: 'tertiary' } : UNSUPPORTED;
 }
 

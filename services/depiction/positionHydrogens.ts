@@ -2,7 +2,7 @@ import { maxBy } from '../../utils/collections';
 import { getAngle, getAngularGaps, getDistance, movePoint, type Point } from '../../utils/geometry';
 import { type AtomId, getHydrogenIds, getNeighborIds, isCarbonylCarbon, type Molecule } from '../chemistry/molecule';
 import type { Coordinates } from '../chemistry/openChemLib';
-import type { PlacedMolecule } from './depiction';
+import type { PositionedMolecule } from './depiction';
 
 const HYDROGEN_BOND_LENGTH = 0.85;
 const TRIGONAL_ANGLE = (2 * Math.PI) / 3;
@@ -24,23 +24,26 @@ export function getAldehydeHydrogenIds(molecule: Molecule): AtomId[] {
 }
 
 /** Adds coordinates for each of `hydrogenIds` that has none, in the emptiest direction around its parent atom. */
-export function placeHydrogens({ molecule, coordinates }: PlacedMolecule, hydrogenIds: readonly AtomId[]): Coordinates {
-  const placed = new Map(coordinates);
+export function positionHydrogens(
+  { molecule, coordinates }: PositionedMolecule,
+  hydrogenIds: readonly AtomId[],
+): Coordinates {
+  const positioned = new Map(coordinates);
   hydrogenIds.forEach((hydrogenId) => {
     const [parentId] = getNeighborIds(molecule, hydrogenId);
-    const parent = placed.get(parentId);
-    if (placed.has(hydrogenId) || !parent) return;
+    const parent = positioned.get(parentId);
+    if (positioned.has(hydrogenId) || !parent) return;
     const neighborIds = getNeighborIds(molecule, parentId);
     const bondAngles = neighborIds
-      .filter((atomId) => placed.has(atomId))
-      .map((atomId) => getAngle(parent, placed.get(atomId) as Point));
+      .filter((atomId) => positioned.has(atomId))
+      .map((atomId) => getAngle(parent, positioned.get(atomId) as Point));
     const isLinear = molecule.atomsById[parentId]?.bonds.some((bond) => bond.order === 3) ?? false;
-    const otherPoints = Array.from(placed.values()).filter((point) => point !== parent);
+    const otherPoints = Array.from(positioned.values()).filter((point) => point !== parent);
     const candidates = getCandidateAngles(bondAngles, isLinear).map((angle) =>
       movePoint(parent, angle, HYDROGEN_BOND_LENGTH),
     );
     // The inverse fourth power makes near atoms count far more than distant ones.
-    placed.set(
+    positioned.set(
       hydrogenId,
       maxBy(
         candidates,
@@ -48,5 +51,5 @@ export function placeHydrogens({ molecule, coordinates }: PlacedMolecule, hydrog
       ),
     );
   });
-  return placed;
+  return positioned;
 }

@@ -17,7 +17,7 @@ import {
 import { type AtomId, type AtomPair, getBondOrder, hasAtom, type Molecule } from '../../chemistry/molecule';
 import type { Coordinates } from '../../chemistry/openChemLib';
 import { mapCoordinates } from '../../depiction/alignCoordinates';
-import type { PlacedMolecule } from '../../depiction/depiction';
+import type { PositionedMolecule } from '../../depiction/depiction';
 import { CONTACT_DISTANCE, getPoint } from './conformation';
 import { getCrowding, getFigureWidth } from './crowding';
 import { type DrawnFragment, drawFragment } from './drawFragment';
@@ -80,7 +80,7 @@ export function findContacts(
 
 /** Returns the point at which a fragment reacts: its contact atoms, shifted toward the π bond that attacks from one. */
 function getReactionCenter(
-  { molecule, coordinates }: PlacedMolecule,
+  { molecule, coordinates }: PositionedMolecule,
   contactIds: readonly AtomId[],
   { arrows }: StepChanges,
 ): Point {
@@ -159,12 +159,14 @@ interface Encounter {
   corners: readonly Point[];
 }
 
-function describeEncounter(reagent: PlacedMolecule, context: PlacementContext): Encounter {
+function describeEncounter(reagent: PositionedMolecule, context: PlacementContext): Encounter {
   const { changes, fixed } = context;
   const coordinates = new Map(fixed.flatMap((fragment) => Array.from(fragment.coordinates)));
   const fullOutline = fixed.flatMap((fragment) => fragment.outline);
-  const getSiteId = (placed: PlacedMolecule): AtomId =>
-    [...changes.activeAtomIds, ...placed.coordinates.keys()].find((atomId) => placed.coordinates.has(atomId)) as AtomId;
+  const getSiteId = (positioned: PositionedMolecule): AtomId =>
+    [...changes.activeAtomIds, ...positioned.coordinates.keys()].find((atomId) =>
+      positioned.coordinates.has(atomId),
+    ) as AtomId;
   const foundContacts = findContacts(reagent.molecule, context);
   const contacts: AtomPair[] = foundContacts.length > 0 ? foundContacts : [[getSiteId(fixed[0]), getSiteId(reagent)]];
   const fixedIds = contacts.map(([atomId]) => atomId);
@@ -220,7 +222,7 @@ function getOrientationCost({ offsets, contactOffsets, cost }: Orientation, site
 }
 
 /** Returns the most promising positions for `reagent` beside the atoms that it reacts with, best first. */
-export function listReagentPlacements(reagent: PlacedMolecule, context: PlacementContext): ReagentPlacement[] {
+export function listReagentPlacements(reagent: PositionedMolecule, context: PlacementContext): ReagentPlacement[] {
   const { changes } = context;
   const encounter = describeEncounter(reagent, context);
   const contactIds = encounter.contacts.map(([, atomId]) => atomId);
