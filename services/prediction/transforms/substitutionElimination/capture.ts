@@ -110,11 +110,11 @@ export function captureCation(cation: Cation, captor: Captor): Capture | undefin
     [{ mechanism, carbonId, doubleBond: piBond }, far],
     captor.base ? IRREVERSIBLE_CRITERIA : REVERSIBLE_CRITERIA,
   );
-  const [loser] = disfavored;
+  const [disfavoredOption] = disfavored;
   // The far end carries more charge but gives the less substituted alkene, so the two products form in similar amounts.
-  if (!loser || (loser.feature === 'charge' && favored[0] === far))
+  if (!disfavoredOption || (disfavoredOption.feature === 'charge' && favored[0] === far))
     return { ...captor, mechanisms: [mechanism, far.mechanism], carbonId, otherEnd: { adduct: far } };
-  const otherEnd = { adduct: loser.candidate, feature: loser.feature };
+  const otherEnd = { adduct: disfavoredOption.candidate, feature: disfavoredOption.feature };
   return { ...captor, mechanisms: [favored[0].mechanism], carbonId: favored[0].carbonId, otherEnd };
 }
 

@@ -22,14 +22,14 @@ import {
   getSiteKey,
 } from './elimination';
 
-type Loser = Elimination['disfavored'][number];
+type DisfavoredOption = Elimination['disfavored'][number];
 
 const ALTERNATIVE_REAGENT_IDS: Partial<Record<BetaFeature, string>> = {
   substitution: 'kotbu',
   exposure: 'naoet_etoh_heat',
 };
 
-function getLosers({ disfavored, favored }: Elimination): Loser[] {
+function getDisfavoredOptions({ disfavored, favored }: Elimination): DisfavoredOption[] {
   return uniqueBy(disfavored, ({ candidate }) => getSiteKey(candidate)).filter(
     ({ candidate }) => !favored.some((site) => getSiteKey(site) === getSiteKey(candidate)),
   );
@@ -69,15 +69,19 @@ function explainPosition(elimination: Elimination): Factor | undefined {
     const marks = betaIds.map((atomId) => ({ atomId, text: 'β' }));
     return buildFactor(TEXT.tie, getTextValues(elimination), buildMoleculeFigure(site.molecule, betaIds, marks));
   }
-  const loser = getLosers(elimination).find(({ feature }) => feature !== 'anti');
-  if (!loser || loser.feature === 'anti') return undefined;
-  const values = getTextValues(elimination, loser.candidate);
-  const text = TEXT.positions[loser.feature];
+  const disfavoredOption = getDisfavoredOptions(elimination).find(({ feature }) => feature !== 'anti');
+  if (!disfavoredOption || disfavoredOption.feature === 'anti') return undefined;
+  const values = getTextValues(elimination, disfavoredOption.candidate);
+  const text = TEXT.positions[disfavoredOption.feature];
   const [favoredCaption, disfavoredCaption] = text.captions.map((caption) => fillText(caption, values));
   return buildFactor({ question: TEXT.tie.question, ...text }, values, {
     kind: 'comparison',
     favored: buildAlkenePanel(elimination.mechanisms[0], site, favoredCaption),
-    disfavored: buildAlkenePanel(eliminate(elimination, loser.candidate), loser.candidate, disfavoredCaption),
+    disfavored: buildAlkenePanel(
+      eliminate(elimination, disfavoredOption.candidate),
+      disfavoredOption.candidate,
+      disfavoredCaption,
+    ),
   });
 }
 
@@ -89,7 +93,7 @@ function findChair({ molecule, ring, carbonId, leavingId }: BetaSite): Figure | 
 
 function explainRingAlignment(elimination: Elimination): Factor | undefined {
   const [site] = elimination.favored;
-  const blockedSite = getLosers(elimination).find(({ feature }) => feature === 'anti')?.candidate;
+  const blockedSite = getDisfavoredOptions(elimination).find(({ feature }) => feature === 'anti')?.candidate;
   const chair = findChair(blockedSite ?? site);
   const values = getTextValues(elimination, blockedSite);
   if (chair) return buildFactor(blockedSite ? TEXT.blockedChair : TEXT.openChair, values, chair);
@@ -147,12 +151,12 @@ export function explainElimination(elimination: Elimination): Factor[] {
 /** The end of a summary sentence whose last words are "a β-hydrogen". */
 export function describeHydrogenChoice(elimination: Elimination): string {
   if (getTiedSites(elimination).length > 1) return TEXT.choices.tie;
-  const [loser] = getLosers(elimination);
-  return loser ? TEXT.choices[loser.feature] : '';
+  const [disfavoredOption] = getDisfavoredOptions(elimination);
+  return disfavoredOption ? TEXT.choices[disfavoredOption.feature] : '';
 }
 
 export function getEliminationLabelIds(elimination: Elimination): LabelId[] {
-  const features = getLosers(elimination).map(({ feature }) => feature);
+  const features = getDisfavoredOptions(elimination).map(({ feature }) => feature);
   const isAnti = features.includes('anti') || isStereospecific(elimination);
   const labelIds: (LabelId | undefined)[] = [
     features.includes('substitution') && !features.includes('anti') ? 'zaitsev' : undefined,
@@ -162,14 +166,17 @@ export function getEliminationLabelIds(elimination: Elimination): LabelId[] {
   return labelIds.filter(isDefined);
 }
 
-function getPositionTrapText({ favored: [site] }: Elimination, { candidate, feature }: Loser): typeof TEXT.methylTrap {
+function getPositionTrapText(
+  { favored: [site] }: Elimination,
+  { candidate, feature }: DisfavoredOption,
+): typeof TEXT.methylTrap {
   const isMethyl = getHydrogenIds(candidate.molecule, candidate.betaId).length === 3;
   const isMoreSubstituted = candidate.alkene.substituentCount > site.alkene.substituentCount;
   if (feature === 'substitution' && isMethyl) return TEXT.methylTrap;
   return TEXT.positionTraps[feature === 'exposure' && !isMoreSubstituted ? 'hindrance' : feature];
 }
 
-function buildPositionTrap(elimination: Elimination, { candidate, feature }: Loser): TrapCandidate {
+function buildPositionTrap(elimination: Elimination, { candidate, feature }: DisfavoredOption): TrapCandidate {
   return buildTrap(getPositionTrapText(elimination, { candidate, feature }), getTextValues(elimination, candidate), {
     source: eliminate(elimination, candidate),
     occurrence: feature === 'anti' ? 'not_formed' : 'minor',
@@ -179,7 +186,9 @@ function buildPositionTrap(elimination: Elimination, { candidate, feature }: Los
 
 /** The other alkenes, by position and by geometry. */
 export function findAlkeneTraps(elimination: Elimination): TrapCandidate[] {
-  const positionTraps = getLosers(elimination).map((loser) => buildPositionTrap(elimination, loser));
+  const positionTraps = getDisfavoredOptions(elimination).map((disfavoredOption) =>
+    buildPositionTrap(elimination, disfavoredOption),
+  );
   const source = findOtherGeometry(elimination);
   if (!source) return positionTraps;
   const values = getTextValues(elimination);

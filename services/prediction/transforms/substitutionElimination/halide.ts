@@ -76,35 +76,44 @@ function interferes({ molecule, reagent }: TransformContext, first: Candidate, s
   return hasSideReaction || getAbility(second) > getAbility(first);
 }
 
-function findSparedCause(winner: Candidate, spared: FunctionalGroup): keyof typeof TEXT.sites {
+function findSparedCause(favoredCandidate: Candidate, spared: FunctionalGroup): keyof typeof TEXT.sites {
   if (spared.kind === 'arylHalide' || spared.kind === 'vinylHalide' || spared.kind === 'alkylFluoride')
     return spared.kind;
-  const rival = describeSubstrate(winner.molecule, spared.atomIds);
-  const isEquallyReactive = getReactivity({ ...rival, pathway: winner.pathway }) === getReactivity(winner);
-  if (isEquallyReactive && getAbility(rival) < getAbility(winner)) return 'leavingGroup';
-  return winner.pathway.kind === 'solvolysis' ? 'cation' : 'access';
+  const rival = describeSubstrate(favoredCandidate.molecule, spared.atomIds);
+  const isEquallyReactive =
+    getReactivity({ ...rival, pathway: favoredCandidate.pathway }) === getReactivity(favoredCandidate);
+  if (isEquallyReactive && getAbility(rival) < getAbility(favoredCandidate)) return 'leavingGroup';
+  return favoredCandidate.pathway.kind === 'solvolysis' ? 'cation' : 'access';
 }
 
-function compareSites({ molecule, reagent }: TransformContext, winner: Candidate, spared: FunctionalGroup): SiteChoice {
-  const text = TEXT.sites[findSparedCause(winner, spared)];
+function compareSites(
+  { molecule, reagent }: TransformContext,
+  favoredCandidate: Candidate,
+  spared: FunctionalGroup,
+): SiteChoice {
+  const text = TEXT.sites[findSparedCause(favoredCandidate, spared)];
   const rival = describeSubstrate(molecule, spared.atomIds);
   const nucleophile = getSpecies(reagent, 'nucleophile');
   const values = {
-    ...getSubstrateTextValues(winner),
+    ...getSubstrateTextValues(favoredCandidate),
     nucleophile: nucleophile.name,
     rivalLeavingGroup: rival.leavingGroup,
   };
   const marks = [
-    { atomId: winner.leavingId, text: TEXT.siteMarks.leaves },
+    { atomId: favoredCandidate.leavingId, text: TEXT.siteMarks.leaves },
     { atomId: rival.leavingId, text: TEXT.siteMarks.stays },
   ];
   return {
-    explain: () => buildFactor(text, values, buildMoleculeFigure(molecule, [winner.leavingId, rival.leavingId], marks)),
+    explain: () =>
+      buildFactor(text, values, buildMoleculeFigure(molecule, [favoredCandidate.leavingId, rival.leavingId], marks)),
     findTraps: () => {
       const start = new Mechanism(molecule);
       const replaceRival = (before: Mechanism): Mechanism => displace({ start: before, substrate: rival, nucleophile });
       const doubleTrap = buildTrap({ title: TEXT.traps.bothSitesTitle, reason: text.trapReason }, values, {
-        source: spared.kind === 'arylHalide' ? replaceRival(displace({ start, substrate: winner, nucleophile })) : [],
+        source:
+          spared.kind === 'arylHalide'
+            ? replaceRival(displace({ start, substrate: favoredCandidate, nucleophile }))
+            : [],
         occurrence: 'not_formed',
       });
       const otherSiteTrap = buildTrap({ title: TEXT.traps.otherSiteTitle, reason: text.trapReason }, values, {
@@ -137,21 +146,22 @@ export const applyHalideReaction: Transform = (context) => {
     { feature: 'reactivity', getScore: getReactivity },
     { feature: 'leavingGroup', getScore: getAbility },
   ]);
-  const [winner] = favored;
-  const isE2 = winner.pathway.kind === 'e2';
+  const [favoredCandidate] = favored;
+  const isE2 = favoredCandidate.pathway.kind === 'e2';
   const repeats = reactive.length > 1 && (isE2 || disfavored.length === 0);
-  if (reactive.some((other) => other !== winner && interferes(context, winner, other))) return UNSUPPORTED;
+  if (reactive.some((other) => other !== favoredCandidate && interferes(context, favoredCandidate, other)))
+    return UNSUPPORTED;
   if (favored.length > 1 && !repeats) return UNSUPPORTED;
 
-  const result = runPathway(context, winner);
+  const result = runPathway(context, favoredCandidate);
   if (result.status !== 'reacted') return result;
-  const claimedGroups = [...(result.claimedGroups ?? []), ...findActivatingCarbonyls(context, winner)];
+  const claimedGroups = [...(result.claimedGroups ?? []), ...findActivatingCarbonyls(context, favoredCandidate)];
   if (repeats) return { ...result, claimedGroups, extent: 'everyGroup' };
   const spared = [...sites, ...filterGroups(groups, 'arylHalide', 'vinylHalide', 'alkylFluoride')].find(
-    ({ atomIds }) => atomIds[1] !== winner.leavingId,
+    ({ atomIds }) => atomIds[1] !== favoredCandidate.leavingId,
   );
   return addSiteChoice(
     { ...result, claimedGroups },
-    spared && !isE2 ? compareSites(context, winner, spared) : undefined,
+    spared && !isE2 ? compareSites(context, favoredCandidate, spared) : undefined,
   );
 };
